@@ -1,0 +1,6 @@
+export {
+  createPasswordProtectedPdf,
+  createScannedPdf,
+  createScreenplayPdf,
+  type ScreenplayElement,
+} from './screenplay-pdf';
