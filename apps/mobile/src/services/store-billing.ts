@@ -1,0 +1,6 @@
+import type { PurchaseSubmission } from '@rehearsal-reader/contracts';
+
+/** In-app subscriptions of the App Store or Google Play. */
+export interface StoreBilling {
+  store: PurchaseSubmission['store'];
+}

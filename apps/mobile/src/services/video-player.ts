@@ -1,0 +1,9 @@
+import type { ComponentType } from 'react';
+
+export interface VideoViewProps {
+  uri: string;
+}
+
+export interface VideoPlayer {
+  VideoView: ComponentType<VideoViewProps>;
+}
