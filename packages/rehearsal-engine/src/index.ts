@@ -1,0 +1,11 @@
+export type { RehearsalCommand } from './run/commands';
+export type { RehearsalEvent } from './run/events';
+export { DEFAULT_REHEARSAL_SETTINGS } from './run/options';
+export type { CueMode, ReaderMode, RehearsalLine, RehearsalOptions, RehearsalSettings } from './run/options';
+export { reduceRehearsal } from './run/reducer';
+export { createRehearsalState } from './run/state';
+export type { RehearsalState } from './run/state';
+export { selectRehearsalSummary, selectRehearsalView } from './run/selectors';
+export type { RehearsalPhase, RehearsalSummary, RehearsalView } from './run/selectors';
+export { createSpeakableText } from './text/speakable-text';
+export { splitDisplayWords } from './text/words';

@@ -1,0 +1,91 @@
+import { hasLetterOrDigit } from '../text/directions';
+import { splitDisplayWords } from '../text/words';
+
+// Only this many trailing characters are compared, so an event's cost does not grow with the run.
+const MAX_REVISION_LENGTH = 120;
+// The first result after a reset is at most this many characters.
+const MAX_RESET_RESULT_LENGTH = 2000;
+// A revision can merge a few words. A result that loses more of them is a reset.
+const MAX_MERGED_WORD_COUNT = 2;
+// A recognizer rewrites a phrase soon after it is spoken. Different words that replace it later are new speech.
+const MAX_REWRITE_DELAY_MS = 1000;
+
+export interface RecognizedWord {
+  readonly text: string;
+  /** When the word, or the word that it revises, first arrived. */
+  readonly timeMs: number;
+}
+
+export interface Transcript {
+  /** The recognizer's latest cumulative text. */
+  readonly text: string;
+  readonly changeTimeMs: number;
+  /** The words since `clearWords`, including those that the recognizer dropped in a reset. */
+  readonly words: readonly RecognizedWord[];
+}
+
+interface WordDiff {
+  readonly removedWords: readonly string[];
+  readonly addedWords: readonly string[];
+}
+
+export const EMPTY_TRANSCRIPT: Transcript = { text: '', changeTimeMs: 0, words: [] };
+
+export function clearWords(transcript: Transcript): Transcript {
+  return { ...transcript, words: [] };
+}
+
+export function keepWordsSince(transcript: Transcript, timeMs: number): Transcript {
+  return { ...transcript, words: transcript.words.filter((word) => word.timeMs >= timeMs) };
+}
+
+export function restartTranscript(transcript: Transcript): Transcript {
+  return { ...transcript, text: '' };
+}
+
+export function updateTranscript(transcript: Transcript, text: string, timeMs: number): Transcript {
+  // An empty result can be followed by the previous text, so the next result decides whether this is a reset.
+  if (text === '') return transcript;
+  const diff = diffWords(transcript.text, text, transcript.text.length - MAX_REVISION_LENGTH);
+  const words = isReset(diff, timeMs - transcript.changeTimeMs)
+    ? applyDiff(transcript.words, diffAfterReset(transcript.text, text), timeMs)
+    : applyDiff(transcript.words, diff, timeMs);
+  return { text, changeTimeMs: timeMs, words };
+}
+
+function splitRecognizedWords(text: string): string[] {
+  return splitDisplayWords(text.toLowerCase())
+    .filter(hasLetterOrDigit)
+    .map((word) => word.replace(/[\s.,!?;:]+$/, ''));
+}
+
+/** Compares both texts from `startOffset`, and returns their words after the common prefix. */
+function diffWords(previousText: string, text: string, startOffset: number): WordDiff {
+  const previousWords = splitRecognizedWords(previousText.substring(startOffset));
+  const words = splitRecognizedWords(text.substring(startOffset));
+  let commonCount = 0;
+  while (commonCount < words.length && words[commonCount] === previousWords[commonCount]) commonCount++;
+  return { removedWords: previousWords.slice(commonCount), addedWords: words.slice(commonCount) };
+}
+
+/** A reset drops the recognizer's latest segment, or all of its text, and continues with new speech. */
+function isReset({ removedWords, addedWords }: WordDiff, elapsedMs: number): boolean {
+  const lostWordCount = removedWords.filter((word) => !addedWords.includes(word)).length;
+  if (lostWordCount <= removedWords.length / 2) return false;
+  return removedWords.length - addedWords.length > MAX_MERGED_WORD_COUNT || elapsedMs > MAX_REWRITE_DELAY_MS;
+}
+
+function diffAfterReset(previousText: string, text: string): WordDiff {
+  const { addedWords } = diffWords(previousText.slice(0, text.length + 1), text, text.length - MAX_RESET_RESULT_LENGTH);
+  return { removedWords: [], addedWords };
+}
+
+function applyDiff(words: readonly RecognizedWord[], diff: WordDiff, timeMs: number): RecognizedWord[] {
+  const keptCount = Math.max(0, words.length - diff.removedWords.length);
+  // A revision can reach back to words that were cleared. Their replacements stay cleared.
+  const clearedCount = Math.max(0, diff.removedWords.length - words.length);
+  const addedWords = diff.addedWords
+    .slice(clearedCount)
+    .map((text, index) => ({ text, timeMs: words[keptCount + index]?.timeMs ?? timeMs }));
+  return [...words.slice(0, keptCount), ...addedWords];
+}

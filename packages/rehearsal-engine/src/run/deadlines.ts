@@ -1,0 +1,77 @@
+import { planCue } from '../listening/cue-rule';
+import { findLineCallTimeMs } from '../listening/line-call';
+import { measureSpeech } from '../listening/speech-timing';
+import {
+  BEAT_DURATION_MS,
+  calculateTimedTurnDurationMs,
+  calculateUtteranceTimeoutMs,
+  estimateReaderDurationMs,
+} from './durations';
+import type { ActorTurn, RehearsalState } from './state';
+
+const LINE_HINT_SILENCE_MS = 8000;
+// Longer than a dramatic pause, and short enough to leave a take usable.
+const HANDS_FREE_SILENCE_MS = 6000;
+// Background speech prevents silence, so a hands-free turn is also limited to this multiple of its timed duration.
+const HANDS_FREE_DURATION_FACTOR = 3;
+
+/** A transition that occurs at `timeMs` unless an event changes the state first. */
+export type Deadline = { readonly timeMs: number } & (
+  | { readonly kind: 'cue'; readonly isEndingRecognized: boolean; readonly turnEndTimeMs: number }
+  | { readonly kind: 'stepTimeout' | 'utteranceTimeout' | 'lineCall' | 'lineHint' }
+);
+
+/** Returns the earliest deadline, or null if only an event can change the state. */
+export function findNextDeadline(state: RehearsalState): Deadline | null {
+  return listDeadlines(state).sort((left, right) => left.timeMs - right.timeMs)[0] ?? null;
+}
+
+function listDeadlines(state: RehearsalState): Deadline[] {
+  const { utterance, actorTurn, settings } = state;
+  const step = state.steps[state.stepIndex];
+  if (state.status !== 'running' || !step) return [];
+  if (utterance) {
+    const timeoutMs = calculateUtteranceTimeoutMs(utterance.text, settings.readerSpeed);
+    return [{ kind: 'utteranceTimeout', timeMs: utterance.startTimeMs + timeoutMs }];
+  }
+  if (actorTurn && actorTurn.progress.expectedTurn.words.length > 0) return listActorDeadlines(state, actorTurn);
+
+  const durationMs =
+    step.kind === 'readerSpeech' ? estimateReaderDurationMs(step.text, settings.readerSpeed) : BEAT_DURATION_MS;
+  return [{ kind: 'stepTimeout', timeMs: state.stepStartTimeMs + durationMs }];
+}
+
+function listActorDeadlines(state: RehearsalState, actorTurn: ActorTurn): Deadline[] {
+  switch (state.cueMode) {
+    case 'listening':
+      return listListeningDeadlines(state, actorTurn);
+    case 'timed': {
+      const timeMs = actorTurn.progress.windowStartTimeMs + calculateTimedTurnDurationMs(state, actorTurn);
+      return [{ kind: 'stepTimeout', timeMs }];
+    }
+    case 'tap':
+      return [];
+  }
+}
+
+function listListeningDeadlines(state: RehearsalState, actorTurn: ActorTurn): Deadline[] {
+  const { progress } = actorTurn;
+  const cuePauseMs = state.settings.cuePauseSec * 1000;
+  const speech = measureSpeech(progress, state.voiceActivity);
+  const deadlines: Deadline[] = [];
+
+  const lineCallTimeMs = findLineCallTimeMs(progress, speech);
+  if (lineCallTimeMs !== null) return [{ kind: 'lineCall', timeMs: lineCallTimeMs }];
+
+  const cue = planCue(progress, speech, { cuePauseMs, matchThreshold: state.settings.matchThreshold });
+  if (cue) deadlines.push({ kind: 'cue', ...cue, turnEndTimeMs: Math.min(cue.timeMs, speech.endTimeMs + cuePauseMs) });
+  if (!actorTurn.isLineHintVisible) {
+    deadlines.push({ kind: 'lineHint', timeMs: speech.endTimeMs + LINE_HINT_SILENCE_MS });
+  }
+  if (state.isHandsFree) {
+    const maxDurationMs = HANDS_FREE_DURATION_FACTOR * calculateTimedTurnDurationMs(state, actorTurn);
+    const speechEndTimeMs = Math.min(speech.endTimeMs, progress.windowStartTimeMs + maxDurationMs);
+    deadlines.push({ kind: 'stepTimeout', timeMs: speechEndTimeMs + HANDS_FREE_SILENCE_MS });
+  }
+  return deadlines;
+}
