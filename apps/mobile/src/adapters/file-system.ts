@@ -1,0 +1,46 @@
+import type * as ExpoFileSystem from 'expo-file-system';
+import type { PlatformOSType } from 'react-native';
+import type { DeviceSupportModule } from '../../modules/device-support';
+import type { FileSystem } from '../services/file-system';
+
+const ROOT_DIRECTORY_NAME = 'user-files';
+const CREATE_OPTIONS = { intermediates: true, idempotent: true };
+
+export function createFileSystem(
+  { Directory, File, Paths }: Pick<typeof ExpoFileSystem, 'Directory' | 'File' | 'Paths'>,
+  deviceSupport: Pick<DeviceSupportModule, 'excludeFromBackup'>,
+  platformName: PlatformOSType,
+): FileSystem {
+  const rootDirectory = new Directory(Paths.document, ROOT_DIRECTORY_NAME);
+
+  function createDirectory(directory: ExpoFileSystem.Directory): void {
+    directory.create(CREATE_OPTIONS);
+    // Android's manifest excludes all of the app's files from backup.
+    if (platformName === 'ios') deviceSupport.excludeFromBackup(rootDirectory.uri);
+  }
+
+  async function moveFile(sourceFile: ExpoFileSystem.File, destinationPath: string): Promise<void> {
+    const destinationFile = new File(rootDirectory, destinationPath);
+    createDirectory(destinationFile.parentDirectory);
+    await sourceFile.move(destinationFile);
+  }
+
+  function deleteEntry(entry: ExpoFileSystem.Directory | ExpoFileSystem.File): void {
+    if (entry.exists) entry.delete();
+  }
+
+  return {
+    storeReceivedFile: (receivedFile, path) => moveFile(new File(receivedFile.uri), path),
+    moveFile: (sourcePath, destinationPath) => moveFile(new File(rootDirectory, sourcePath), destinationPath),
+    readBytes: (path) => new File(rootDirectory, path).bytes(),
+    getByteCount(path) {
+      const file = new File(rootDirectory, path);
+      return file.exists ? file.size : null;
+    },
+    createDirectory: (path) => createDirectory(new Directory(rootDirectory, path)),
+    deleteFile: (path) => deleteEntry(new File(rootDirectory, path)),
+    deleteDirectory: (path) => deleteEntry(new Directory(rootDirectory, path)),
+    getUri: (path) => Paths.join(rootDirectory, path),
+    getFreeByteCount: () => Paths.availableDiskSpace,
+  };
+}
