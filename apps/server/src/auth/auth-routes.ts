@@ -1,0 +1,68 @@
+import {
+  appleCredentialSchema,
+  emailCodeRequestSchema,
+  emailCodeVerificationSchema,
+  signInResponseSchema,
+  type SignInResponse,
+} from '@rehearsal-reader/contracts';
+import { findOrCreateUser, serializeUser } from '../account/users';
+import type { UserRow } from '../database/tables';
+import { ERROR_RESPONSES, NO_CONTENT_RESPONSES, type ApiServer } from '../http/route-schemas';
+import { consumeRateLimit } from '../limits/rate-limiter';
+import type { ServerDependencies } from '../server-dependencies';
+import { getAppleIdentityProvider, storeAppleGrant } from './apple-grants';
+import { redeemAppleIdentity } from './apple-users';
+import { issueToken, revokeToken } from './auth-tokens';
+import { redeemEmailCode, sendEmailCode } from './email-codes';
+import { getAuthentication } from './require-authentication';
+
+const SIGN_IN_RESPONSES = { 200: signInResponseSchema, ...ERROR_RESPONSES };
+
+async function signInUser(dependencies: ServerDependencies, user: UserRow): Promise<SignInResponse> {
+  return { token: await issueToken(dependencies, user.id), user: serializeUser(user) };
+}
+
+export function registerSignInRoutes(server: ApiServer, dependencies: ServerDependencies): void {
+  const { database } = dependencies;
+
+  server.post(
+    '/auth/email/request',
+    { schema: { body: emailCodeRequestSchema, response: NO_CONTENT_RESPONSES } },
+    async (request, reply) => {
+      await consumeRateLimit(dependencies, 'emailCodesPerIp', request.ip);
+      await sendEmailCode(dependencies, request.body.email);
+      return reply.status(204).send(null);
+    },
+  );
+
+  server.post(
+    '/auth/email/verify',
+    { schema: { body: emailCodeVerificationSchema, response: SIGN_IN_RESPONSES } },
+    async (request) => {
+      await consumeRateLimit(dependencies, 'signInsPerIp', request.ip);
+      await redeemEmailCode(dependencies, request.body);
+      return signInUser(dependencies, await findOrCreateUser(database, request.body.email));
+    },
+  );
+
+  server.post(
+    '/auth/apple',
+    { schema: { body: appleCredentialSchema, response: SIGN_IN_RESPONSES } },
+    async (request) => {
+      await consumeRateLimit(dependencies, 'signInsPerIp', request.ip);
+      const identity = await getAppleIdentityProvider(dependencies).verifyIdentity(request.body);
+      const user = await redeemAppleIdentity(database, identity);
+      await storeAppleGrant(dependencies, identity.subject, request.body.authorizationCode).catch((error: unknown) => {
+        request.log.warn(error, 'Storing the Apple grant failed');
+      });
+      return signInUser(dependencies, user);
+    },
+  );
+}
+
+export function registerSignOutRoute(server: ApiServer, { database }: ServerDependencies): void {
+  server.delete('/auth/token', { schema: { response: NO_CONTENT_RESPONSES } }, async (request, reply) => {
+    await revokeToken(database, getAuthentication(request).tokenHash);
+    return reply.status(204).send(null);
+  });
+}

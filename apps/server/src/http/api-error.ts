@@ -1,0 +1,22 @@
+import type { ErrorCode } from '@rehearsal-reader/contracts';
+
+interface ApiErrorOptions extends ErrorOptions {
+  retryAfterSec?: number;
+}
+
+/** A failure that the client receives as `{ error: { code, message } }`. `cause` is logged and never sent. */
+export class ApiError extends Error {
+  readonly code: ErrorCode;
+  readonly retryAfterSec: number | undefined;
+
+  constructor(code: ErrorCode, message: string, options: ApiErrorOptions = {}) {
+    super(message, options);
+    this.code = code;
+    this.retryAfterSec = options.retryAfterSec;
+  }
+}
+
+export function requireProvider<Provider>(provider: Provider | null, providerName: string): Provider {
+  if (provider === null) throw new ApiError('provider_unavailable', `${providerName} is not configured`);
+  return provider;
+}
