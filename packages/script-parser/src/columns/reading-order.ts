@@ -1,0 +1,27 @@
+import type { TextRow } from '../rows/text-row';
+import {
+  continuesTable,
+  convertToAside,
+  findAudioColumn,
+  isTableHeader,
+  orderTableRows,
+  type AudioColumn,
+} from './audio-video-table';
+import { orderDualDialogue } from './dual-dialogue';
+import { orderPageColumns } from './page-columns';
+
+/** Splits the rows that span several columns, and puts each page's rows in reading order. */
+export function applyReadingOrder(rowsByPage: readonly (readonly TextRow[])[]): TextRow[][] {
+  let audioColumn: AudioColumn | undefined;
+  return rowsByPage.map((rows) => {
+    const headerRow = rows.find(isTableHeader);
+    if (headerRow) {
+      const bodyIndex = rows.indexOf(headerRow) + 1;
+      audioColumn = findAudioColumn(headerRow, rows.slice(bodyIndex));
+      return [...rows.slice(0, bodyIndex).map(convertToAside), ...orderTableRows(rows.slice(bodyIndex), audioColumn)];
+    }
+    if (audioColumn && continuesTable(rows, audioColumn)) return orderTableRows(rows, audioColumn);
+    audioColumn = undefined;
+    return orderPageColumns(rows) ?? orderDualDialogue(rows);
+  });
+}

@@ -1,0 +1,95 @@
+import { getRowGap, type TextRow } from '../rows/text-row';
+import { groupBy } from '../statistics';
+import { parseSpeakerLabels, type SpeakerLabel } from '../syntax/speaker-label';
+import { endsSentence, isSceneBoundary } from '../syntax/text-patterns';
+import type { ScriptBody } from './script-body';
+import { isAdjacent } from './typography';
+
+/** A row whose text can be read as a speaker label, with its surroundings. */
+export interface LabelCandidate extends SpeakerLabel {
+  row: TextRow;
+  rowIndex: number;
+  /** Labels that are typed alike have the same format. */
+  format: string;
+  /** The row on which the speech would start. */
+  speechRow: TextRow;
+  /** The distance to the next row, or undefined at the end of a page. */
+  gapBelow: number | undefined;
+  startsParagraph: boolean;
+  /** The row can be the continuation of a wrapped sentence. */
+  followsOpenSentence: boolean;
+  /** The paragraph contains the end of a sentence, as a speech does and a form field does not. */
+  isPunctuated: boolean;
+}
+
+const MIN_WRAPPED_ROW_LENGTH = 28;
+const MAX_LOOKAHEAD_ROW_COUNT = 14;
+
+/** Returns whether ordinary prose often has this format, as "Fine. Go home." does. */
+export function hasWeakFormat({ separator, isUpperCase, isInline }: SpeakerLabel): boolean {
+  return separator !== 'colon' && (!isUpperCase || (isInline && separator === 'none'));
+}
+
+/** Returns the candidates whose character occurs more than once. */
+export function filterRecurring(candidates: readonly LabelCandidate[]): LabelCandidate[] {
+  const candidatesByCharacter = groupBy(candidates, (candidate) => candidate.character);
+  return candidates.filter(({ character }) => (candidatesByCharacter.get(character)?.length ?? 0) > 1);
+}
+
+export function collectCharacters(labels: readonly SpeakerLabel[]): Set<string> {
+  return new Set(labels.map((label) => label.character));
+}
+
+function getFormat({ separator, isInline, isUpperCase }: SpeakerLabel, isRecognized: boolean): string {
+  if (separator === 'colon') return separator;
+  if (!isInline) return `standalone ${separator} ${isUpperCase ? 'upper' : 'mixed'}`;
+  // A long name narrows the tab after it to a space, and OCR reads small capitals in any case.
+  return `inline ${separator === 'none' ? 'tab' : separator} ${isUpperCase || isRecognized ? 'upper' : 'mixed'}`;
+}
+
+function findSpeechRowIndex({ rows, bracketedRows }: ScriptBody, labelIndex: number): number | undefined {
+  const followingRows = rows.slice(labelIndex + 1, labelIndex + MAX_LOOKAHEAD_ROW_COUNT);
+  const offset = followingRows.findIndex((row) => !bracketedRows.has(row));
+  return offset < 0 ? undefined : labelIndex + 1 + offset;
+}
+
+function isSpeechPunctuated({ rows, typography }: ScriptBody, speechRowIndex: number): boolean {
+  let previousRow: TextRow | undefined;
+  for (const row of rows.slice(speechRowIndex, speechRowIndex + MAX_LOOKAHEAD_ROW_COUNT)) {
+    if (previousRow && (!isAdjacent(previousRow, row, typography) || /^[^:]{1,30}:/.test(row.text))) return false;
+    if (row.text.includes('___')) return false;
+    if (endsSentence(row.text)) return !row.text.endsWith(':');
+    previousRow = row;
+  }
+  return previousRow !== rows.at(-1);
+}
+
+export function findLabelCandidates(body: ScriptBody): LabelCandidate[] {
+  const { rows, typography, bracketedRows, isRecognized } = body;
+  const candidates: LabelCandidate[] = [];
+  rows.forEach((row, rowIndex) => {
+    if (bracketedRows.has(row)) return;
+    for (const label of parseSpeakerLabels(row.text)) {
+      const speechRowIndex = label.isInline ? rowIndex : (findSpeechRowIndex(body, rowIndex) ?? rows.length);
+      const speechRow = rows[speechRowIndex];
+      if (!speechRow || isSceneBoundary(speechRow.text)) continue;
+      const previousRow = rows[rowIndex - 1];
+      const nextRow = rows[rowIndex + 1];
+      const startsParagraph =
+        !previousRow || !isAdjacent(previousRow, row, typography) || isSceneBoundary(previousRow.text);
+      candidates.push({
+        row,
+        rowIndex,
+        format: getFormat(label, isRecognized),
+        speechRow,
+        gapBelow: nextRow && getRowGap(row, nextRow),
+        startsParagraph,
+        followsOpenSentence:
+          !startsParagraph && previousRow.text.length >= MIN_WRAPPED_ROW_LENGTH && !endsSentence(previousRow.text),
+        isPunctuated: isSpeechPunctuated(body, speechRowIndex),
+        ...label,
+      });
+    }
+  });
+  return candidates;
+}

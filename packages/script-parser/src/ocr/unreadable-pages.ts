@@ -1,0 +1,43 @@
+import type { PositionedPage } from '../positioned-text';
+import { removeWatermarks } from '../spans/watermarks';
+
+// A casting site stamps a header, a footer and a few marks on a scan. They are not its text layer.
+const MARGIN_FRACTION = 0.08;
+const MIN_BODY_ROW_COUNT = 4;
+const MIN_SCAN_IMAGE_COVERAGE = 0.3;
+// A font without a Unicode mapping yields mostly symbols and control characters.
+const MIN_ALPHANUMERIC_FRACTION = 0.6;
+const MIN_SAMPLE_LENGTH = 40;
+
+function countBodyRows({ spans, height }: PositionedPage): number {
+  const margin = MARGIN_FRACTION * height;
+  const bodySpans = spans.filter(({ baseline }) => baseline > margin && baseline < height - margin);
+  return new Set(bodySpans.map((span) => Math.round(span.baseline))).size;
+}
+
+function hasUnmappedFont({ spans }: PositionedPage): boolean {
+  const text = spans
+    .map((span) => span.text)
+    .join('')
+    .replace(/[\s_.…*=-]+/g, '');
+  const symbolCount = text.replace(/[\p{L}\p{M}\p{N}]+/gu, '').length;
+  return text.length >= MIN_SAMPLE_LENGTH && 1 - symbolCount / text.length < MIN_ALPHANUMERIC_FRACTION;
+}
+
+function hasLargeImage(page: PositionedPage): boolean {
+  return page.imageCoverage >= MIN_SCAN_IMAGE_COVERAGE;
+}
+
+/** Returns the indexes of the pages whose text only OCR can read. */
+export function findUnreadablePageIndexes(extractedPages: readonly PositionedPage[]): number[] {
+  const pages = removeWatermarks(extractedPages);
+  // Text that is drawn as outlines leaves neither spans nor an image.
+  if (pages.every((page) => countBodyRows(page) === 0)) return [...pages.keys()];
+
+  const hasBackgroundImages = pages.some(
+    (page) => hasLargeImage(page) && countBodyRows(page) >= 3 * MIN_BODY_ROW_COUNT,
+  );
+  const minRowCount = hasBackgroundImages ? 1 : MIN_BODY_ROW_COUNT;
+  const isScan = (page: PositionedPage): boolean => hasLargeImage(page) && countBodyRows(page) < minRowCount;
+  return pages.flatMap((page, pageIndex) => (isScan(page) || hasUnmappedFont(page) ? [pageIndex] : []));
+}

@@ -1,0 +1,82 @@
+import type { TextStyle } from '../positioned-text';
+import { getRotation, readMatrix, type Matrix } from './matrix';
+import { readString, readUnsignedInteger } from './output-parameters';
+import { OUTPUT_BYTE_COUNT, type Pdfium } from './pdfium-instance';
+
+type Font = Pick<TextStyle, 'fontFamily' | 'isItalic'>;
+
+// Contrast against white paper, from 0 to 1.
+const MAX_FAINT_CONTRAST = 0.45;
+// In quarter turns (9 degrees). The text layer of a skewed scan stays below it.
+const MAX_SKEW = 0.1;
+const ITALIC_FONT_FLAG = 1 << 6;
+const SUBSET_PREFIX = /^[A-Z]{6}\+/;
+const FONT_VARIANT_SUFFIX = /(?:[-,]|PS|MT|Bold|Italic).*/;
+
+/** Returns the fill color of a page object. Fully transparent text is a scan's text layer, so it is not faint. */
+export function getFillColor(pdfium: Pdfium, object: number): Pick<TextStyle, 'color' | 'isFaint'> {
+  const { api, outputPointer } = pdfium;
+  if (!api.FPDFPageObj_GetFillColor(object, outputPointer, outputPointer + 4, outputPointer + 8, outputPointer + 12)) {
+    return { color: 0, isFaint: false };
+  }
+  const red = readUnsignedInteger(pdfium, 0);
+  const green = readUnsignedInteger(pdfium, 1);
+  const blue = readUnsignedInteger(pdfium, 2);
+  const opacity = readUnsignedInteger(pdfium, 3) / 255;
+  const contrast = opacity * (1 - Math.min(red, green, blue) / 255);
+  return { color: (red << 16) | (green << 8) | blue, isFaint: opacity > 0 && contrast <= MAX_FAINT_CONTRAST };
+}
+
+/** Returns whether `matrix` rotates by an angle that is not a multiple of 90 degrees. */
+export function isDiagonal(matrix: Matrix): boolean {
+  const rotation = getRotation(matrix);
+  return Math.abs(rotation - Math.round(rotation)) > MAX_SKEW;
+}
+
+/** Returns the number of clockwise quarter turns, 0 to 3, that make text with `matrix` upright. */
+export function getQuarterTurnCount(matrix: Matrix): number {
+  return (Math.round(getRotation(matrix)) + 4) % 4;
+}
+
+function getFont(pdfium: Pdfium, fontHandle: number): Font {
+  const { api, outputPointer } = pdfium;
+  const name = readString(pdfium, api.FPDFFont_GetBaseFontName(fontHandle, outputPointer, OUTPUT_BYTE_COUNT), 'utf8');
+  return {
+    fontFamily: name.replace(SUBSET_PREFIX, '').replace(FONT_VARIANT_SUFFIX, ''),
+    isItalic: /italic|oblique/i.test(name) || (api.FPDFFont_GetFlags(fontHandle) & ITALIC_FONT_FLAG) !== 0,
+  };
+}
+
+/** Returns a function from a character index to its style. It queries PDFium once per text object. */
+export function createStyleReader(
+  pdfium: Pdfium,
+  textPage: number,
+  quarterTurnCount: number,
+): (charIndex: number) => TextStyle {
+  const { api, outputPointer } = pdfium;
+  const fontsByHandle = new Map<number, Font>();
+  let cached: { textObject: number; style: TextStyle } | undefined;
+
+  return (charIndex) => {
+    const textObject = api.FPDFText_GetTextObject(textPage, charIndex);
+    if (cached?.textObject === textObject) return cached.style;
+
+    const fontHandle = api.FPDFTextObj_GetFont(textObject);
+    const font = fontsByHandle.get(fontHandle) ?? getFont(pdfium, fontHandle);
+    fontsByHandle.set(fontHandle, font);
+    const { color, isFaint } = getFillColor(pdfium, textObject);
+    api.FPDFText_GetMatrix(textPage, charIndex, outputPointer);
+    const matrix = readMatrix(pdfium);
+    const fontSize = Math.abs(api.FPDFText_GetFontSize(textPage, charIndex)) * Math.hypot(matrix.c, matrix.d);
+    const style = {
+      fontFamily: font.fontFamily,
+      fontSize: Math.max(1, Math.round(fontSize)),
+      color,
+      isItalic: font.isItalic,
+      isFaint,
+      isRotated: isDiagonal(matrix) || getQuarterTurnCount(matrix) !== quarterTurnCount,
+    };
+    cached = { textObject, style };
+    return style;
+  };
+}

@@ -1,0 +1,63 @@
+// The output of every reader (PDF, OCR, plain text) and the input of the pipeline.
+// Coordinates are in points from the top left corner of the upright page.
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+/** A straight segment of a drawn line. */
+export interface Stroke {
+  start: Point;
+  end: Point;
+}
+
+export interface TextStyle {
+  fontFamily: string;
+  fontSize: number;
+  /** 0xRRGGBB. */
+  color: number;
+  isItalic: boolean;
+  /** Light or translucent. */
+  isFaint: boolean;
+  /** At an angle to the page's body text. */
+  isRotated: boolean;
+}
+
+/** Text in one style on one baseline. A reader ends `text` with a space where the source has one. */
+export interface TextSpan {
+  text: string;
+  left: number;
+  right: number;
+  baseline: number;
+  style: TextStyle;
+  isStruck: boolean;
+}
+
+export interface PositionedPage {
+  height: number;
+  spans: TextSpan[];
+  /** Text added on top of the script, such as a PDF annotation. */
+  notes: TextSpan[];
+  strokes: Stroke[];
+  /** Total image area divided by the page area. */
+  imageCoverage: number;
+}
+
+export const DEFAULT_TEXT_STYLE: TextStyle = {
+  fontFamily: '',
+  fontSize: 12,
+  color: 0,
+  isItalic: false,
+  isFaint: false,
+  isRotated: false,
+};
+
+/** Returns the y coordinate of the middle of the lower-case letters. */
+export function getMiddleY(baseline: number, fontSize: number): number {
+  return baseline - 0.3 * fontSize;
+}
+
+export function getCenterX({ left, right }: { left: number; right: number }): number {
+  return (left + right) / 2;
+}

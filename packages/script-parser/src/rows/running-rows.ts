@@ -1,0 +1,75 @@
+import type { PositionedPage } from '../positioned-text';
+import { groupBy } from '../statistics';
+import { isSceneHeading } from '../syntax/text-patterns';
+import { isSingleSpaced, type TextRow } from './text-row';
+
+// A header or footer has at most MAX_ROW_COUNT rows, within MARGIN_FRACTION of the page height from the edge.
+const MAX_ROW_COUNT = 4;
+const MARGIN_FRACTION = 0.16;
+const MIN_REPEATED_PAGE_FRACTION = 0.3;
+const PAGE_NUMBER =
+  /(?:^|\t)(?:(?:page|pg\.?|p\.) ?)?[-–([]? ?\d{1,3}[A-Z]?(?: ?(?:of|\/) ?\d{1,3})? ?[-–.)\]]?$|\bpage \d+ of \d+/i;
+const CONTINUATION_MARKER =
+  /^(?:\w{0,2}\d\w{0,3}\s+)?(?:\((?:MORE|[Mm]ore|CONTINUED|[Cc]ontinued|CONT['’]D)\)|CONTINUED:?)(?:\s*\(\d+\))?(?:\s+\w{0,2}\d\w{0,3}\.?)?$/;
+
+/** Page numbers and dates vary from page to page, so the key omits digits. */
+function getRepetitionKey(row: TextRow): string {
+  return row.text.replace(/[\d\s]+/g, '');
+}
+
+/** Returns the rows that can be a header and those that can be a footer, each ordered from the edge inwards. */
+function listEdges(rows: readonly TextRow[], pageHeight: number): { marginRows: TextRow[]; orderedRows: TextRow[] }[] {
+  const margin = MARGIN_FRACTION * pageHeight;
+  const topRows = rows.slice(0, MAX_ROW_COUNT + 1);
+  const bottomRows = rows.slice(-MAX_ROW_COUNT - 1).reverse();
+  return [
+    { orderedRows: topRows, marginRows: topRows.slice(0, MAX_ROW_COUNT).filter((row) => row.baseline < margin) },
+    {
+      orderedRows: bottomRows,
+      marginRows: bottomRows.slice(0, MAX_ROW_COUNT).filter((row) => row.baseline > pageHeight - margin),
+    },
+  ];
+}
+
+/** Returns whether two neighboring rows, in either order, can belong to one speech. */
+function areAttached(row: TextRow, innerRow: TextRow | undefined): boolean {
+  if (!innerRow || row.left > innerRow.right || row.text.includes('\t')) return false;
+  return isSingleSpaced(row, innerRow) || isSingleSpaced(innerRow, row);
+}
+
+/** Removes page numbers, (MORE) and CONTINUED markers, and the headers and footers that repeat across pages. */
+export function removeRunningRows(allRowsByPage: readonly TextRow[][], pages: readonly PositionedPage[]): TextRow[][] {
+  const rowsByPage = allRowsByPage.map((rows) => rows.filter((row) => !CONTINUATION_MARKER.test(row.text)));
+  const edges = pages.flatMap((page, pageIndex) => listEdges(rowsByPage[pageIndex] ?? [], page.height));
+  const marginRows = new Set(edges.flatMap((edge) => edge.marginRows));
+  const marginRowsByKey = groupBy([...marginRows], getRepetitionKey);
+  const minPageCount = Math.max(2, MIN_REPEATED_PAGE_FRACTION * pages.length);
+  // A speaker label can open several pages, but it also occurs inside them.
+  const bodyRowsByText = groupBy(
+    rowsByPage.flat().filter((row) => !marginRows.has(row)),
+    (row) => row.text,
+  );
+
+  const isRepeated = (row: TextRow): boolean => {
+    const copies = marginRowsByKey.get(getRepetitionKey(row)) ?? [];
+    const alignedCopies = copies.filter((copy) => Math.abs(copy.baseline - row.baseline) < row.fontSize);
+    const occursInBody = bodyRowsByText
+      .get(row.text)
+      ?.some((bodyRow) => bodyRow.pageIndex > 0 || bodyRow.left === row.left);
+    return alignedCopies.length >= minPageCount && !occursInBody;
+  };
+  const isRunning = (row: TextRow): boolean =>
+    !isSceneHeading(row.text) && (PAGE_NUMBER.test(row.text) || isRepeated(row));
+
+  const runningRows = new Set(
+    edges.flatMap((edge) => {
+      const bodyIndex = edge.marginRows.findIndex((row) => !isRunning(row));
+      const candidates = bodyIndex < 0 ? edge.marginRows : edge.marginRows.slice(0, bodyIndex);
+      return candidates.slice(
+        0,
+        candidates.findLastIndex((row, index) => !areAttached(row, edge.orderedRows[index + 1])) + 1,
+      );
+    }),
+  );
+  return rowsByPage.map((rows) => rows.filter((row) => !runningRows.has(row)));
+}

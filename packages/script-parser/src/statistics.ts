@@ -1,0 +1,85 @@
+export function groupBy<Item, Key>(items: readonly Item[], getKey: (item: Item) => Key): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+export type NonEmptyArray<Item> = [Item, ...Item[]];
+
+/** Splits `items` into runs. An item joins the current run if `isSameRun` accepts it after the run's last item. */
+export function groupAdjacent<Item>(
+  items: readonly Item[],
+  isSameRun: (previousItem: Item, item: Item) => boolean,
+): NonEmptyArray<Item>[] {
+  const runs: NonEmptyArray<Item>[] = [];
+  let run: NonEmptyArray<Item> | undefined;
+  let previousItem: Item | undefined;
+  for (const item of items) {
+    if (run && previousItem !== undefined && isSameRun(previousItem, item)) {
+      run.push(item);
+    } else {
+      run = [item];
+      runs.push(run);
+    }
+    previousItem = item;
+  }
+  return runs;
+}
+
+export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
+  return items.reduce((sum, item) => sum + getValue(item), 0);
+}
+
+/** Returns the fraction of `items` that satisfy `predicate`, or 0 if there are no items. */
+export function getFraction<Item>(items: readonly Item[], predicate: (item: Item) => boolean): number {
+  return items.length === 0 ? 0 : items.filter(predicate).length / items.length;
+}
+
+/** Returns the first item with the highest score. */
+export function findMaxBy<Item>(items: Iterable<Item>, getScore: (item: Item) => number): Item | undefined {
+  let bestItem: Item | undefined;
+  let bestScore = -Infinity;
+  for (const item of items) {
+    const score = getScore(item);
+    if (score > bestScore) {
+      bestItem = item;
+      bestScore = score;
+    }
+  }
+  return bestItem;
+}
+
+/** Returns the key whose items have the highest total weight. */
+export function findWeightedMode<Item, Key>(
+  items: readonly Item[],
+  getKey: (item: Item) => Key,
+  getWeight: (item: Item) => number,
+): Key | undefined {
+  return findMaxBy(groupBy(items, getKey), ([, group]) => sumBy(group, getWeight))?.[0];
+}
+
+/** `quantile` is 0 for the minimum, 0.5 for the median and 1 for the maximum. */
+export function findQuantile(values: readonly number[], quantile: number): number | undefined {
+  return Float64Array.from(values).sort()[Math.floor(quantile * (values.length - 1))];
+}
+
+/** Returns the median of the densest window of `values` that is at most `windowWidth` wide. */
+export function findMode(values: readonly number[], windowWidth: number): number | undefined {
+  const sortedValues = Float64Array.from(values).sort();
+  let mode: number | undefined;
+  let maxCount = 0;
+  let startIndex = 0;
+  sortedValues.forEach((value, endIndex) => {
+    while (value - (sortedValues[startIndex] ?? value) > windowWidth) startIndex++;
+    if (endIndex - startIndex + 1 > maxCount) {
+      maxCount = endIndex - startIndex + 1;
+      mode = sortedValues[Math.floor((startIndex + endIndex) / 2)];
+    }
+  });
+  return mode;
+}

@@ -1,0 +1,40 @@
+const SENTENCE_END = /(?:[.!?…:。！？–—)\]]|--|\s-)["'”’»“*_]*$/;
+const SLUGLINE =
+  /^(?:\w{0,2}\d{1,4}\w{0,2}[.)-]?\s+)?(?:(?:INT|EXT|I\/E|INTERIOR|EXTERIOR)[\s./:-]|(?:[Ii]nt|[Ee]xt)\.\s)/;
+const ACT_OR_SCENE_HEADING =
+  /^\.?(?:act|scene|akt|szene|acte|scène|acto|escena|scena|cena):?\s+#?(?:\d+[a-z]?|[ivx]+|[a-z]|one|two|three|four|five|six|seven|eight|nine|ten)(?:$|\s?[.,:–—(-]|\s+(?:of \d|scene\b))/i;
+const TRANSITION =
+  /^(?:[A-Z ]{2,20} TO(?::| BLACK[.:]?)|FADE (?:IN|OUT|UP)[.:]?|BLACK ?OUT\.?|CURTAIN\.?|THE END\.?|END OF [A-Z\d ]{1,20}\.?)$/;
+const PRODUCTION_CUE =
+  /^(?:\d{1,4}\.?\s+)?(?:[SV]?FX|F\/X|GFX|LX|sound(?: effects?| cue)?|music(?: cue)?|grams|atmos|super|title card|chyron|caption|graphics?|legal|logo|(?:on[- ]screen )?text|on[- ]screen|lights?|lighting|camera|video|visuals?|(?:\w+ )?shot|setting|at rise)\s?:/i;
+const MAX_HEADING_LENGTH = 160;
+// Only the end of a row matters, and the slice keeps matching time independent of the row's length.
+const SENTENCE_END_LENGTH = 6;
+
+export function endsSentence(text: string): boolean {
+  return SENTENCE_END.test(text.slice(-SENTENCE_END_LENGTH));
+}
+
+export function startsInLowerCase(text: string): boolean {
+  return /^\p{Ll}/u.test(text);
+}
+
+export function isUpperCase(text: string): boolean {
+  return !/\p{Ll}/u.test(text) && /\p{Lu}/u.test(text);
+}
+
+/** Matches "INT. KITCHEN - DAY", "ACT TWO" and "Scene 3". */
+export function isSceneHeading(text: string): boolean {
+  if (text.length > MAX_HEADING_LENGTH) return false;
+  return SLUGLINE.test(text) || (ACT_OR_SCENE_HEADING.test(text) && !startsInLowerCase(text));
+}
+
+/** Matches "SFX: A door slams." and "SUPER: Two years later". */
+export function isProductionCue(text: string): boolean {
+  return PRODUCTION_CUE.test(text);
+}
+
+/** Matches a scene heading, and a transition such as "CUT TO:". */
+export function isSceneBoundary(text: string): boolean {
+  return isSceneHeading(text) || TRANSITION.test(text);
+}
