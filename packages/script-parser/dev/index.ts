@@ -1,6 +1,2 @@
-export {
-  createPasswordProtectedPdf,
-  createScannedPdf,
-  createScreenplayPdf,
-  type ScreenplayElement,
-} from './screenplay-pdf';
+export { createPasswordProtectedPdf, createScannedPdf, createScreenplayPdf } from './sample-pdfs';
+export type { ScreenplayElement } from './script-layout';

@@ -1,5 +1,6 @@
 import type { ParsedScript } from '@rehearsal-reader/contracts';
 import { attributeRows, buildBlocks } from './blocks/build-blocks';
+import { joinSplitSpeeches } from './blocks/page-breaks';
 import { attributeMonologueRows } from './blocks/unlabelled-monologue';
 import { applyReadingOrder } from './columns/reading-order';
 import { ImportError } from './import-error';
@@ -38,8 +39,8 @@ export function parsePages(
   const labels = findLabels(body);
   const labelsByRow =
     labels.length === 0 && allowSingleCharacter ? attributeMonologueRows(body) : attributeRows(body, labels);
-  const blocks = applyMarks(buildBlocks(rows, labelsByRow, body), marks, pages);
-  const lines = buildLines(blocks, body.typography.isJustified);
+  const blocks = joinSplitSpeeches(buildBlocks(rows, labelsByRow, body));
+  const lines = buildLines(applyMarks(blocks, marks, pages), body.typography.isJustified);
 
   const characters = [...new Set(lines.map((line) => line.character))].filter((character) => character !== null);
   if (characters.length === 0) throw new ImportError('no_dialogue', `characterCount is 0 in rowCount ${rows.length}`);

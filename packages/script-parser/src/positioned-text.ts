@@ -17,6 +17,7 @@ export interface TextStyle {
   fontSize: number;
   /** 0xRRGGBB. */
   color: number;
+  isBold: boolean;
   isItalic: boolean;
   /** Light or translucent. */
   isFaint: boolean;
@@ -44,10 +45,13 @@ export interface PositionedPage {
   imageCoverage: number;
 }
 
+const PAGE_MARGIN_FRACTION = 0.08;
+
 export const DEFAULT_TEXT_STYLE: TextStyle = {
   fontFamily: '',
   fontSize: 12,
   color: 0,
+  isBold: false,
   isItalic: false,
   isFaint: false,
   isRotated: false,
@@ -60,4 +64,9 @@ export function getMiddleY(baseline: number, fontSize: number): number {
 
 export function getCenterX({ left, right }: { left: number; right: number }): number {
   return (left + right) / 2;
+}
+
+/** Returns whether `span` is where a header or a footer is printed. */
+export function isInPageMargin({ baseline }: TextSpan, { height }: PositionedPage): boolean {
+  return Math.min(baseline, height - baseline) < PAGE_MARGIN_FRACTION * height;
 }

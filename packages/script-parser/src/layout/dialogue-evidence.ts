@@ -1,62 +1,46 @@
-// Forms, notices and cover pages also have rows such as "DATE: Friday". These rules tell them from dialogue.
-import { getFraction, groupBy, sumBy } from '../statistics';
+// Forms and notices also have rows such as "DATE: Friday". These rules tell them from dialogue.
+import { getFraction, sumBy } from '../statistics';
 import { isFieldName } from '../syntax/reserved-names';
+import { areMostlyPunctuated } from './front-matter';
 import { collectCharacters, filterRecurring, hasWeakFormat, type LabelCandidate } from './label-candidates';
 import { isIndentedLabel } from './label-layout';
 
-const MIN_RECURRING_FRACTION = 0.5;
+const MIN_RECURRING_FRACTION = 0.4;
 // A longer list of names that never recur is a cast list or a set of section headings.
 const MAX_SHORT_EXCHANGE_LABEL_COUNT = 4;
-const MIN_PUNCTUATED_FRACTION = 0.5;
+const WEIGHTS = { strongFormat: 3, indentOrColon: 2, recurrence: 4 };
 
-/** Scores how much `candidates` of one format look like the document's speaker labels. */
-export function scoreFormat(candidates: readonly LabelCandidate[]): number {
-  const getWeight = (candidate: LabelCandidate): number =>
-    (hasWeakFormat(candidate) ? 1 : 3) * (isIndentedLabel(candidate) || candidate.separator === 'colon' ? 2 : 1);
-  return sumBy(candidates, getWeight) + 4 * sumBy(filterRecurring(candidates), getWeight);
+/** Scores how much `labels` of one format look like the document's speaker labels. */
+export function scoreFormat(labels: readonly LabelCandidate[]): number {
+  const getWeight = (label: LabelCandidate): number =>
+    (hasWeakFormat(label) ? 1 : WEIGHTS.strongFormat) *
+    (isIndentedLabel(label) || label.separator === 'colon' ? WEIGHTS.indentOrColon : 1);
+  return sumBy(labels, getWeight) + WEIGHTS.recurrence * sumBy(filterRecurring(labels), getWeight);
 }
 
-/** Removes the labels of form fields. A field name is a character if it speaks several sentences. */
-export function removeFields(labels: readonly LabelCandidate[]): LabelCandidate[] {
-  const fields = [...groupBy(labels, (label) => label.character)]
-    .filter(([character]) => isFieldName(character))
-    .filter(([, group]) => !group.some((label) => isIndentedLabel(label) && label.isPunctuated))
-    .filter(([, group]) => group.filter((label) => label.isPunctuated).length < 2);
-  const fieldNames = new Set(fields.map(([character]) => character));
-  return labels.filter(
-    (label) =>
-      !fieldNames.has(label.character) &&
-      !/^[_\s]{3}/.test(label.speechRow.text.slice(label.isInline ? label.endOffset : 0)),
-  );
-}
-
-/** Removes titles and signatures: unpunctuated text under a name that occurs once, before or after the dialogue. */
-export function trimFrontAndBackMatter(labels: readonly LabelCandidate[]): readonly LabelCandidate[] {
-  if (getFraction(labels, (label) => label.isPunctuated) < MIN_PUNCTUATED_FRACTION) return labels;
-  const recurringLabels = new Set(filterRecurring(labels));
-  const isDialogue = (label: LabelCandidate): boolean =>
-    label.isPunctuated || recurringLabels.has(label) || isIndentedLabel(label);
-  const trimmedLabels = labels.slice(labels.findIndex(isDialogue), labels.findLastIndex(isDialogue) + 1);
-  return collectCharacters(trimmedLabels).size > 1 ? trimmedLabels : labels;
-}
-
-/** Returns whether several characters take turns. */
-export function isConversation(labels: readonly LabelCandidate[]): boolean {
+function countRecurringCharacters(labels: readonly LabelCandidate[]): number {
   const recurringLabels = filterRecurring(labels);
+  if (recurringLabels.length < MIN_RECURRING_FRACTION * labels.length) return 0;
+  return [...collectCharacters(recurringLabels)].filter((character) => !isFieldName(character)).length;
+}
+
+/** Returns whether several characters take turns. The cells of a schedule recur too, but they hold no sentences. */
+export function isConversation(labels: readonly LabelCandidate[]): boolean {
   return (
-    collectCharacters(recurringLabels).size >= 2 && recurringLabels.length >= MIN_RECURRING_FRACTION * labels.length
+    countRecurringCharacters(labels) >= 2 &&
+    getFraction(labels, (label) => label.isPunctuated || isIndentedLabel(label)) >= 0.25
   );
 }
 
-/** Returns whether `labels`, which are too few to be a conversation, are a short scene or a monologue. */
+/** Returns whether `labels`, which are not a conversation, are a short scene, a monologue or unpunctuated dialogue. */
 export function isShortScene(
   labels: readonly LabelCandidate[],
   fieldCount: number,
   hasScriptElements: boolean,
 ): boolean {
   if (labels.length === 0) return false;
-  const isPunctuated = getFraction(labels, (label) => label.isPunctuated) >= MIN_PUNCTUATED_FRACTION;
-  const hasRecurringCharacter = filterRecurring(labels).length >= 0.4 * labels.length;
+  const isPunctuated = areMostlyPunctuated(labels);
+  const hasRecurringCharacter = countRecurringCharacters(labels) > 0;
   if (labels.every(hasWeakFormat)) return isPunctuated && hasRecurringCharacter && labels.length > 2;
   if (hasRecurringCharacter || hasScriptElements || labels.every(isIndentedLabel))
     return isPunctuated || fieldCount === 0;

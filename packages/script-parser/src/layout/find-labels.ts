@@ -1,19 +1,25 @@
 import { findMaxBy, groupBy } from '../statistics';
-import { isConversation, isShortScene, removeFields, scoreFormat, trimFrontAndBackMatter } from './dialogue-evidence';
-import { collectCharacters, findLabelCandidates, type LabelCandidate } from './label-candidates';
-import { inferLabelLayout, isIrregularLabel, matchesLayout } from './label-layout';
+import { isConversation, isShortScene, scoreFormat } from './dialogue-evidence';
+import { removeCastList, removeFields, trimFrontAndBackMatter } from './front-matter';
+import { collectCharacters, filterRecurring, findLabelCandidates, type LabelCandidate } from './label-candidates';
+import { inferLabelLayout, isIrregularLabel, isLayoutVariant, matchesLayout, type LabelLayout } from './label-layout';
 import { unifyMisreadNames } from './misread-names';
 import type { ScriptBody } from './script-body';
+
+/** The labels that result from assuming one format. */
+interface Hypothesis {
+  layout: LabelLayout;
+  labels: readonly LabelCandidate[];
+}
 
 // Sides can be assembled from several scripts, each with its own layout.
 const MAX_LAYOUT_COUNT = 4;
 
-/** Returns the labels of the most convincing layout among `candidates`, or none if no layout holds dialogue. */
-function selectLabels(
+function findBestHypothesis(
   candidates: readonly LabelCandidate[],
   body: ScriptBody,
   allowShortScene: boolean,
-): LabelCandidate[] {
+): Hypothesis | undefined {
   const hypotheses = [...groupBy(candidates, (candidate) => candidate.format).values()].flatMap((formatCandidates) => {
     const speakerCandidates = removeFields(formatCandidates);
     const fieldCount = formatCandidates.length - speakerCandidates.length;
@@ -23,40 +29,54 @@ function selectLabels(
       isConversation(labels) || (allowShortScene && isShortScene(labels, fieldCount, body.hasScriptElements));
     return isDialogue ? [{ layout, labels }] : [];
   });
-  const best = findMaxBy(hypotheses, ({ labels }) => scoreFormat(labels));
-  if (!best) return [];
-
-  const characters = collectCharacters(best.labels);
-  const irregularLabels = candidates.filter(
-    (candidate) => characters.has(candidate.character) && isIrregularLabel(candidate, best.layout),
-  );
-  return [...best.labels, ...irregularLabels];
+  return findMaxBy(hypotheses, ({ labels }) => scoreFormat(labels));
 }
 
-/** Keeps the first label of each row, and drops one on the row where the previous label's speech must start. */
+/** Returns the labels that depart from the layout, as they do in a script that was typed without a template. */
+function findIrregularLabels(candidates: readonly LabelCandidate[], { layout, labels }: Hypothesis): LabelCandidate[] {
+  const characters = collectCharacters(labels);
+  const labelRows = new Set(labels.map((label) => label.row));
+  const firstRowIndex = labels[0]?.rowIndex ?? 0;
+  const lastRowIndex = labels.at(-1)?.rowIndex ?? 0;
+  return candidates.filter((candidate) => {
+    const { row, rowIndex, speechRow, character, isPunctuated } = candidate;
+    if (labelRows.has(row) || labelRows.has(speechRow)) return false;
+    if (characters.has(character))
+      return (isPunctuated || rowIndex > firstRowIndex) && isIrregularLabel(candidate, layout);
+    return rowIndex > firstRowIndex && rowIndex < lastRowIndex && isLayoutVariant(candidate, layout);
+  });
+}
+
+/** Resolves the labels that share a row, or where one is on the row at which the other's speech must start. */
 function removeOverlaps(labels: readonly LabelCandidate[]): LabelCandidate[] {
+  const recurringLabels = new Set(filterRecurring(labels));
   const keptLabels: LabelCandidate[] = [];
   for (const label of labels.toSorted((first, second) => first.rowIndex - second.rowIndex)) {
     const previousLabel = keptLabels.at(-1);
-    const isSpeech =
-      previousLabel?.speechRow === label.row &&
-      (previousLabel.format !== label.format || (!label.startsParagraph && label.separator !== 'colon'));
-    if (previousLabel?.row !== label.row && !isSpeech) keptLabels.push(label);
+    if (previousLabel?.row === label.row) continue;
+    if (previousLabel?.speechRow === label.row) {
+      const isStronger =
+        label.startsParagraph ||
+        (recurringLabels.has(label) && (label.separator === 'colon' || !recurringLabels.has(previousLabel)));
+      if (!isStronger) continue;
+      keptLabels.pop();
+    }
+    keptLabels.push(label);
   }
   return keptLabels;
 }
 
 /** Returns the speaker labels of `body` in reading order. */
 export function findLabels(body: ScriptBody): LabelCandidate[] {
-  const allCandidates = findLabelCandidates(body);
-  let candidates = body.isRecognized ? unifyMisreadNames(allCandidates) : allCandidates;
-  let labels = candidates.filter((candidate) => candidate.row.role === 'dualLabel');
+  const allCandidates = removeCastList(findLabelCandidates(body), body.rows);
+  let candidates = body.isRecognized ? unifyMisreadNames(allCandidates, body.rows) : allCandidates;
+  const labels = new Set(candidates.filter((candidate) => candidate.row.role === 'dualLabel' && !candidate.isInline));
   for (let layoutIndex = 0; layoutIndex < MAX_LAYOUT_COUNT; layoutIndex++) {
-    const layoutLabels = selectLabels(candidates, body, layoutIndex === 0);
-    if (layoutLabels.length === 0) break;
-    labels = labels.concat(layoutLabels);
-    const explainedPageIndexes = new Set(layoutLabels.map((label) => label.row.pageIndex));
+    const hypothesis = findBestHypothesis(candidates, body, layoutIndex === 0);
+    if (!hypothesis) break;
+    for (const label of [...hypothesis.labels, ...findIrregularLabels(candidates, hypothesis)]) labels.add(label);
+    const explainedPageIndexes = new Set(hypothesis.labels.map((label) => label.row.pageIndex));
     candidates = candidates.filter((candidate) => !explainedPageIndexes.has(candidate.row.pageIndex));
   }
-  return removeOverlaps(labels);
+  return removeOverlaps([...labels]);
 }

@@ -24,6 +24,7 @@ export interface LabelCandidate extends SpeakerLabel {
 
 const MIN_WRAPPED_ROW_LENGTH = 28;
 const MAX_LOOKAHEAD_ROW_COUNT = 14;
+const SPEECH_END = /[.!?…。！？–—-]["'”’»“]?(?:$| [([])/;
 
 /** Returns whether ordinary prose often has this format, as "Fine. Go home." does. */
 export function hasWeakFormat({ separator, isUpperCase, isInline }: SpeakerLabel): boolean {
@@ -57,11 +58,18 @@ function isSpeechPunctuated({ rows, typography }: ScriptBody, speechRowIndex: nu
   let previousRow: TextRow | undefined;
   for (const row of rows.slice(speechRowIndex, speechRowIndex + MAX_LOOKAHEAD_ROW_COUNT)) {
     if (previousRow && (!isAdjacent(previousRow, row, typography) || /^[^:]{1,30}:/.test(row.text))) return false;
-    if (row.text.includes('___')) return false;
-    if (endsSentence(row.text)) return !row.text.endsWith(':');
+    if (SPEECH_END.test(row.text)) return true;
     previousRow = row;
   }
   return previousRow !== rows.at(-1);
+}
+
+/** Returns the text of `row`, with a tab after a bold opening phrase, since style alone can mark a label. */
+function getSeparatedText({ text, spans: [firstSpan, secondSpan] }: TextRow): string {
+  if (!secondSpan || !firstSpan.style.isBold || secondSpan.style.isBold || /^[([:.–—-]/.test(secondSpan.text))
+    return text;
+  const name = firstSpan.text.trimEnd();
+  return /[\p{L}\p{N}]$/u.test(name) && text[name.length] === ' ' ? `${name}\t${text.slice(name.length + 1)}` : text;
 }
 
 export function findLabelCandidates(body: ScriptBody): LabelCandidate[] {
@@ -69,7 +77,7 @@ export function findLabelCandidates(body: ScriptBody): LabelCandidate[] {
   const candidates: LabelCandidate[] = [];
   rows.forEach((row, rowIndex) => {
     if (bracketedRows.has(row)) return;
-    for (const label of parseSpeakerLabels(row.text)) {
+    for (const label of parseSpeakerLabels(getSeparatedText(row))) {
       const speechRowIndex = label.isInline ? rowIndex : (findSpeechRowIndex(body, rowIndex) ?? rows.length);
       const speechRow = rows[speechRowIndex];
       if (!speechRow || isSceneBoundary(speechRow.text)) continue;

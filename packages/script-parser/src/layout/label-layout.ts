@@ -12,6 +12,8 @@ export interface LabelLayout {
   /** Labels are indented further than their speeches, as in a screenplay. */
   isIndented: boolean;
   isUpperCase: boolean;
+  hasInlineLabels: boolean;
+  separator: LabelCandidate['separator'] | undefined;
   startsParagraph: boolean;
   recurringCharacters: ReadonlySet<string>;
 }
@@ -22,6 +24,7 @@ const MIN_CONVENTION_FRACTION = 0.8;
 // Capitalized action rows can outnumber the labels of a screenplay, but they are never indented.
 const MIN_INDENTED_FRACTION = 0.3;
 const MAX_GAP_RATIO = 1.4;
+const UNCLOSED_BRACKET = /^[([][^)\]]*$/;
 
 export function isIndentedLabel({ row, speechRow }: LabelCandidate): boolean {
   return row.left > speechRow.left + row.fontSize;
@@ -44,6 +47,8 @@ export function inferLabelLayout(candidates: readonly LabelCandidate[]): LabelLa
       0.5,
     ),
     isIndented,
+    hasInlineLabels: sample.some((label) => label.isInline),
+    separator: sample[0]?.separator,
     isUpperCase: sample.length > 2 && getFraction(sample, (label) => label.isUpperCase) >= MIN_CONVENTION_FRACTION,
     startsParagraph:
       sample.length > 2 && getFraction(sample, (label) => label.startsParagraph) >= MIN_CONVENTION_FRACTION,
@@ -106,7 +111,27 @@ export function isIrregularLabel(candidate: LabelCandidate, layout: LabelLayout)
       (isIndentedLabel(candidate) || hasUsualGap(candidate, layout))
     );
   }
-  if (hasWeakFormat(candidate))
-    return !isInline && separator === 'none' && isAtLabelIndent && candidate.startsParagraph;
-  return !followsOpenSentence || (isAtLabelIndent && separator !== 'period');
+  if (hasWeakFormat(candidate)) {
+    // The separator of an inline label follows its parenthetical, which can wrap to the next row.
+    const isComplete =
+      !isInline || (layout.hasInlineLabels && UNCLOSED_BRACKET.test(row.text.slice(candidate.endOffset)));
+    return isComplete && separator === 'none' && isAtLabelIndent && !followsOpenSentence;
+  }
+  if (isAtLabelIndent) return !followsOpenSentence || separator !== 'period';
+  return !followsOpenSentence && (isInline || isAligned(candidate.speechRow.left, layout.speechLeft, row.fontSize));
+}
+
+/** Returns whether `candidate` differs from the layout only in being inline or not. Verse plays mix the two. */
+export function isLayoutVariant(candidate: LabelCandidate, layout: LabelLayout): boolean {
+  const { row, separator, isPunctuated, followsOpenSentence } = candidate;
+  if (
+    layout.isIndented ||
+    !layout.isUpperCase ||
+    hasWeakFormat(candidate) ||
+    candidate.isInline === layout.hasInlineLabels
+  )
+    return false;
+  const isSameSeparator =
+    separator === layout.separator || [separator, layout.separator].every((type) => type === 'tab' || type === 'none');
+  return isSameSeparator && isPunctuated && !followsOpenSentence && isAligned(row.left, layout.labelLeft, row.fontSize);
 }

@@ -1,98 +1,71 @@
-import { getMiddleY, type PositionedPage, type TextSpan } from '../positioned-text';
-import { findBodyStyle, type BodyStyle } from '../spans/body-style';
-import { groupBy } from '../statistics';
-import { parseStandaloneLabel } from '../syntax/speaker-label';
+import { getMiddleY, isInPageMargin, type PositionedPage, type TextSpan } from '../positioned-text';
 import { isUpperCase } from '../syntax/text-patterns';
-import { findMarkType, hasOnlyMarkWords, isDecorated, type MarkType } from './mark-wording';
+import { isDecorated, parseMarkWording, type MarkType } from './mark-wording';
+import { findOverlaySpans, isBesideScript, isIsolated, isMarginNote } from './overlays';
 
 export interface Mark {
   type: MarkType;
   pageIndex: number;
   y: number;
   span: TextSpan;
-  /** The mark looks like the script's own text, so it can be a shouted "STOP". */
-  isAmbiguous: boolean;
+  /** What sets the mark apart from the script, from the strongest to the weakest. */
+  evidence: 'position' | 'style' | 'wording';
 }
 
-// Slightly more than one Courier space.
-const MAX_WORD_GAP_EM = 0.7;
-// A font or color that more spans of a page use belongs to the script's design.
-const MAX_OVERLAY_SPAN_COUNT = 8;
-const SCRIPT_STRUCTURE = /\b(?:the end|act|play|episode|pilot|teaser|open|tag|flashback|montage|song|dates?|time)\b/i;
+// Each candidate is compared with every span of its page, so the limit keeps the time linear.
+const MAX_CANDIDATE_COUNT = 200;
 
-function sharesRow(span: TextSpan, other: TextSpan): boolean {
-  return (
-    other !== span &&
-    !other.style.isFaint &&
-    !other.style.isRotated &&
-    Math.abs(other.baseline - span.baseline) < other.style.fontSize / 2
-  );
-}
-
-/** Returns whether `span` is a separate phrase, not an emphasized word inside a sentence. */
-function isIsolated(span: TextSpan, pageSpans: readonly TextSpan[]): boolean {
-  return !pageSpans.some((other) => {
-    const gap = Math.max(other.left - span.right, span.left - other.right);
-    return (
-      sharesRow(span, other) && Math.abs(gap) < MAX_WORD_GAP_EM * other.style.fontSize && /\p{L}/u.test(other.text)
-    );
-  });
-}
-
-/** Returns the isolated spans in a rare font or color, which someone added to the finished page. */
-function findOverlaySpans(spans: readonly TextSpan[], bodyStyle: BodyStyle): TextSpan[] {
-  const otherSpans = spans.filter(
-    ({ style }) => style.fontFamily !== bodyStyle.fontFamily || style.color !== bodyStyle.color,
-  );
-  return [...groupBy(otherSpans, ({ style }) => `${style.fontFamily} ${style.color} ${style.fontSize}`).values()]
-    .filter((group) => group.length <= MAX_OVERLAY_SPAN_COUNT)
-    .flat()
-    .filter((span) => isIsolated(span, spans));
+function findEvidence(
+  span: TextSpan,
+  isExact: boolean,
+  page: PositionedPage,
+  isOverlay: boolean,
+): Mark['evidence'] | undefined {
+  const text = span.text.trim();
+  if (page.notes.includes(span)) return 'position';
+  if (!isIsolated(span, page.spans)) return undefined;
+  const isSentence = /[.!?]$/.test(text);
+  if (isSentence && !(isOverlay && isExact)) return undefined;
+  if (span.style.isRotated || isBesideScript(span, page.spans)) return 'position';
+  if (isOverlay || isDecorated(text)) return 'style';
+  return isUpperCase(text) || /^\p{Lu}\S* here$/u.test(text) ? 'wording' : undefined;
 }
 
 function findPageMarks(page: PositionedPage, pageIndex: number, overlaySpans: ReadonlySet<TextSpan>): Mark[] {
   const marks: Mark[] = [];
-  for (const span of [...page.spans, ...page.notes]) {
-    const type = findMarkType(span.text);
-    if (!type) continue;
-    const text = span.text.trim();
-    const isEmphasized = overlaySpans.has(span) || isDecorated(text);
-    const isSentence = /[.!?]$/.test(text) && !page.notes.includes(span) && type !== 'fyi';
-    const isMark = hasOnlyMarkWords(text, type)
-      ? isEmphasized || (isUpperCase(text) && !isSentence && isIsolated(span, page.spans))
-      : overlaySpans.has(span) && !isSentence && !SCRIPT_STRUCTURE.test(text);
-    if (isMark)
-      marks.push({
-        type,
-        pageIndex,
-        y: getMiddleY(span.baseline, span.style.fontSize),
-        span,
-        isAmbiguous: !isEmphasized,
-      });
+  let candidateCount = 0;
+  for (const span of [...page.notes, ...page.spans]) {
+    const wording = parseMarkWording(span.text);
+    if (!wording || !(wording.isExact || overlaySpans.has(span))) continue;
+    if (++candidateCount > MAX_CANDIDATE_COUNT) break;
+    const evidence = findEvidence(span, wording.isExact, page, overlaySpans.has(span));
+    // A title such as "Dead End" is in a font of its own too.
+    const isTitle =
+      !wording.startsWithKeyword && wording.type !== 'fyi' && (evidence !== 'position' || isInPageMargin(span, page));
+    if (evidence && !isTitle)
+      marks.push({ type: wording.type, pageIndex, y: getMiddleY(span.baseline, span.style.fontSize), span, evidence });
   }
   return marks.sort((first, second) => first.y - second.y);
 }
 
-/** An ambiguous START needs an END after it. An ambiguous END must be the only one after a START. */
-function isConfirmed(mark: Mark, index: number, marks: readonly Mark[]): boolean {
-  if (!mark.isAmbiguous || mark.type === 'fyi') return true;
-  if (mark.type === 'start') return marks[index + 1]?.type === 'end' || /\s/.test(mark.span.text.trim());
-  const firstStartIndex = marks.findIndex(({ type }) => type === 'start');
-  return firstStartIndex >= 0 && firstStartIndex < index && marks[index + 1]?.type !== 'end';
-}
-
-/** Returns whether an overlay span is a comment beside the script, which must not join the row next to it. */
-function isMarginNote(span: TextSpan, bodySpans: readonly TextSpan[]): boolean {
-  if (span.style.isFaint || span.style.isRotated || !/\p{L}{2}/u.test(span.text)) return false;
-  return !parseStandaloneLabel(span.text.trim()) && bodySpans.some((other) => sharesRow(span, other));
+/** The script itself can shout "STOP" or close with "END OF SCENE", so weaker marks count only in START/END pairs. */
+function removeUnpairedMarks(marks: readonly Mark[]): Mark[] {
+  let isRangeOpen = false;
+  return marks.filter(({ type, evidence, span }, index) => {
+    if (type === 'fyi') return true;
+    const isEndNext = marks[index + 1]?.type === 'end';
+    const isBareWord = evidence === 'wording' && !span.text.trim().includes(' ');
+    const isPaired = type === 'start' ? !isBareWord || isEndNext : isRangeOpen && !(isBareWord && isEndNext);
+    if (evidence !== 'position' && !isPaired) return false;
+    isRangeOpen = type === 'start';
+    return true;
+  });
 }
 
 /** Finds START, END and FYI marks in reading order, removes them from the pages, and moves margin notes to `notes`. */
 export function extractMarks(pages: readonly PositionedPage[]): { pages: PositionedPage[]; marks: Mark[] } {
-  const overlaySpans = new Set(
-    pages.flatMap((page) => [...findOverlaySpans(page.spans, findBodyStyle(page.spans)), ...page.notes]),
-  );
-  const marks = pages.flatMap((page, pageIndex) => findPageMarks(page, pageIndex, overlaySpans)).filter(isConfirmed);
+  const overlaySpans = new Set(pages.flatMap((page) => [...findOverlaySpans(page.spans), ...page.notes]));
+  const marks = removeUnpairedMarks(pages.flatMap((page, pageIndex) => findPageMarks(page, pageIndex, overlaySpans)));
   const markSpans = new Set(marks.map((mark) => mark.span));
 
   const unmarkedPages = pages.map((page) => {

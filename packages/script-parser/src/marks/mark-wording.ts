@@ -1,35 +1,58 @@
 export type MarkType = 'start' | 'end' | 'fyi';
 
-const MAX_MARK_LENGTH = 70;
-const KEYWORDS: Record<MarkType, RegExp> = {
-  start: /\b(?:starts?|begins?|from here|pick up(?= here))\b/i,
-  end: /\b(?:ends?|stops?|finish(?:es)?|(?:to|until) here|cut(?= here))\b/i,
-  fyi: /\b(?:f\.?y\.?i|for (?:your )?(?:info(?:rmation)?|context|reference)|(?:info(?:rmation)?|context|reference|background) only|(?:do not|don['’]t|no need to) (?:read|tape|prepare|perform|record|learn|memori[sz]e)|not (?:for|part of)(?: the| your)? (?:audition|tap(?:e|ing)))\b/i,
+interface MarkWording {
+  type: MarkType;
+  /** The text has only keywords and filler words, as "START SCENE 2 HERE" does. */
+  isExact: boolean;
+  /** Only filler words precede the keyword. */
+  startsWithKeyword: boolean;
+}
+
+const MAX_MARK_LENGTH = 80;
+const KEYWORDS: Record<MarkType, string[]> = {
+  start: ['starts?', 'begins?', 'from here', 'pick up(?= here)'],
+  end: ['ends?', 'stops?', 'finish(?:es)?', '(?:to|until) here', 'cut(?= here)'],
+  fyi: [
+    String.raw`f\.?y\.?i`,
+    'for (?:your )?(?:info(?:rmation)?|context|reference)',
+    '(?:info(?:rmation)?|context|reference|background|read) only',
+    "(?:do not|don['’]t|no need to) (?:read|tape|prepare|perform|record|film|learn|memori[sz]e)",
+    'not to be (?:read|taped|prepared|performed|recorded)',
+    'not (?:for|part of|in)(?: the| your)? (?:audition|(?:self-)?tap(?:e|ing))',
+    '(?:skip|omit|ignore)(?= (?:this )?page)',
+  ],
 };
-const MARK_TYPES: readonly MarkType[] = ['fyi', 'start', 'end'];
-/** Words that can accompany a keyword, as in "START SCENE 2 HERE". */
+const MARK_TYPES: readonly MarkType[] = ['start', 'end', 'fyi'];
 const FILLER_WORD =
-  /^(?:here|of|scene|sc|sides?|audition|reading|read|tape|taping|excerpt|section|selection|please|only|this|page|one|two|three|four|five|\d+[a-z]?|[a-d])$/i;
+  /^(?:here|of|scene|sc|sides?|audition|reading|read|tape|taping|excerpt|section|selection|please|only|this|page|one|two|three|four|five|(?:sc)?\d+[a-z]?|[a-d])$/i;
+const SCRIPT_STRUCTURE = /\b(?:the end|act|play|episode|pilot|teaser|open|tag|flashback|montage|song|dates?|time)\b/i;
 const DECORATION = /[<>←-⇿➔-➾▶►◀◄]|^[*=#[]|^--.*--$/;
 
-/** Returns the type of the only keyword in `text`. An instruction such as "from START to END" has none. */
-export function findMarkType(text: string): MarkType | undefined {
-  if (text.length > MAX_MARK_LENGTH) return undefined;
-  const types = MARK_TYPES.filter((type) => KEYWORDS[type].test(text));
-  return types.length === 1 ? types[0] : undefined;
+function createKeywordPattern(keywords: readonly string[]): RegExp {
+  return new RegExp(String.raw`\b(?:${keywords.join('|')})\b`, 'i');
+}
+
+const ANY_KEYWORD = createKeywordPattern(Object.values(KEYWORDS).flat());
+const KEYWORD_PATTERNS = MARK_TYPES.map((type) => ({ type, pattern: createKeywordPattern(KEYWORDS[type]) }));
+
+function hasOnlyFillerWords(text: string): boolean {
+  return (text.match(/[\p{L}\p{N}]+/gu) ?? []).every((word) => FILLER_WORD.test(word));
+}
+
+/** Returns undefined unless `text` has keywords of exactly one type: "from START to END" is an instruction. */
+export function parseMarkWording(text: string): MarkWording | undefined {
+  if (text.length > MAX_MARK_LENGTH || !ANY_KEYWORD.test(text) || SCRIPT_STRUCTURE.test(text)) return undefined;
+  const [match, otherMatch] = KEYWORD_PATTERNS.filter(({ pattern }) => pattern.test(text));
+  if (!match || otherMatch) return undefined;
+  const otherParts = text.split(match.pattern);
+  return {
+    type: match.type,
+    isExact: otherParts.every(hasOnlyFillerWords),
+    startsWithKeyword: hasOnlyFillerWords(otherParts[0] ?? ''),
+  };
 }
 
 /** Returns whether `text` has arrows, asterisks or brackets around it. */
 export function isDecorated(text: string): boolean {
   return DECORATION.test(text);
-}
-
-/** Returns whether `text` consists of keywords of `type` and filler words, unlike "END OF ACT ONE". */
-export function hasOnlyMarkWords(text: string, type: MarkType): boolean {
-  const otherWords =
-    text
-      .split(KEYWORDS[type])
-      .join(' ')
-      .match(/[\p{L}\p{N}]+/gu) ?? [];
-  return otherWords.every((word) => FILLER_WORD.test(word));
 }

@@ -1,17 +1,15 @@
-import type { PositionedPage } from '../positioned-text';
+import { isInPageMargin, type PositionedPage } from '../positioned-text';
 import { removeWatermarks } from '../spans/watermarks';
 
 // A casting site stamps a header, a footer and a few marks on a scan. They are not its text layer.
-const MARGIN_FRACTION = 0.08;
 const MIN_BODY_ROW_COUNT = 4;
 const MIN_SCAN_IMAGE_COVERAGE = 0.3;
 // A font without a Unicode mapping yields mostly symbols and control characters.
 const MIN_ALPHANUMERIC_FRACTION = 0.6;
 const MIN_SAMPLE_LENGTH = 40;
 
-function countBodyRows({ spans, height }: PositionedPage): number {
-  const margin = MARGIN_FRACTION * height;
-  const bodySpans = spans.filter(({ baseline }) => baseline > margin && baseline < height - margin);
+function countBodyRows(page: PositionedPage): number {
+  const bodySpans = page.spans.filter((span) => !isInPageMargin(span, page));
   return new Set(bodySpans.map((span) => Math.round(span.baseline))).size;
 }
 

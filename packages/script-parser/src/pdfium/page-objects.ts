@@ -3,14 +3,16 @@ import { sumBy } from '../statistics';
 import { readMatrix, transformPoint, type Matrix } from './matrix';
 import { readFloat, readPoint, readUnsignedInteger } from './output-parameters';
 import type { Pdfium } from './pdfium-instance';
-import { getFillColor } from './text-style';
+import { getColor } from './text-style';
 
 export const OBJECT_TYPES = { text: 1, path: 2, image: 3, form: 5 };
 const FPDF_SEGMENT_MOVETO = 2;
 // Word processors draw a strike-through as a filled rectangle up to this height, in points.
 const MAX_RULE_HEIGHT = 2.5;
 // A wider stroke, in points, is a highlighter.
-export const MAX_PEN_WIDTH = 6;
+export const MAX_PEN_WIDTH = 8;
+// A faint path with more segments than an X is the outline of a watermark.
+const MAX_CROSS_SEGMENT_COUNT = 4;
 
 export interface PageObject {
   handle: number;
@@ -71,6 +73,7 @@ function readSubpaths(pdfium: Pdfium, path: PageObject): Point[][] {
   const matrix = getObjectMatrix(pdfium, path.handle);
   const subpaths: Point[][] = [];
   const segmentCount = api.FPDFPath_CountSegments(path.handle);
+  if (segmentCount > MAX_CROSS_SEGMENT_COUNT && getColor(pdfium, path.handle, 'stroke').isFaint) return [];
   for (let index = 0; index < segmentCount; index++) {
     const segment = api.FPDFPath_GetPathSegment(path.handle, index);
     if (api.FPDFPathSegment_GetType(segment) === FPDF_SEGMENT_MOVETO) subpaths.push([]);
@@ -86,7 +89,7 @@ function readRule(pdfium: Pdfium, { handle }: PageObject): Point[][] {
   api.FPDFPageObj_GetBounds(handle, outputPointer, outputPointer + 4, outputPointer + 8, outputPointer + 12);
   const bottomLeft = readPoint(pdfium, 0);
   const topRight = readPoint(pdfium, 1);
-  if (topRight.y - bottomLeft.y > MAX_RULE_HEIGHT || getFillColor(pdfium, handle).isFaint) return [];
+  if (topRight.y - bottomLeft.y > MAX_RULE_HEIGHT || getColor(pdfium, handle, 'fill').isFaint) return [];
   const y = (bottomLeft.y + topRight.y) / 2;
   return [[bottomLeft, topRight].map(({ x }) => ({ x, y }))];
 }

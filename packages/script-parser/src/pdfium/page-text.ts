@@ -3,7 +3,7 @@ import { findWeightedMode } from '../statistics';
 import { getViewport, readMatrix, transformPoint } from './matrix';
 import { readDouble, readPoint } from './output-parameters';
 import type { Pdfium } from './pdfium-instance';
-import { createStyleReader, getFillColor, getQuarterTurnCount, isDiagonal } from './text-style';
+import { createStyleReader, getColor, getQuarterTurnCount, isDiagonal } from './text-style';
 
 /** Consecutive non-space characters of one text object. Both indexes are inclusive. */
 interface Token {
@@ -62,7 +62,7 @@ export function detectQuarterTurnCount(pdfium: Pdfium, textPage: number): number
   const matrices = [];
   for (let charIndex = 0; charIndex < charCount; charIndex += Math.ceil(charCount / ORIENTATION_SAMPLE_COUNT)) {
     const textObject = api.FPDFText_GetTextObject(textPage, charIndex);
-    if (api.FPDFText_IsGenerated(textPage, charIndex) || getFillColor(pdfium, textObject).isFaint) continue;
+    if (api.FPDFText_IsGenerated(textPage, charIndex) || getColor(pdfium, textObject, 'fill').isFaint) continue;
     api.FPDFText_GetMatrix(textPage, charIndex, outputPointer);
     const matrix = readMatrix(pdfium);
     if (!isDiagonal(matrix)) matrices.push(matrix);

@@ -1,7 +1,7 @@
 import { readDocument, readPage, type PdfFile } from './document';
 import { getObjectMatrix, isStrokedPath, listPageObjects, OBJECT_TYPES, type PageObject } from './page-objects';
 import type { Pdfium } from './pdfium-instance';
-import { getFillColor, isDiagonal } from './text-style';
+import { getColor, isDiagonal } from './text-style';
 
 export interface GrayscaleImage {
   width: number;
@@ -20,7 +20,7 @@ const OPAQUE_WHITE = 0xffffffff;
 function isOverprint(pdfium: Pdfium, object: PageObject): boolean {
   if (object.type !== OBJECT_TYPES.text) return isStrokedPath(pdfium, object);
   const matrices = [getObjectMatrix(pdfium, object.handle), ...object.formMatrices];
-  return matrices.some(isDiagonal) || getFillColor(pdfium, object.handle).isFaint;
+  return matrices.some(isDiagonal) || getColor(pdfium, object.handle, 'fill').isFaint;
 }
 
 function renderBitmap({ api, heap }: Pdfium, page: number, quarterTurnCount: number): GrayscaleImage {

@@ -1,22 +1,29 @@
-import type { TextStyle } from '../positioned-text';
+import { DEFAULT_TEXT_STYLE, type TextStyle } from '../positioned-text';
 import { getRotation, readMatrix, type Matrix } from './matrix';
 import { readString, readUnsignedInteger } from './output-parameters';
 import { OUTPUT_BYTE_COUNT, type Pdfium } from './pdfium-instance';
 
-type Font = Pick<TextStyle, 'fontFamily' | 'isItalic'>;
+type Font = Pick<TextStyle, 'fontFamily' | 'isBold' | 'isItalic'>;
 
 // Contrast against white paper, from 0 to 1.
 const MAX_FAINT_CONTRAST = 0.45;
 // In quarter turns (9 degrees). The text layer of a skewed scan stays below it.
 const MAX_SKEW = 0.1;
+// A Type 3 font can scale its own glyphs, and then declares a size below this.
+const MIN_FONT_SIZE = 3;
 const ITALIC_FONT_FLAG = 1 << 6;
 const SUBSET_PREFIX = /^[A-Z]{6}\+/;
 const FONT_VARIANT_SUFFIX = /(?:[-,]|PS|MT|Bold|Italic).*/;
 
-/** Returns the fill color of a page object. Fully transparent text is a scan's text layer, so it is not faint. */
-export function getFillColor(pdfium: Pdfium, object: number): Pick<TextStyle, 'color' | 'isFaint'> {
+/** Returns a color of a page object. Fully transparent text is a scan's text layer, so it is not faint. */
+export function getColor(
+  pdfium: Pdfium,
+  object: number,
+  paint: 'fill' | 'stroke',
+): Pick<TextStyle, 'color' | 'isFaint'> {
   const { api, outputPointer } = pdfium;
-  if (!api.FPDFPageObj_GetFillColor(object, outputPointer, outputPointer + 4, outputPointer + 8, outputPointer + 12)) {
+  const writeColor = paint === 'fill' ? api.FPDFPageObj_GetFillColor : api.FPDFPageObj_GetStrokeColor;
+  if (!writeColor(object, outputPointer, outputPointer + 4, outputPointer + 8, outputPointer + 12)) {
     return { color: 0, isFaint: false };
   }
   const red = readUnsignedInteger(pdfium, 0);
@@ -43,6 +50,7 @@ function getFont(pdfium: Pdfium, fontHandle: number): Font {
   const name = readString(pdfium, api.FPDFFont_GetBaseFontName(fontHandle, outputPointer, OUTPUT_BYTE_COUNT), 'utf8');
   return {
     fontFamily: name.replace(SUBSET_PREFIX, '').replace(FONT_VARIANT_SUFFIX, ''),
+    isBold: /bold|black/i.test(name),
     isItalic: /italic|oblique/i.test(name) || (api.FPDFFont_GetFlags(fontHandle) & ITALIC_FONT_FLAG) !== 0,
   };
 }
@@ -64,14 +72,15 @@ export function createStyleReader(
     const fontHandle = api.FPDFTextObj_GetFont(textObject);
     const font = fontsByHandle.get(fontHandle) ?? getFont(pdfium, fontHandle);
     fontsByHandle.set(fontHandle, font);
-    const { color, isFaint } = getFillColor(pdfium, textObject);
+    const { color, isFaint } = getColor(pdfium, textObject, 'fill');
     api.FPDFText_GetMatrix(textPage, charIndex, outputPointer);
     const matrix = readMatrix(pdfium);
     const fontSize = Math.abs(api.FPDFText_GetFontSize(textPage, charIndex)) * Math.hypot(matrix.c, matrix.d);
     const style = {
       fontFamily: font.fontFamily,
-      fontSize: Math.max(1, Math.round(fontSize)),
+      fontSize: fontSize >= MIN_FONT_SIZE ? Math.round(fontSize) : DEFAULT_TEXT_STYLE.fontSize,
       color,
+      isBold: font.isBold,
       isItalic: font.isItalic,
       isFaint,
       isRotated: isDiagonal(matrix) || getQuarterTurnCount(matrix) !== quarterTurnCount,

@@ -4,7 +4,8 @@ import { isSceneHeading } from '../syntax/text-patterns';
 import { filterRowSpans, type TextRow } from './text-row';
 
 const REVISION_MARK_OR_ARROW = /^(?:\*{1,3}|[-=]*[<>←-⇿➔-➾▶►◀◄]+[-=]*) ?$/;
-const SCENE_OR_LINE_NUMBER = /^[A-Z]{0,2}\d{1,4}[A-Z]{0,2}\.?(?: \*)? ?$/;
+/** FTLN prefixes the line numbers of the Folger Shakespeare editions. */
+const SCENE_OR_LINE_NUMBER = /^(?:[A-Z]{0,2}|FTLN )\d{1,4}[A-Z]{0,2}\.?(?: \*)? ?$/;
 
 function isSymbol({ text }: TextSpan): boolean {
   return REVISION_MARK_OR_ARROW.test(text) || SCENE_OR_LINE_NUMBER.test(text);

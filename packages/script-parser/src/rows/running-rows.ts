@@ -1,6 +1,6 @@
 import type { PositionedPage } from '../positioned-text';
 import { groupBy } from '../statistics';
-import { isSceneHeading } from '../syntax/text-patterns';
+import { isSceneHeading, isSlugline } from '../syntax/text-patterns';
 import { isSingleSpaced, type TextRow } from './text-row';
 
 // A header or footer has at most MAX_ROW_COUNT rows, within MARGIN_FRACTION of the page height from the edge.
@@ -10,7 +10,7 @@ const MIN_REPEATED_PAGE_FRACTION = 0.3;
 const PAGE_NUMBER =
   /(?:^|\t)(?:(?:page|pg\.?|p\.) ?)?[-–([]? ?\d{1,3}[A-Z]?(?: ?(?:of|\/) ?\d{1,3})? ?[-–.)\]]?$|\bpage \d+ of \d+/i;
 const CONTINUATION_MARKER =
-  /^(?:\w{0,2}\d\w{0,3}\s+)?(?:\((?:MORE|[Mm]ore|CONTINUED|[Cc]ontinued|CONT['’]D)\)|CONTINUED:?)(?:\s*\(\d+\))?(?:\s+\w{0,2}\d\w{0,3}\.?)?$/;
+  /^(?:\w{0,2}\d\w{0,3}\s+)?(?:\((?:MORE|[Mm]ore|CONTINUED|[Cc]ontinued|CONT['’]D)\)|CONTINUED:?)(?:\s*\(\d+\))?(?:\s+\w{0,2}\d\w{0,3}\.?)?(?:\s\*)?$/;
 
 /** Page numbers and dates vary from page to page, so the key omits digits. */
 function getRepetitionKey(row: TextRow): string {
@@ -37,29 +37,31 @@ function areAttached(row: TextRow, innerRow: TextRow | undefined): boolean {
   return isSingleSpaced(row, innerRow) || isSingleSpaced(innerRow, row);
 }
 
+/** Returns the margin rows that recur at the same height on many pages, and nowhere between the margins. */
+function findRepeatedRows(marginRows: ReadonlySet<TextRow>, rowsByPage: readonly TextRow[][]): Set<TextRow> {
+  const repeatedRows = [...groupBy([...marginRows], getRepetitionKey)].flatMap(([key, copies]) => {
+    // Two pages can end with the same sentence by chance.
+    const minCopyCount = Math.max(/\p{Ll}[.!?]$/u.test(key) ? 3 : 2, MIN_REPEATED_PAGE_FRACTION * rowsByPage.length);
+    const alignedCopies = copies.filter(
+      (row) => copies.filter((copy) => Math.abs(copy.baseline - row.baseline) < row.fontSize).length >= minCopyCount,
+    );
+    const [firstCopy] = alignedCopies;
+    if (!firstCopy) return [];
+    // A speaker label can open several pages, but it also occurs inside them.
+    const isBodyCopy = (row: TextRow): boolean =>
+      row.left === firstCopy.left && !marginRows.has(row) && getRepetitionKey(row) === key;
+    return rowsByPage.some((rows) => rows.some(isBodyCopy)) ? [] : alignedCopies;
+  });
+  return new Set(repeatedRows);
+}
+
 /** Removes page numbers, (MORE) and CONTINUED markers, and the headers and footers that repeat across pages. */
 export function removeRunningRows(allRowsByPage: readonly TextRow[][], pages: readonly PositionedPage[]): TextRow[][] {
   const rowsByPage = allRowsByPage.map((rows) => rows.filter((row) => !CONTINUATION_MARKER.test(row.text)));
   const edges = pages.flatMap((page, pageIndex) => listEdges(rowsByPage[pageIndex] ?? [], page.height));
-  const marginRows = new Set(edges.flatMap((edge) => edge.marginRows));
-  const marginRowsByKey = groupBy([...marginRows], getRepetitionKey);
-  const minPageCount = Math.max(2, MIN_REPEATED_PAGE_FRACTION * pages.length);
-  // A speaker label can open several pages, but it also occurs inside them.
-  const bodyRowsByText = groupBy(
-    rowsByPage.flat().filter((row) => !marginRows.has(row)),
-    (row) => row.text,
-  );
-
-  const isRepeated = (row: TextRow): boolean => {
-    const copies = marginRowsByKey.get(getRepetitionKey(row)) ?? [];
-    const alignedCopies = copies.filter((copy) => Math.abs(copy.baseline - row.baseline) < row.fontSize);
-    const occursInBody = bodyRowsByText
-      .get(row.text)
-      ?.some((bodyRow) => bodyRow.pageIndex > 0 || bodyRow.left === row.left);
-    return alignedCopies.length >= minPageCount && !occursInBody;
-  };
+  const repeatedRows = findRepeatedRows(new Set(edges.flatMap((edge) => edge.marginRows)), rowsByPage);
   const isRunning = (row: TextRow): boolean =>
-    !isSceneHeading(row.text) && (PAGE_NUMBER.test(row.text) || isRepeated(row));
+    !isSlugline(row.text) && (PAGE_NUMBER.test(row.text) || (repeatedRows.has(row) && !isSceneHeading(row.text)));
 
   const runningRows = new Set(
     edges.flatMap((edge) => {

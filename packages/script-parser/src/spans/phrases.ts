@@ -34,6 +34,7 @@ function isSameStyle(first: TextStyle, second: TextStyle): boolean {
     first.fontFamily === second.fontFamily &&
     first.fontSize === second.fontSize &&
     first.color === second.color &&
+    first.isBold === second.isBold &&
     first.isItalic === second.isItalic &&
     first.isFaint === second.isFaint &&
     first.isRotated === second.isRotated

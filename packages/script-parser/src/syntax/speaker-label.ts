@@ -36,7 +36,7 @@ const LONG_STANDALONE_LABEL = new RegExp(
   'u',
 );
 const INLINE_LABEL = new RegExp(
-  String.raw`^${CUE_NUMBER}${NAME}${QUALIFIER}(?<separator>\s?[:：](?!\d\d|\/)\s?|\.\s?[-–—]\s?|\s[-–—]{1,2}\s|\.\s|\t)(?=\S)`,
+  String.raw`^${CUE_NUMBER}${NAME}${QUALIFIER}(?<separator>\s?[:：](?!\d\d|\/)\s?|\.\s?[-–—]\s?|\s[-–—]{1,2}\s|\.\s|\t| (?=[(\[][^)\]]*$))(?=\S)`,
   'u',
 );
 /** "MARA Where were you?" */

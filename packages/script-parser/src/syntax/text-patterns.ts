@@ -23,10 +23,15 @@ export function isUpperCase(text: string): boolean {
   return !/\p{Ll}/u.test(text) && /\p{Lu}/u.test(text);
 }
 
-/** Matches "INT. KITCHEN - DAY", "ACT TWO" and "Scene 3". */
+/** Matches "INT. KITCHEN - DAY". */
+export function isSlugline(text: string): boolean {
+  return SLUGLINE.test(text);
+}
+
+/** Matches a slugline, "ACT TWO" and "Scene 3". */
 export function isSceneHeading(text: string): boolean {
   if (text.length > MAX_HEADING_LENGTH) return false;
-  return SLUGLINE.test(text) || (ACT_OR_SCENE_HEADING.test(text) && !startsInLowerCase(text));
+  return isSlugline(text) || (ACT_OR_SCENE_HEADING.test(text) && !startsInLowerCase(text));
 }
 
 /** Matches "SFX: A door slams." and "SUPER: Two years later". */

@@ -1,0 +1,68 @@
+// Text that casting added to a finished page differs from the script in style or in position.
+import type { TextSpan } from '../positioned-text';
+import { findBodyStyle } from '../spans/body-style';
+import { findQuantile, groupBy } from '../statistics';
+import { parseStandaloneLabel } from '../syntax/speaker-label';
+
+// Slightly more than one Courier space.
+const MAX_WORD_GAP_EM = 0.7;
+// A style that more spans of a page use belongs to the script's design.
+const MAX_OVERLAY_SPAN_COUNT = 8;
+
+function findRowNeighbors(span: TextSpan, pageSpans: readonly TextSpan[]): TextSpan[] {
+  return pageSpans.filter(
+    (other) =>
+      Math.abs(other.baseline - span.baseline) < other.style.fontSize / 2 &&
+      other !== span &&
+      !other.style.isFaint &&
+      !other.style.isRotated &&
+      /\p{L}/u.test(other.text),
+  );
+}
+
+/** Returns whether `span` is a separate phrase, not an emphasized word inside a sentence. */
+export function isIsolated(span: TextSpan, pageSpans: readonly TextSpan[]): boolean {
+  return findRowNeighbors(span, pageSpans).every((other) => {
+    const gap = Math.max(other.left - span.right, span.left - other.right);
+    return Math.abs(gap) >= MAX_WORD_GAP_EM * other.style.fontSize;
+  });
+}
+
+/** Returns whether `span` is in the left margin, or next to a row of which it cannot be the speech. */
+export function isBesideScript(span: TextSpan, pageSpans: readonly TextSpan[]): boolean {
+  const neighbors = findRowNeighbors(span, pageSpans);
+  if (neighbors.some((other) => other.left > span.left || !parseStandaloneLabel(other.text.trim()))) return true;
+  const otherLefts = pageSpans.filter((other) => other !== span).map((other) => other.left);
+  return span.left + 2 * span.style.fontSize < (findQuantile(otherLefts, 0.05) ?? -Infinity);
+}
+
+/** Returns the isolated spans of one page that have a rare font or color. */
+export function findOverlaySpans(pageSpans: readonly TextSpan[]): TextSpan[] {
+  const { fontFamily, color } = findBodyStyle(pageSpans);
+  const otherSpans = pageSpans.filter(({ style }) => style.fontFamily !== fontFamily || style.color !== color);
+  return [...groupBy(otherSpans, ({ style }) => `${style.fontFamily} ${style.color} ${style.fontSize}`).values()]
+    .filter((group) => group.length <= MAX_OVERLAY_SPAN_COUNT)
+    .flat()
+    .filter((span) => isIsolated(span, pageSpans));
+}
+
+/** Returns whether an overlay span is a comment that must not join the row next to it. */
+export function isMarginNote(span: TextSpan, bodySpans: readonly TextSpan[]): boolean {
+  if (span.style.isFaint || span.style.isRotated || !/\p{L}{2}/u.test(span.text)) return false;
+  const neighbors = findRowNeighbors(span, bodySpans);
+  const [firstSpan, secondSpan] = [span, ...neighbors].sort((first, second) => first.left - second.left);
+  // A label and its speech can share a row in different fonts.
+  const isLabel = (rowSpan: TextSpan | undefined): boolean =>
+    parseStandaloneLabel(rowSpan?.text.trim() ?? '') !== undefined;
+  return neighbors.length > 0 && (!isLabel(firstSpan) || isLabel(secondSpan) || isRightOfBody(span, bodySpans));
+}
+
+function isRightOfBody(span: TextSpan, bodySpans: readonly TextSpan[]): boolean {
+  return (
+    span.left >
+    (findQuantile(
+      bodySpans.map((other) => other.right),
+      0.7,
+    ) ?? Infinity)
+  );
+}
