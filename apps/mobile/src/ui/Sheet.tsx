@@ -1,0 +1,59 @@
+import { useState, type ReactElement } from 'react';
+import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { PageLayout, type PageContentProps } from './PageLayout';
+import { SPACING, useTheme } from './theme';
+
+interface SheetProps extends PageContentProps {
+  title: string;
+  /** Called for the close button, the iOS swipe and the Android back button. */
+  onClose: () => void;
+  closeLabel?: string;
+}
+
+/** The platform's modal sheet. It is open while it is mounted. iOS presents one at a time, or one inside another. */
+export function Sheet({ title, onClose, closeLabel = 'Done', ...contentProps }: SheetProps): ReactElement {
+  const { colors } = useTheme();
+  const { height: windowHeight } = useWindowDimensions();
+  const [bodyHeight, setBodyHeight] = useState(windowHeight);
+
+  return (
+    <Modal
+      aria-label={title}
+      animationType="slide"
+      presentationStyle="pageSheet"
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={() => onClose()}
+    >
+      <SafeAreaProvider style={{ backgroundColor: colors.background }}>
+        <SafeAreaView edges={['top', 'left', 'right']} style={[styles.header, { borderBottomColor: colors.separator }]}>
+          <AppText variant="headline" role="heading" style={styles.fill}>
+            {title}
+          </AppText>
+          <Button label={closeLabel} variant="plain" onPress={onClose} />
+        </SafeAreaView>
+        <View style={styles.fill} onLayout={(event) => setBodyHeight(event.nativeEvent.layout.height)}>
+          <PageLayout
+            {...contentProps}
+            safeAreaEdges={['bottom', 'left', 'right']}
+            topOffset={windowHeight - bodyHeight}
+          />
+        </View>
+      </SafeAreaProvider>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.xs,
+    paddingVertical: SPACING.xs,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+  },
+});

@@ -1,0 +1,61 @@
+import Slider from '@react-native-community/slider';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from './AppText';
+import { ListRow } from './ListRow';
+import { MIN_TARGET_SIZE, SPACING, useTheme } from './theme';
+
+export interface SliderRange {
+  min: number;
+  max: number;
+  step: number;
+}
+
+interface SliderRowProps {
+  label: string;
+  value: number;
+  range: SliderRange;
+  formatValue: (value: number) => string;
+  /** Called once, when the drag ends. */
+  onChange: (value: number) => void;
+}
+
+/** The native slider reports 32-bit floats, so 0.8 arrives as 0.800000011920929. */
+function roundSliderValue(value: number): number {
+  return Number(value.toFixed(3));
+}
+
+export function SliderRow({ label, value, range, formatValue, onChange }: SliderRowProps): ReactElement {
+  const { colors } = useTheme();
+  const [draggedValue, setDraggedValue] = useState<number | null>(null);
+  const valueText = formatValue(draggedValue ?? value);
+
+  return (
+    <View>
+      <ListRow label={label}>
+        <AppText color="mutedText">{valueText}</AppText>
+      </ListRow>
+      <Slider
+        accessibilityLabel={label}
+        aria-valuetext={valueText}
+        value={value}
+        minimumValue={range.min}
+        maximumValue={range.max}
+        step={range.step}
+        onValueChange={(nextValue) => setDraggedValue(roundSliderValue(nextValue))}
+        onSlidingComplete={(nextValue) => {
+          setDraggedValue(null);
+          onChange(roundSliderValue(nextValue));
+        }}
+        minimumTrackTintColor={colors.accent}
+        maximumTrackTintColor={colors.inputBorder}
+        thumbTintColor={colors.accent}
+        style={styles.slider}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  slider: { height: MIN_TARGET_SIZE, marginHorizontal: SPACING.lg, marginTop: -SPACING.md, marginBottom: SPACING.xs },
+});
