@@ -1,0 +1,39 @@
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type PaywallPlacement = 'import_limit' | 'rehearse_locked' | 'settings';
+
+/** A null `sceneId` selects the whole script. */
+interface SceneParams {
+  scriptId: string;
+  sceneId: string | null;
+}
+
+export type TabParamList = {
+  ScriptsTab: undefined;
+  AuditionsTab: undefined;
+  SettingsTab: undefined;
+};
+
+export type RootParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Onboarding: undefined;
+  ImportProgress: { importId: string };
+  PasteScript: undefined;
+  ScriptReview: { scriptId: string };
+  ScriptDetail: { scriptId: string };
+  Rehearse: SceneParams;
+  SelfTape: SceneParams;
+  TakeReview: { takeId: string };
+  Paywall: { placement: PaywallPlacement };
+  /** Edits `auditionId`, or starts a new audition that is filled in from `scriptId`, or an empty one. */
+  AuditionEdit: { auditionId?: string; scriptId?: string };
+  Privacy: undefined;
+  DeleteAccount: undefined;
+};
+
+export type RootScreenProps<RouteName extends keyof RootParamList> = NativeStackScreenProps<RootParamList, RouteName>;
+
+export function useRootNavigation(): NativeStackNavigationProp<RootParamList> {
+  return useNavigation();
+}

@@ -1,0 +1,36 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useRootNavigation } from './routes';
+import { useServices } from './services-context';
+
+/**
+ * Asks before the screen closes while `hasUnsavedChanges` is true.
+ * Returns a function to call after a save, so that the navigation that follows it is not intercepted.
+ */
+export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
+  const { dialogs } = useServices();
+  const navigation = useRootNavigation();
+  const isDisabledRef = useRef(false);
+
+  usePreventRemove(hasUnsavedChanges, ({ data: { action } }) => {
+    if (isDisabledRef.current) {
+      navigation.dispatch(action);
+      return;
+    }
+    void dialogs
+      .confirmAction({
+        title: 'Discard your changes?',
+        message: "They haven't been saved.",
+        confirmLabel: 'Discard',
+        cancelLabel: 'Keep editing',
+        isDestructive: true,
+      })
+      .then((isConfirmed) => {
+        if (isConfirmed) navigation.dispatch(action);
+      });
+  });
+
+  return function disableGuard() {
+    isDisabledRef.current = true;
+  };
+}

@@ -1,0 +1,4 @@
+// SKELETON: replace this file.
+export function AuditionEditScreen(): null {
+  return null;
+}

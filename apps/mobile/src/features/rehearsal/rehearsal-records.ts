@@ -1,0 +1,4 @@
+// SKELETON: replace this file.
+import type { UserScope } from '../../app/user-scope';
+
+export function deleteRehearsalRecords(_scope: UserScope, _scriptId: string): void {}

@@ -1,0 +1,2 @@
+// SKELETON: replace this file.
+export function useInboxImport(): void {}

@@ -1,0 +1,4 @@
+// SKELETON: replace this file.
+export function DeleteAccountScreen(): null {
+  return null;
+}
