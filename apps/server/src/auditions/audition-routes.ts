@@ -15,6 +15,8 @@ export function registerAuditionRoutes(server: ApiServer, { database }: ServerDe
         headers: z.looseObject({ 'if-none-match': z.string().optional() }),
         response: { 200: auditionListSchema, 304: emptyResponseSchema, ...ERROR_RESPONSES },
       },
+      // Each record was validated when it was written. Validating it again would double the duration of a pull.
+      serializerCompiler: () => JSON.stringify,
     },
     async (request, reply) => {
       const { user } = getAuthentication(request);

@@ -39,6 +39,12 @@ export interface Tables {
   single_use_keys: { key: string; expires_at: Date };
   import_records: { user_id: string; id: string; content_hash: string; counted: boolean; created_at: Generated<Date> };
   /** A null `content` is a tombstone, whose `updated_at_ms` is the time of deletion. */
-  auditions: { user_id: string; id: string; updated_at_ms: BigintColumn; content: Audition | null };
+  auditions: {
+    user_id: string;
+    id: string;
+    updated_at_ms: BigintColumn;
+    content: Audition | null;
+    due_at: Date | null;
+  };
   subscriptions: SubscriptionTable;
 }

@@ -1,5 +1,7 @@
 import type { ErrorCode } from '@rehearsal-reader/contracts';
 
+const BUSY_RETRY_AFTER_SEC = 5;
+
 interface ApiErrorOptions extends ErrorOptions {
   retryAfterSec?: number;
 }
@@ -19,4 +21,8 @@ export class ApiError extends Error {
 export function requireProvider<Provider>(provider: Provider | null, providerName: string): Provider {
   if (provider === null) throw new ApiError('provider_unavailable', `${providerName} is not configured`);
   return provider;
+}
+
+export function createServerBusyError(message: string): ApiError {
+  return new ApiError('server_busy', message, { retryAfterSec: BUSY_RETRY_AFTER_SEC });
 }

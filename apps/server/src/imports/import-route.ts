@@ -13,6 +13,7 @@ import { ERROR_RESPONSES, type ApiServer } from '../http/route-schemas';
 import { consumeRateLimit } from '../limits/rate-limiter';
 import type { ServerDependencies } from '../server-dependencies';
 import { authorizeImport, computeContentHash, recordImport } from './import-records';
+import { limitUploadMemory } from './upload-memory-limit';
 
 // JSON escapes one byte of text as up to six. The seventh part leaves space for `fileName`.
 const MAX_JSON_BYTE_COUNT = 7 * MAX_TEXT_BYTE_COUNT;
@@ -59,6 +60,7 @@ function createDisconnectSignal(reply: FastifyReply): AbortSignal {
 export function registerImportRoute(scope: ApiServer, dependencies: ServerDependencies): void {
   const { database, keys, parserPool } = dependencies;
   addBodyParsers(scope);
+  limitUploadMemory(scope);
   scope.addHook('onRequest', (request) =>
     consumeRateLimit(dependencies, 'importsPerUser', getAuthentication(request).user.id),
   );

@@ -1,15 +1,14 @@
 import { setFlagsFromString } from 'node:v8';
 import { PARSE_TIMEOUT_MS, type ParsedScript } from '@rehearsal-reader/contracts';
 import { Piscina } from 'piscina';
-import { ApiError } from '../http/api-error';
+import { ApiError, createServerBusyError } from '../http/api-error';
 import type { ParseJob, ParseResult } from './parse-job';
 
 const MAX_HEAP_MB = 192;
 const MAX_WASM_MEMORY_MB = 192;
 const WASM_PAGES_PER_MB = 16;
-// Each pending job holds its upload, of up to 25 MB, in memory.
+// Time in the queue counts towards PARSE_TIMEOUT_MS, so a longer queue would mostly add timeouts.
 const MAX_PENDING_JOBS_PER_WORKER = 8;
-const BUSY_RETRY_AFTER_SEC = 5;
 const PARSER_WORKER_URL = new URL('./parser-worker.ts', import.meta.url);
 const EMPTY_JOB: ParseJob = { content: '', password: undefined, useOcr: false, allowSingleCharacter: false };
 
@@ -93,9 +92,7 @@ export async function startParserPool(options: ParserPoolOptions): Promise<Parse
   return {
     async parseScript(job, signal) {
       if (pendingJobCount >= maxPendingJobCount) {
-        throw new ApiError('server_busy', `pendingJobCount has reached ${maxPendingJobCount}`, {
-          retryAfterSec: BUSY_RETRY_AFTER_SEC,
-        });
+        throw createServerBusyError(`pendingJobCount has reached ${maxPendingJobCount}`);
       }
       pendingJobCount += 1;
       const result = await runJob(workers, job, signal).finally(() => (pendingJobCount -= 1));

@@ -1,0 +1,18 @@
+import { expect, test } from 'vitest';
+import { createClient, getOutcome, sendRequest } from '../../test/test-client';
+import { createTestServer } from '../../test/test-server';
+
+test.each([
+  ['an unknown route', 'GET /unknown', undefined, '404 not_found'],
+  ['a malformed URL', 'PUT /auditions/%zz', '{}', '400 invalid_request'],
+  ['malformed JSON', 'POST /auth/email/request', '{', '400 invalid_request'],
+  ['an empty body', 'POST /auth/email/request', '', '400 invalid_request'],
+  ['a missing field', 'POST /auth/email/request', '{}', '400 invalid_request'],
+  ['an oversized body', 'POST /auth/email/request', ' '.repeat(200_000), '413 too_large'],
+])('answers %s in the error format', async (_description, route, body, expectedOutcome) => {
+  const client = createClient(await createTestServer());
+
+  const response = await sendRequest(client, route, body, { 'content-type': 'application/json' });
+
+  expect(getOutcome(response)).toBe(expectedOutcome);
+});
