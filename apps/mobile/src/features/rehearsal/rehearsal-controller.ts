@@ -1,0 +1,168 @@
+import {
+  createRehearsalState,
+  selectRehearsalSummary,
+  selectRehearsalView,
+  type RehearsalOptions,
+  type RehearsalState,
+  type RehearsalSummary,
+  type RehearsalView,
+} from '@rehearsal-reader/rehearsal-engine';
+import { createStore, type StoreApi } from 'zustand';
+import { shallow } from 'zustand/shallow';
+import type { AppServices } from '../../services/app-services';
+import type { RecognitionOptions } from '../../services/speech-recognizer';
+import { createEngineRunner, type EngineRunner, type UntimedEvent } from './engine-runner';
+import type { ReaderConfiguration } from './reader-configuration';
+import { createRecognitionSupervisor, type RecognitionSupervisor } from './recognition-supervisor';
+
+type ControllerServices = Pick<AppServices, 'audioSession' | 'clock' | 'speechRecognizer' | 'speechSynthesizer'>;
+
+interface ControllerOptions extends Omit<RehearsalOptions, 'settings' | 'cueMode' | 'readerMode'> {
+  /**
+   * - `rehearsal`: the controller sets the audio mode, keeps the microphone open only while the run plays, restarts
+   *   recognition when it ends, and falls back to `tap` cues.
+   * - `recording`: the caller sets the audio mode. Only `prepareAudio` starts recognition and only `stopRun` stops it,
+   *   because either can silence a take. When it ends, the run falls back to `timed` cues.
+   */
+  audioMode: RecognitionOptions['audioMode'];
+  configuration: ReaderConfiguration;
+}
+
+/** Connects the rehearsal engine to the phone's services, for one scene or one take. */
+export class RehearsalController {
+  /** A `cueMode` other than the configured one means that recognition has failed. */
+  readonly viewStore: StoreApi<RehearsalView>;
+  /** The microphone level in dBFS, or null before the first measurement. */
+  readonly levelStore: StoreApi<number | null> = createStore<number | null>(() => null);
+
+  private readonly audioSession: ControllerServices['audioSession'];
+  private readonly audioMode: ControllerOptions['audioMode'];
+  private readonly runner: EngineRunner;
+  private readonly supervisor: RecognitionSupervisor;
+  private configuration: ReaderConfiguration;
+  /** The event to dispatch when the microphone is open. */
+  private pendingEvent: UntimedEvent | null = null;
+
+  constructor(services: ControllerServices, { audioMode, configuration, ...runOptions }: ControllerOptions) {
+    const { settings, cueMode, voiceAssignment } = configuration;
+    const readerMode = voiceAssignment ? 'voice' : 'silent';
+    const initialState = createRehearsalState({ ...runOptions, settings, cueMode, readerMode });
+    const fallbackCueMode = audioMode === 'recording' ? 'timed' : 'tap';
+    this.audioSession = services.audioSession;
+    this.audioMode = audioMode;
+    this.configuration = configuration;
+    this.viewStore = createStore(() => selectRehearsalView(initialState));
+    this.runner = createEngineRunner(services, {
+      initialState,
+      getConfiguration: () => this.configuration,
+      onStateChanged: (state) => this.publishView(state),
+    });
+    this.supervisor = createRecognitionSupervisor(services, {
+      canRestart: audioMode === 'rehearsal',
+      onStarting: () => this.runner.dispatchEvent({ type: 'recognitionRestarted' }),
+      onTranscript: (text) => this.runner.dispatchEvent({ type: 'transcriptChanged', text }),
+      onLevel: (levelDb) => {
+        this.levelStore.setState(levelDb);
+        this.runner.dispatchEvent({ type: 'levelMeasured', levelDb });
+      },
+      onInterrupted: () => this.pauseRun(),
+      onFailed: () => this.runner.dispatchEvent({ type: 'cueModeChanged', cueMode: fallbackCueMode }),
+    });
+  }
+
+  /** Starts recognition if the cue mode is `listening`. Resolves when the microphone is open or has failed to open. */
+  async prepareAudio(): Promise<void> {
+    const { cueMode, locale, contextualStrings } = this.configuration;
+    const isListening = cueMode === 'listening';
+    this.runner.dispatchEvent({ type: 'cueModeChanged', cueMode });
+    if (this.audioMode === 'rehearsal') this.audioSession.setMode(isListening ? 'rehearsal' : 'playback');
+    if (isListening) await this.supervisor.startRecognition({ locale, contextualStrings, audioMode: this.audioMode });
+    else await this.supervisor.stopRecognition();
+  }
+
+  startRun(): void {
+    this.dispatchPlayEvent({ type: 'started' });
+  }
+
+  resumeRun(): void {
+    this.dispatchPlayEvent({ type: 'resumed' });
+  }
+
+  restartRun(): void {
+    this.dispatchPlayEvent({ type: 'restartPressed' });
+  }
+
+  playFromLine(lineIndex: number): void {
+    this.dispatchPlayEvent({ type: 'lineSelected', lineIndex });
+  }
+
+  pauseRun(): void {
+    this.runner.dispatchEvent({ type: 'paused' });
+    this.releaseMicrophone();
+  }
+
+  moveForward(): void {
+    this.runner.dispatchEvent({ type: 'nextPressed' });
+  }
+
+  moveBack(): void {
+    if (this.viewStore.getState().phase === 'paused') this.runner.dispatchEvent({ type: 'backPressed' });
+    else this.dispatchPlayEvent({ type: 'backPressed' });
+  }
+
+  promptLine(): void {
+    this.runner.dispatchEvent({ type: 'linePressed' });
+  }
+
+  /** Not for use during a take: a change of `cueMode` starts or stops recognition. */
+  updateConfiguration(configuration: ReaderConfiguration): void {
+    const { settings, cueMode, voiceAssignment } = configuration;
+    const hasCueModeChanged = cueMode !== this.configuration.cueMode;
+    this.configuration = configuration;
+    this.runner.dispatchEvent({ type: 'readerModeChanged', readerMode: voiceAssignment ? 'voice' : 'silent' });
+    this.runner.dispatchEvent({ type: 'settingsChanged', settings });
+    if (!hasCueModeChanged) return;
+    if (this.isPlaying()) void this.prepareAudio();
+    else this.runner.dispatchEvent({ type: 'cueModeChanged', cueMode });
+  }
+
+  getSummary(): RehearsalSummary {
+    return selectRehearsalSummary(this.runner.getState());
+  }
+
+  /** Ends the run permanently. Resolves when the microphone is closed. */
+  stopRun(): Promise<void> {
+    this.runner.stopRunner();
+    return this.supervisor.stopRecognition();
+  }
+
+  private isPlaying(): boolean {
+    return !['ready', 'paused', 'finished'].includes(this.viewStore.getState().phase);
+  }
+
+  /** A rehearsal opens the microphone before it plays, so that the actor's first words are not lost. */
+  private dispatchPlayEvent(event: UntimedEvent): void {
+    if (this.audioMode === 'recording' || this.isPlaying()) {
+      this.runner.dispatchEvent(event);
+      return;
+    }
+    this.pendingEvent = event;
+    void this.prepareAudio().then(() => {
+      if (this.pendingEvent !== event) return;
+      this.pendingEvent = null;
+      this.runner.dispatchEvent(event);
+    });
+  }
+
+  private publishView(state: RehearsalState): void {
+    const view = selectRehearsalView(state);
+    const previousView = this.viewStore.getState();
+    if (!shallow(view, previousView)) this.viewStore.setState(view);
+    if (view.phase === 'finished' && previousView.phase !== 'finished') this.releaseMicrophone();
+  }
+
+  private releaseMicrophone(): void {
+    this.pendingEvent = null;
+    if (this.audioMode === 'rehearsal') void this.supervisor.stopRecognition();
+  }
+}
