@@ -3,7 +3,12 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import tseslint from 'typescript-eslint';
 
-const UNTYPED_FILES = ['**/*.test.{ts,tsx}', 'apps/{mobile,preview}/test/**', '**/*.{js,cjs,mjs}'];
+const UNTYPED_FILES = [
+  '**/*.test.{ts,tsx}',
+  'apps/{mobile,preview}/test/**',
+  'packages/*/test/**',
+  '**/*.{js,cjs,mjs}',
+];
 const PHONE_FILES = [
   'apps/mobile/index.ts',
   'apps/mobile/src/**',

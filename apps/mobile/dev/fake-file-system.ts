@@ -1,3 +1,4 @@
+import { createMemoryFileAccess } from '@rehearsal-reader/video-export/dev/memory-file-access';
 import type { FileSystem, ReceivedFile } from '../src/services/file-system';
 
 const ROOT_URI = 'file:///files/';
@@ -21,6 +22,7 @@ function getUri(path: string): string {
 
 export function createFakeFileSystem(): FakeFileSystem {
   const bytesByUri = new Map<string, Bytes>();
+  const fileAccess = createMemoryFileAccess(bytesByUri);
   let freeByteCount = DEFAULT_FREE_BYTE_COUNT;
   let receivedFileCount = 0;
 
@@ -45,6 +47,9 @@ export function createFakeFileSystem(): FakeFileSystem {
     storeReceivedFile: ({ uri }, path) => moveUri(uri, getUri(path)),
     moveFile: (sourcePath, destinationPath) => moveUri(getUri(sourcePath), getUri(destinationPath)),
     readBytes: (path) => readUri(getUri(path)),
+    writeText: (path, text) => bytesByUri.set(getUri(path), new TextEncoder().encode(text)),
+    openReader: (path) => fileAccess.openReader(getUri(path)),
+    openWriter: (path) => fileAccess.openWriter(getUri(path)),
     getByteCount: (path) => bytesByUri.get(getUri(path))?.length ?? null,
     // A directory exists implicitly, as the prefix of a path.
     createDirectory: () => undefined,
