@@ -1,4 +1,6 @@
-// SKELETON: replace this file.
-export function PasteScriptScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { ScriptTextForm } from './ScriptTextForm';
+
+export function PasteScriptScreen(): ReactElement {
+  return <ScriptTextForm />;
 }

@@ -3,7 +3,7 @@ import { formatCount } from '../../ui/format-count';
 import { ChoiceRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
 import { Sheet } from '../../ui/Sheet';
-import { countLinesByCharacterId, type Script } from './script';
+import { countLinesByCharacterId, toggleCharacterId, type Script } from './script';
 
 interface MyCharactersSheetProps {
   script: Script;
@@ -15,11 +15,6 @@ export function MyCharactersSheet({ script, onChange, onClose }: MyCharactersShe
   const { characters, lines, myCharacterIds } = script;
   const lineCountByCharacterId = countLinesByCharacterId(lines);
 
-  function toggleCharacter(characterId: string): void {
-    const isMine = myCharacterIds.includes(characterId);
-    onChange(isMine ? myCharacterIds.filter((id) => id !== characterId) : [...myCharacterIds, characterId]);
-  }
-
   return (
     <Sheet title="Who do you play?" onClose={onClose}>
       <Section footnote="Pick more than one if you're reading several roles. The reader plays everyone else.">
@@ -30,7 +25,7 @@ export function MyCharactersSheet({ script, onChange, onClose }: MyCharactersShe
             label={name}
             description={formatCount(lineCountByCharacterId.get(id) ?? 0, 'line')}
             isChecked={myCharacterIds.includes(id)}
-            onPress={() => toggleCharacter(id)}
+            onPress={() => onChange(toggleCharacterId(myCharacterIds, id))}
           />
         ))}
       </Section>

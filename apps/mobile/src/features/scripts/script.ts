@@ -54,6 +54,11 @@ export function listMyCharacterNames({ characters, myCharacterIds }: Script): st
   return characters.filter(({ id }) => myCharacterIds.includes(id)).map(({ name }) => name);
 }
 
+export function toggleCharacterId(characterIds: readonly string[], characterId: string): string[] {
+  const otherIds = characterIds.filter((id) => id !== characterId);
+  return characterIds.includes(characterId) ? otherIds : [...otherIds, characterId];
+}
+
 /** Returns every line when `sceneId` is null or names no scene. */
 export function listSceneLines({ lines, scenes }: Script, sceneId: string | null): ScriptLine[] {
   const scene = scenes.find(({ id }) => id === sceneId);
