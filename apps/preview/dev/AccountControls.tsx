@@ -1,5 +1,10 @@
 import { emailCodeRequestSchema, emailCodeVerificationSchema } from '@rehearsal-reader/contracts';
 import type { FakeServices } from '@rehearsal-reader/mobile/dev/fake-services';
+import {
+  PAYMENT_RESULTS,
+  type FakeStoreBilling,
+  type PaymentResult,
+} from '@rehearsal-reader/mobile/dev/fake-store-billing';
 import { useState, type ReactElement } from 'react';
 import { usePolling } from './use-polling';
 
@@ -25,6 +30,22 @@ async function setSubscriptionDuration(services: FakeServices, durationMs: numbe
   services.appLifecycle.emitResume();
 }
 
+function PaymentControls({ storeBilling }: { storeBilling: FakeStoreBilling }): ReactElement {
+  return (
+    <>
+      <label>
+        Payment result{' '}
+        <select onChange={(event) => storeBilling.setPaymentResult(event.target.value as PaymentResult)}>
+          {PAYMENT_RESULTS.map((paymentResult) => (
+            <option key={paymentResult}>{paymentResult}</option>
+          ))}
+        </select>
+      </label>
+      <button onClick={storeBilling.approvePendingPayment}>Approve pending payment</button>
+    </>
+  );
+}
+
 export function AccountControls({ services }: { services: FakeServices }): ReactElement {
   const [isSignedIn, setIsSignedIn] = useState(false);
   const [emailCode, setEmailCode] = useState<string | null>(null);
@@ -48,6 +69,7 @@ export function AccountControls({ services }: { services: FakeServices }): React
       ) : (
         <output aria-label="Emailed code">{emailCode ?? 'Enter any email address. Its code appears here.'}</output>
       )}
+      <PaymentControls storeBilling={services.storeBilling} />
     </fieldset>
   );
 }

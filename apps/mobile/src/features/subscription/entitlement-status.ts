@@ -2,6 +2,8 @@ import { FREE_IMPORT_LIMIT, type User } from '@rehearsal-reader/contracts';
 
 export interface EntitlementStatus {
   isSubscriber: boolean;
+  /** The cached subscription has expired, and the server has not yet reported whether it renewed. */
+  isRenewalUnknown: boolean;
   remainingFreeImportCount: number;
   canImport: boolean;
 }
@@ -11,5 +13,10 @@ export function calculateEntitlementStatus(user: User, timeMs: number): Entitlem
   const isSubscriber =
     user.isSubscriber && user.entitlementExpiresAt !== null && Date.parse(user.entitlementExpiresAt) > timeMs;
   const remainingFreeImportCount = FREE_IMPORT_LIMIT - user.freeImportsUsed;
-  return { isSubscriber, remainingFreeImportCount, canImport: isSubscriber || remainingFreeImportCount > 0 };
+  return {
+    isSubscriber,
+    isRenewalUnknown: user.isSubscriber && !isSubscriber,
+    remainingFreeImportCount,
+    canImport: isSubscriber || remainingFreeImportCount > 0,
+  };
 }

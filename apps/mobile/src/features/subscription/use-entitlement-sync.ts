@@ -1,18 +1,25 @@
 import { useEffect } from 'react';
-import { fetchAccount } from '../../api/account-api';
-import { useUserScope } from '../../app/user-scope';
-import { useAuthStore } from '../auth/auth-context';
+import { refreshAccount, useAccountScope } from './account-cache';
+import { redeemPurchase, redeemUnfinishedPurchases } from './purchases';
 
-// SKELETON: also resubmit unfinished purchases.
+/** Refreshes the account and redeems the store's purchases at launch, on resume and on reconnection. */
 export function useEntitlementSync(): void {
-  const { api, services } = useUserScope();
-  const authStore = useAuthStore();
+  const scope = useAccountScope();
 
   useEffect(() => {
-    function refreshAccount(): void {
-      fetchAccount(api).then(authStore.getState().updateUser, () => undefined);
+    const { appLifecycle, networkMonitor, storeBilling } = scope.services;
+
+    function syncEntitlement(): void {
+      void refreshAccount(scope);
+      void redeemUnfinishedPurchases(scope);
     }
-    refreshAccount();
-    return services.appLifecycle.subscribeToResume(refreshAccount);
-  }, [api, services, authStore]);
+
+    const unsubscribeFunctions = [
+      storeBilling.subscribeToPurchases((purchase) => void redeemPurchase(scope, purchase)),
+      appLifecycle.subscribeToResume(syncEntitlement),
+      networkMonitor.subscribeToReconnect(syncEntitlement),
+    ];
+    syncEntitlement();
+    return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+  }, [scope]);
 }

@@ -1,40 +1,32 @@
-import { useMemo } from 'react';
-import { useRootNavigation, type PaywallPlacement } from '../../app/routes';
+import { useEffect, useMemo } from 'react';
+import { useRootNavigation } from '../../app/routes';
 import { useServices } from '../../app/services-context';
-import { useAuthStore, useUser } from '../auth/auth-context';
+import { useUserScope } from '../../app/user-scope';
+import { useUser } from '../auth/auth-context';
+import { refreshAccount, useAccountScope } from './account-cache';
+import { createEntitlementService, type EntitlementService } from './entitlement-service';
 import { calculateEntitlementStatus, type EntitlementStatus } from './entitlement-status';
-
-interface EntitlementService {
-  /** The status on which a gate decides. */
-  getStatus: () => Promise<EntitlementStatus>;
-  /** Resolves when the Paywall closes, to true if the user is then a subscriber. */
-  showPaywall: (placement: PaywallPlacement) => Promise<boolean>;
-}
+import { getPaywallCloseSignal } from './paywall-close-signal';
 
 /** The cached status, for display. */
 export function useEntitlementStatus(): EntitlementStatus {
   return calculateEntitlementStatus(useUser(), useServices().clock.getTimeMs());
 }
 
-// SKELETON: complete this service.
+/** Refreshes the account whenever the calling screen gains focus, so that its gate is current without waiting. */
 export function useEntitlementService(): EntitlementService {
-  const { clock } = useServices();
-  const authStore = useAuthStore();
+  const scope = useAccountScope();
+  const closeSignal = getPaywallCloseSignal(useUserScope());
   const navigation = useRootNavigation();
 
-  return useMemo(() => {
-    const readStatus = (): EntitlementStatus =>
-      calculateEntitlementStatus(authStore.getState().credentials!.user, clock.getTimeMs());
-    return {
-      getStatus: () => Promise.resolve(readStatus()),
-      showPaywall: (placement) =>
-        new Promise((resolve) => {
-          const unsubscribe = navigation.addListener('focus', () => {
-            unsubscribe();
-            resolve(readStatus().isSubscriber);
-          });
-          navigation.navigate('Paywall', { placement });
-        }),
-    };
-  }, [authStore, clock, navigation]);
+  useEffect(() => navigation.addListener('focus', () => void refreshAccount(scope)), [navigation, scope]);
+
+  return useMemo(
+    () =>
+      createEntitlementService(scope, (placement) => {
+        navigation.navigate('Paywall', { placement });
+        return closeSignal.waitForClose();
+      }),
+    [scope, closeSignal, navigation],
+  );
 }
