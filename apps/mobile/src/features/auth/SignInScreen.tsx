@@ -1,38 +1,26 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { emailCodeRequestSchema } from '@rehearsal-reader/contracts';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { createApiClient } from '../../api/api-client';
-import { requestEmailCode } from '../../api/auth-api';
-import { getErrorMessage } from '../../api/error-messages';
+import { useStore } from 'zustand';
 import { useServices } from '../../app/services-context';
 import { AppText } from '../../ui/AppText';
+import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
-import { FormTextField } from '../../ui/FormTextField';
 import { Screen } from '../../ui/Screen';
 import { SPACING, useTheme } from '../../ui/theme';
+import { AppleSignIn } from './AppleSignIn';
+import { useAuthStore } from './auth-context';
+import { EmailForm } from './EmailForm';
+import { TOKEN_REJECTION_MESSAGES } from './sign-in-messages';
 import type { SignInScreenProps } from './sign-in-routes';
 
 export function SignInScreen({ navigation }: SignInScreenProps<'SignIn'>): ReactElement {
-  const services = useServices();
+  const { appleAuthenticator } = useServices();
   const { colors } = useTheme();
-  const { control, handleSubmit, setError, formState } = useForm({
-    resolver: zodResolver(emailCodeRequestSchema),
-    defaultValues: { email: '' },
-  });
-
-  const submitEmail = handleSubmit(async ({ email }) => {
-    try {
-      await requestEmailCode(createApiClient(services), email);
-      navigation.navigate('EmailCode', { email });
-    } catch (error) {
-      setError('email', { message: getErrorMessage(error) });
-    }
-  });
+  const rejectionCode = useStore(useAuthStore(), (state) => state.rejectionCode);
 
   return (
     <Screen>
+      {rejectionCode && <Banner message={TOKEN_REJECTION_MESSAGES[rejectionCode]} />}
       <View style={styles.introduction}>
         <AppText variant="display" role="heading">
           Rehearsal Reader
@@ -45,19 +33,9 @@ export function SignInScreen({ navigation }: SignInScreenProps<'SignIn'>): React
         </AppText>
       </View>
       <View style={styles.form}>
-        <FormTextField
-          control={control}
-          name="email"
-          label="Email"
-          placeholder="name@example.com"
-          inputMode="email"
-          autoComplete="email"
-          autoCapitalize="none"
-          autoCorrect={false}
-          returnKeyType="send"
-          onSubmitEditing={() => void submitEmail()}
-        />
-        <Button label="Email me a code" onPress={() => void submitEmail()} isBusy={formState.isSubmitting} />
+        <EmailForm onCodeRequested={(request) => navigation.navigate('EmailCode', request)} />
+        {appleAuthenticator && <AppleSignIn authenticator={appleAuthenticator} />}
+        <Button label="Privacy" variant="plain" onPress={() => navigation.navigate('Privacy')} />
       </View>
     </Screen>
   );

@@ -1,4 +1,21 @@
-// SKELETON: replace this file.
-export function PrivacyScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { AppText } from '../../ui/AppText';
+import { ListRow } from '../../ui/ListRow';
+import { Screen } from '../../ui/Screen';
+import { Section } from '../../ui/Section';
+import { PRIVACY_SECTIONS, PRIVACY_SUMMARY } from './privacy-note';
+
+export function PrivacyScreen(): ReactElement {
+  return (
+    <Screen>
+      <AppText variant="title">{PRIVACY_SUMMARY}</AppText>
+      {PRIVACY_SECTIONS.map(({ title, statements }) => (
+        <Section key={title} title={title}>
+          {statements.map((statement) => (
+            <ListRow key={statement.label} {...statement} />
+          ))}
+        </Section>
+      ))}
+    </Screen>
+  );
 }
