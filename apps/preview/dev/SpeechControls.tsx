@@ -1,27 +1,49 @@
 import type { FakeServices } from '@rehearsal-reader/mobile/dev/fake-services';
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { usePolling } from './use-polling';
 
-/** Rehearse gives this id to the text of the line that the actor is due to say. */
-function readActorLine(): string | null {
-  return document.getElementById('current-actor-line')?.textContent ?? null;
+/** How much the simulated actor says with no further click. A turn can have several lines. */
+type SpeechExtent = 'nothing' | 'turn' | 'script';
+
+/** The app gives this id to the text of the line that the actor is due to say. */
+function findActorLine(): HTMLElement | null {
+  return document.getElementById('current-actor-line');
 }
 
 export function SpeechControls({ services }: { services: FakeServices }): ReactElement {
   const { simulateSpeech } = services.speechRecognizer;
-  const utterance = useStore(services.speechSynthesizer.pendingUtterance);
-  const [actorLine, setActorLine] = useState<string | null>(null);
-  const [isAutomatic, setIsAutomatic] = useState(false);
+  const { pendingUtterance } = services.speechSynthesizer;
+  const utterance = useStore(pendingUtterance);
+  const [isActorDue, setIsActorDue] = useState(false);
+  const [speechExtent, setSpeechExtent] = useState<SpeechExtent>('nothing');
   const [typedText, setTypedText] = useState('');
-  const automaticLineRef = useRef<string | null>(null);
+  const spokenLineRef = useRef<{ element: HTMLElement; text: string } | null>(null);
+  const isAutomatic = speechExtent === 'script';
+
+  // A short utterance can start and finish between two polls.
+  useEffect(
+    () =>
+      pendingUtterance.subscribe(() => {
+        spokenLineRef.current = null;
+        setSpeechExtent((extent) => (extent === 'turn' ? 'nothing' : extent));
+      }),
+    [pendingUtterance],
+  );
 
   usePolling(() => {
-    const currentLine = readActorLine();
-    setActorLine(currentLine);
-    if (!isAutomatic || currentLine === automaticLineRef.current) return;
-    automaticLineRef.current = currentLine;
-    if (currentLine !== null) simulateSpeech(currentLine);
+    const element = findActorLine();
+    setIsActorDue(element !== null);
+    if (!element) {
+      spokenLineRef.current = null;
+      if (speechExtent === 'turn') setSpeechExtent('nothing');
+      return;
+    }
+    const text = element.textContent;
+    const isSpoken = spokenLineRef.current?.element === element && spokenLineRef.current.text === text;
+    if (speechExtent === 'nothing' || isSpoken) return;
+    spokenLineRef.current = { element, text };
+    simulateSpeech(text);
   });
 
   function speakTypedText(): void {
@@ -33,11 +55,11 @@ export function SpeechControls({ services }: { services: FakeServices }): ReactE
     <fieldset>
       <legend>Speech</legend>
       <output aria-label="Reader">{utterance ? `“${utterance.text}”` : 'The reader is silent.'}</output>
-      <button disabled={actorLine === null} onClick={() => simulateSpeech(actorLine ?? '')}>
+      <button disabled={!isActorDue || speechExtent !== 'nothing'} onClick={() => setSpeechExtent('turn')}>
         Say my line
       </button>
       <button onClick={() => simulateSpeech('line')}>Call “line”</button>
-      <button aria-pressed={isAutomatic} onClick={() => setIsAutomatic(!isAutomatic)}>
+      <button aria-pressed={isAutomatic} onClick={() => setSpeechExtent(isAutomatic ? 'nothing' : 'script')}>
         Say all my lines
       </button>
       <form action={speakTypedText}>

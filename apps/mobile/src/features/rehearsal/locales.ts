@@ -1,3 +1,5 @@
+import ISO6391 from 'iso-639-1';
+
 /** Returns the language subtag of a BCP 47 tag: `en` for `en-US`. */
 export function getLanguageCode(locale: string): string {
   return locale.replace(/-.*/, '');
@@ -15,4 +17,12 @@ export function matchLocale(deviceLocale: string, supportedLocales: readonly str
     supportedLocales.find((locale) => getLanguageCode(locale) === languageCode) ??
     deviceLocale
   );
+}
+
+/** Returns text such as "English (GB)", or `locale` itself for a language with no ISO 639-1 code. */
+export function formatLocale(locale: string): string {
+  const languageName = ISO6391.getName(getLanguageCode(locale));
+  if (languageName === '') return locale;
+  const subtags = locale.split('-').slice(1);
+  return subtags.length === 0 ? languageName : `${languageName} (${subtags.join(', ')})`;
 }

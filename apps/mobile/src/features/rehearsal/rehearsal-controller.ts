@@ -81,11 +81,11 @@ export class RehearsalController {
   }
 
   startRun(): void {
-    this.dispatchPlayEvent({ type: 'started' });
+    if (this.viewStore.getState().phase === 'ready') this.dispatchPlayEvent({ type: 'started' });
   }
 
   resumeRun(): void {
-    this.dispatchPlayEvent({ type: 'resumed' });
+    if (this.viewStore.getState().phase === 'paused') this.dispatchPlayEvent({ type: 'resumed' });
   }
 
   restartRun(): void {

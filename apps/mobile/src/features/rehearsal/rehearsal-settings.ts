@@ -1,5 +1,6 @@
 import { DEFAULT_REHEARSAL_SETTINGS } from '@rehearsal-reader/rehearsal-engine';
 import { z } from 'zod';
+import type { Option } from '../../ui/selection';
 import type { SliderRange } from '../../ui/SliderRow';
 
 export const READER_SPEED_RANGE: SliderRange = { min: 0.8, max: 1.3, step: 0.05 };
@@ -20,6 +21,12 @@ export const scriptSettingsSchema = z.object({
 });
 export type ScriptSettings = z.infer<typeof scriptSettingsSchema>;
 export type HideMode = ScriptSettings['hideMode'];
+
+export const HIDE_MODE_OPTIONS: readonly Option<HideMode>[] = [
+  { value: 'show', label: 'Show' },
+  { value: 'first', label: 'First words' },
+  { value: 'hide', label: 'Hide' },
+];
 
 export const readerDefaultsSchema = scriptSettingsSchema
   .pick({ hideMode: true, readerSpeed: true, cuePauseSec: true })

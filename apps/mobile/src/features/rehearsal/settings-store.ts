@@ -1,4 +1,6 @@
+import { useCallback } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
+import { useSaveGuard } from '../../app/use-save-guard';
 import { memoizePerScope, useUserScope, type UserScope } from '../../app/user-scope';
 import { getRehearsalRecords } from './rehearsal-records';
 import {
@@ -54,4 +56,18 @@ export function useSettingsStore<Selection>(selectValue: (state: SettingsState) 
 
 export function useScriptSettings(scriptId: string): ScriptSettings {
   return useSettingsStore((state) => state.getScriptSettings(scriptId));
+}
+
+/** Returns a function that saves changes to a script's settings, and tells the user if that fails. */
+export function useScriptSettingsUpdate(scriptId: string): (changes: Partial<ScriptSettings>) => boolean {
+  const guardSave = useSaveGuard();
+  const updateScriptSettings = useSettingsStore((state) => state.updateScriptSettings);
+  return (changes) => guardSave(() => updateScriptSettings(scriptId, changes));
+}
+
+/** Returns a function that saves changes to the reader defaults, and tells the user if that fails. */
+export function useReaderDefaultsUpdate(): (changes: Partial<ReaderDefaults>) => boolean {
+  const guardSave = useSaveGuard();
+  const updateReaderDefaults = useSettingsStore((state) => state.updateReaderDefaults);
+  return useCallback((changes) => guardSave(() => updateReaderDefaults(changes)), [guardSave, updateReaderDefaults]);
 }

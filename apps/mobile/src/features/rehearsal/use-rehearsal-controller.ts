@@ -1,0 +1,41 @@
+import { useEffect, useState } from 'react';
+import { useServices } from '../../app/services-context';
+import type { ScriptLine } from '../scripts/script';
+import type { ReaderConfiguration } from './reader-configuration';
+import { RehearsalController } from './rehearsal-controller';
+
+interface RehearsalRunOptions {
+  /** Read once, like `myCharacterIds`. Remount the component to change either. */
+  lines: readonly ScriptLine[];
+  myCharacterIds: readonly string[];
+  configuration: ReaderConfiguration;
+  /** The run starts when this is first true, and pauses whenever it becomes false. */
+  isVisible: boolean;
+}
+
+/** Runs a rehearsal while the calling component is mounted. A call or the app's move to the background pauses it. */
+export function useRehearsalController({ isVisible, ...runOptions }: RehearsalRunOptions): RehearsalController {
+  const services = useServices();
+  const [controller] = useState(() => new RehearsalController(services, { ...runOptions, audioMode: 'rehearsal' }));
+  const { configuration } = runOptions;
+
+  useEffect(() => controller.updateConfiguration(configuration), [controller, configuration]);
+
+  useEffect(() => {
+    if (!isVisible) return;
+    const pauseRun = (): void => controller.pauseRun();
+    const releaseWakeLock = services.wakeLock.acquireLock();
+    const unsubscribeFromBackground = services.appLifecycle.subscribeToBackground(pauseRun);
+    const unsubscribeFromInterruptions = services.audioSession.subscribeToInterruptions(pauseRun);
+    controller.startRun();
+
+    return () => {
+      pauseRun();
+      unsubscribeFromInterruptions();
+      unsubscribeFromBackground();
+      releaseWakeLock();
+    };
+  }, [controller, isVisible, services]);
+
+  return controller;
+}
