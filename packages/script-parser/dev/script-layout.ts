@@ -113,17 +113,15 @@ export function layOutScript(
   const rowsPerPage = Math.floor((BODY_BOTTOM - BODY_TOP) / rowHeight);
   const rows = elements.flatMap((element) => [[], ...formatElement(element, format)]).slice(1);
   return Array.from({ length: Math.ceil(rows.length / rowsPerPage) }, (_, pageIndex) => ({
-    texts: rows
-      .slice(pageIndex * rowsPerPage, (pageIndex + 1) * rowsPerPage)
-      .flatMap((cells, rowIndex) =>
-        cells.map(({ indent, text }) => ({
-          text,
-          x: leftMargin + indent * CHARACTER_WIDTH_EM * fontSize,
-          y: BODY_TOP + rowIndex * rowHeight,
-          font,
-          fontSize,
-        })),
-      ),
+    texts: rows.slice(pageIndex * rowsPerPage, (pageIndex + 1) * rowsPerPage).flatMap((cells, rowIndex) =>
+      cells.map(({ indent, text }) => ({
+        text,
+        x: leftMargin + indent * CHARACTER_WIDTH_EM * fontSize,
+        y: BODY_TOP + rowIndex * rowHeight,
+        font,
+        fontSize,
+      })),
+    ),
   }));
 }
 

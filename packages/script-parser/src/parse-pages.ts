@@ -9,6 +9,7 @@ import { createScriptBody } from './layout/script-body';
 import { applyMarks } from './marks/apply-marks';
 import { extractMarks } from './marks/extract-marks';
 import type { PositionedPage } from './positioned-text';
+import { markDetachedRows } from './rows/detached-rows';
 import { removeMarginSymbols } from './rows/margin-symbols';
 import { removeRunningRows } from './rows/running-rows';
 import { groupRows, insertNotes, type TextRow } from './rows/text-row';
@@ -25,7 +26,9 @@ interface ParsePagesOptions {
 function readRows(pages: readonly PositionedPage[]): TextRow[] {
   const printedRowsByPage = removeWatermarks(pages).map(groupRows);
   const rowsByPage = applyReadingOrder(removeRunningRows(printedRowsByPage, pages).map(removeMarginSymbols));
-  return pages.flatMap((page, pageIndex) => insertNotes(rowsByPage[pageIndex] ?? [], page, pageIndex));
+  return pages.flatMap((page, pageIndex) =>
+    insertNotes(markDetachedRows(rowsByPage[pageIndex] ?? [], page), page, pageIndex),
+  );
 }
 
 /** The pipeline that all inputs share. The spans of `markedPages` are phrases (see `mergePhrases`). */

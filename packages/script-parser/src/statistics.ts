@@ -60,17 +60,30 @@ export function findWeightedMode<Item, Key>(
   getKey: (item: Item) => Key,
   getWeight: (item: Item) => number,
 ): Key | undefined {
-  return findMaxBy(groupBy(items, getKey), ([, group]) => sumBy(group, getWeight))?.[0];
+  const weightsByKey = new Map<Key, number>();
+  for (const item of items) {
+    const key = getKey(item);
+    weightsByKey.set(key, (weightsByKey.get(key) ?? 0) + getWeight(item));
+  }
+  return findMaxBy(weightsByKey, ([, weight]) => weight)?.[0];
 }
 
 /** `quantile` is 0 for the minimum, 0.5 for the median and 1 for the maximum. */
-export function findQuantile(values: readonly number[], quantile: number): number | undefined {
-  return Float64Array.from(values).sort()[Math.floor(quantile * (values.length - 1))];
+export function findQuantile<Item>(
+  items: readonly Item[],
+  quantile: number,
+  getValue: (item: Item) => number,
+): number | undefined {
+  return new Float64Array(items.map(getValue)).sort()[Math.floor(quantile * (items.length - 1))];
+}
+
+export function findMedian(values: readonly number[]): number | undefined {
+  return findQuantile(values, 0.5, (value) => value);
 }
 
 /** Returns the median of the densest window of `values` that is at most `windowWidth` wide. */
 export function findMode(values: readonly number[], windowWidth: number): number | undefined {
-  const sortedValues = Float64Array.from(values).sort();
+  const sortedValues = new Float64Array(values).sort();
   let mode: number | undefined;
   let maxCount = 0;
   let startIndex = 0;

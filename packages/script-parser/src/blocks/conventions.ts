@@ -64,10 +64,7 @@ function inferSpeechRight(sections: readonly Section[]): number | undefined {
     return secondRow && continuesSentence(label.speechRow, secondRow);
   });
   if (wrappedSections.length === 0) return undefined;
-  return findQuantile(
-    sections.map(({ label }) => label.speechRow.right),
-    0.98,
-  );
+  return findQuantile(sections, 0.98, ({ label }) => label.speechRow.right);
 }
 
 export function inferConventions(sections: readonly Section[], body: ScriptBody): Conventions {

@@ -78,10 +78,12 @@ function continuesParagraph(previousRow: TextRow, row: TextRow, context: SpeechC
 function resumesSpeech(previousRow: TextRow, row: TextRow, isAfterSpeech: boolean, context: SpeechContext): boolean {
   const { section, conventions } = context;
   const isAtSpeechIndent = isAligned(row.left, section.speechLeft, row.fontSize);
-  if (!isAtSpeechIndent || isProductionCue(row.text) || section.label.row.role === 'dualLabel') return false;
-  if (isAfterSpeech && continuesSentence(previousRow, row)) return true;
-
   const isAfterPageBreak = isAfterSpeech && getRowGap(previousRow, row) === undefined;
+  if (isProductionCue(row.text) || section.label.row.role === 'dualLabel') return false;
+  // Facing pages have different margins, and centered rows have no common indent.
+  if (isAfterSpeech && continuesSentence(previousRow, row)) return isAtSpeechIndent || isAfterPageBreak;
+  if (!isAtSpeechIndent) return false;
+
   if (switchesToCapitals(row, section)) return false;
   if (isScreenplaySpeech(context)) return true;
   if (switchesToItalics(row, section) || isNarration(row.text, conventions.characters)) return false;

@@ -1,7 +1,7 @@
 import { getCenterX, type TextSpan } from '../positioned-text';
-import { filterRowSpans, isSingleSpaced, type TextRow } from '../rows/text-row';
+import { convertToAside, filterRowSpans, isSingleSpaced, type TextRow } from '../rows/text-row';
 import { getFraction, groupAdjacent } from '../statistics';
-import { crossesGutter, findGutter, listTabStops } from './gutter';
+import { crossesGutter, findGutter, listCellLefts } from './gutter';
 
 /** The horizontal extent of the column that holds the dialogue. */
 export interface AudioColumn {
@@ -10,8 +10,9 @@ export interface AudioColumn {
 }
 
 const AUDIO_HEADING =
-  /^(?:audio|sound|dialog(?:ue)?|copy|script|narration|voice[- ]?over|vo|what we hear)\b[^.!?]{0,20}$/i;
-const VIDEO_HEADING = /^(?:video|visuals?|vision|picture|action|images?|shots?|what we see)\b[^.!?]{0,20}$/i;
+  /^(?:audio|sound|dialog(?:ue)?|copy|script|narration|voice[- ]?over|vo|(?:(?:what )?we )?hear)\b[^.!?]{0,20}$/i;
+const VIDEO_HEADING =
+  /^(?:video|visuals?|vision|picture|action|images?|shots?|on[- ]screen|(?:(?:what )?we )?see)\b[^.!?]{0,20}$/i;
 const MAX_CROSSING_ROW_FRACTION = 0.1;
 
 export function isTableHeader({ text }: TextRow): boolean {
@@ -22,7 +23,7 @@ export function isTableHeader({ text }: TextRow): boolean {
 
 /** Headings can be centered, so the column's edges come from the text of `bodyRows`. */
 export function findAudioColumn(headerRow: TextRow, bodyRows: readonly TextRow[]): AudioColumn {
-  const leftEdges = bodyRows.flatMap((row) => [row.left, ...listTabStops(row)]);
+  const leftEdges = bodyRows.flatMap(listCellLefts);
   const findGutterBetween = (
     leftHeading: TextSpan | undefined,
     rightHeading: TextSpan | undefined,
@@ -52,8 +53,4 @@ export function orderTableRows(rows: readonly TextRow[], audioColumn: AudioColum
   return [...groupAdjacent(videoRows, isSingleSpaced), ...groupAdjacent(audioRows, isSingleSpaced)]
     .sort(([first], [second]) => Math.round((first.baseline - second.baseline) / first.fontSize))
     .flat();
-}
-
-export function convertToAside(row: TextRow): TextRow {
-  return { ...row, role: 'aside' };
 }

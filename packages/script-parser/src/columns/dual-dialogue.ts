@@ -1,7 +1,7 @@
 import { filterRowSpans, isSingleSpaced, type TextRow } from '../rows/text-row';
-import { groupAdjacent } from '../statistics';
+import { findQuantile, groupAdjacent } from '../statistics';
 import { parseStandaloneLabel } from '../syntax/speaker-label';
-import { splitColumns } from './gutter';
+import { listCellLefts, splitColumns } from './gutter';
 
 /** Returns the x coordinate halfway between the starts of two speaker labels that fill `row`. */
 export function findDualLabelBoundary(row: TextRow): number | undefined {
@@ -16,7 +16,9 @@ export function findDualLabelBoundary(row: TextRow): number | undefined {
 function orderParagraph(rows: TextRow[]): TextRow[] {
   const boundary = rows[0] && findDualLabelBoundary(rows[0]);
   if (boundary === undefined) return rows;
-  const columns = splitColumns(rows, boundary);
+  // The left speech can extend past `boundary`, so the right column starts at its own leftmost cell.
+  const rightCellLefts = rows.flatMap(listCellLefts).filter((left) => left >= boundary);
+  const columns = splitColumns(rows, findQuantile(rightCellLefts, 0, (left) => left) ?? boundary);
   if (columns.some((column) => column.length < 2)) return rows;
   // "MARA <tab> STOP IT" also looks like two labels, but the rows below it start with labels too.
   if (columns[0].every((row) => parseStandaloneLabel(row.text)?.isUpperCase && row.left === rows[0]?.left)) return rows;

@@ -1,5 +1,5 @@
 import { filterRowSpans, type TextRow } from '../rows/text-row';
-import { getSeparator } from '../spans/phrases';
+import { getSeparator, MAX_SPACE_WIDTH_EM } from '../spans/phrases';
 import { findMode } from '../statistics';
 
 // In points.
@@ -9,6 +9,13 @@ const EDGE_TOLERANCE = 3;
 export function listTabStops({ spans }: TextRow): number[] {
   return spans
     .filter((span, index) => index > 0 && getSeparator(spans[index - 1] ?? span, span) === '\t')
+    .map((span) => span.left);
+}
+
+/** Returns the left edge of `row` and of each span that follows a gap wider than a space. */
+export function listCellLefts({ spans, fontSize }: TextRow): number[] {
+  return spans
+    .filter((span, index) => span.left - (spans[index - 1]?.right ?? -Infinity) >= MAX_SPACE_WIDTH_EM * fontSize)
     .map((span) => span.left);
 }
 

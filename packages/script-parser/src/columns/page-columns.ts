@@ -20,12 +20,7 @@ function countLabels(rows: readonly TextRow[]): number {
 }
 
 function findLeftEdge(rows: readonly TextRow[]): number {
-  return (
-    findQuantile(
-      rows.map((row) => row.left),
-      0,
-    ) ?? 0
-  );
+  return findQuantile(rows, 0, (row) => row.left) ?? 0;
 }
 
 function orderColumns(rows: readonly TextRow[], gutter: number): TextRow[] | undefined {
@@ -52,7 +47,8 @@ export function orderPageColumns(rows: readonly TextRow[]): TextRow[] | undefine
   const tabStops = rows.filter((row) => row.spans.length > 1).flatMap(listTabStops);
   if (tabStops.length < MIN_SHARED_ROW_COUNT) return undefined;
   // The right column starts at its most common indent or, if it has several, at its smallest.
-  const gutters = [findGutter(tabStops), findGutter([findQuantile(tabStops, 0) ?? 0])].filter((x) => x !== undefined);
+  const firstTabStop = findQuantile(tabStops, 0, (x) => x) ?? 0;
+  const gutters = [findGutter(tabStops), findGutter([firstTabStop])].filter((x) => x !== undefined);
   const gutter = findMaxBy(gutters, (x) => getFraction(rows, (row) => !crossesGutter(row, x))) ?? 0;
 
   const sections = groupAdjacent(

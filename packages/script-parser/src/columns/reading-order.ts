@@ -1,12 +1,5 @@
-import type { TextRow } from '../rows/text-row';
-import {
-  continuesTable,
-  convertToAside,
-  findAudioColumn,
-  isTableHeader,
-  orderTableRows,
-  type AudioColumn,
-} from './audio-video-table';
+import { convertToAside, type TextRow } from '../rows/text-row';
+import { continuesTable, findAudioColumn, isTableHeader, orderTableRows, type AudioColumn } from './audio-video-table';
 import { orderDualDialogue } from './dual-dialogue';
 import { orderPageColumns } from './page-columns';
 

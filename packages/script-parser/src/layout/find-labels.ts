@@ -1,8 +1,9 @@
 import { findMaxBy, groupBy } from '../statistics';
 import { isConversation, isShortScene, scoreFormat } from './dialogue-evidence';
 import { removeCastList, removeFields, trimFrontAndBackMatter } from './front-matter';
-import { collectCharacters, filterRecurring, findLabelCandidates, type LabelCandidate } from './label-candidates';
-import { inferLabelLayout, isIrregularLabel, isLayoutVariant, matchesLayout, type LabelLayout } from './label-layout';
+import { findIrregularLabels } from './irregular-labels';
+import { filterRecurring, findLabelCandidates, type LabelCandidate } from './label-candidates';
+import { inferLabelLayout, matchesLayout, type LabelLayout } from './label-layout';
 import { unifyMisreadNames } from './misread-names';
 import type { ScriptBody } from './script-body';
 
@@ -29,22 +30,8 @@ function findBestHypothesis(
       isConversation(labels) || (allowShortScene && isShortScene(labels, fieldCount, body.hasScriptElements));
     return isDialogue ? [{ layout, labels }] : [];
   });
-  return findMaxBy(hypotheses, ({ labels }) => scoreFormat(labels));
-}
-
-/** Returns the labels that depart from the layout, as they do in a script that was typed without a template. */
-function findIrregularLabels(candidates: readonly LabelCandidate[], { layout, labels }: Hypothesis): LabelCandidate[] {
-  const characters = collectCharacters(labels);
-  const labelRows = new Set(labels.map((label) => label.row));
-  const firstRowIndex = labels[0]?.rowIndex ?? 0;
-  const lastRowIndex = labels.at(-1)?.rowIndex ?? 0;
-  return candidates.filter((candidate) => {
-    const { row, rowIndex, speechRow, character, isPunctuated } = candidate;
-    if (labelRows.has(row) || labelRows.has(speechRow)) return false;
-    if (characters.has(character))
-      return (isPunctuated || rowIndex > firstRowIndex) && isIrregularLabel(candidate, layout);
-    return rowIndex > firstRowIndex && rowIndex < lastRowIndex && isLayoutVariant(candidate, layout);
-  });
+  const conversations = hypotheses.filter(({ labels }) => isConversation(labels));
+  return findMaxBy(conversations.length > 0 ? conversations : hypotheses, ({ labels }) => scoreFormat(labels));
 }
 
 /** Resolves the labels that share a row, or where one is on the row at which the other's speech must start. */
@@ -74,7 +61,11 @@ export function findLabels(body: ScriptBody): LabelCandidate[] {
   for (let layoutIndex = 0; layoutIndex < MAX_LAYOUT_COUNT; layoutIndex++) {
     const hypothesis = findBestHypothesis(candidates, body, layoutIndex === 0);
     if (!hypothesis) break;
-    for (const label of [...hypothesis.labels, ...findIrregularLabels(candidates, hypothesis)]) labels.add(label);
+    for (const label of [
+      ...hypothesis.labels,
+      ...findIrregularLabels(candidates, hypothesis.labels, hypothesis.layout),
+    ])
+      labels.add(label);
     const explainedPageIndexes = new Set(hypothesis.labels.map((label) => label.row.pageIndex));
     candidates = candidates.filter((candidate) => !explainedPageIndexes.has(candidate.row.pageIndex));
   }

@@ -11,6 +11,8 @@ export interface LabelCandidate extends SpeakerLabel {
   rowIndex: number;
   /** Labels that are typed alike have the same format. */
   format: string;
+  /** A tab or a change of style separates the label from its speech. */
+  isSetApart: boolean;
   /** The row on which the speech would start. */
   speechRow: TextRow;
   /** The distance to the next row, or undefined at the end of a page. */
@@ -41,11 +43,30 @@ export function collectCharacters(labels: readonly SpeakerLabel[]): Set<string> 
   return new Set(labels.map((label) => label.character));
 }
 
-function getFormat({ separator, isInline, isUpperCase }: SpeakerLabel, isRecognized: boolean): string {
+/** With `ignoresCase`, labels in mixed case have the format of those in capitals. */
+function getFormat({ separator, isInline, isUpperCase }: SpeakerLabel, ignoresCase: boolean): string {
   if (separator === 'colon') return separator;
-  if (!isInline) return `standalone ${separator} ${isUpperCase ? 'upper' : 'mixed'}`;
-  // A long name narrows the tab after it to a space, and OCR reads small capitals in any case.
-  return `inline ${separator === 'none' ? 'tab' : separator} ${isUpperCase || isRecognized ? 'upper' : 'mixed'}`;
+  const letterCase = isUpperCase || ignoresCase ? 'upper' : 'mixed';
+  if (!isInline) return `standalone ${separator} ${letterCase}`;
+  // A long name narrows the tab after it to a space.
+  return `inline ${separator === 'none' ? 'tab' : separator} ${letterCase}`;
+}
+
+function isLabelSetApart({ isInline, endOffset }: SpeakerLabel, row: TextRow, speechRow: TextRow): boolean {
+  if (isInline && row.text[endOffset - 1] === '\t') return true;
+  const labelStyle = row.spans[0].style;
+  const speechStyle = speechRow.spans.at(-1)?.style ?? labelStyle;
+  // An italic row above upright text is a direction.
+  return (
+    (labelStyle.isBold && !speechStyle.isBold) ||
+    (isInline && labelStyle.isItalic && !speechStyle.isItalic) ||
+    hasSmallCapitals(row)
+  );
+}
+
+/** Small capitals are often capitals in a smaller size, after a full-size initial. */
+function hasSmallCapitals({ spans: [initial, rest] }: TextRow): boolean {
+  return initial.text.length === 1 && rest !== undefined && rest.style.fontSize < initial.style.fontSize;
 }
 
 function findSpeechRowIndex({ rows, bracketedRows }: ScriptBody, labelIndex: number): number | undefined {
@@ -85,10 +106,13 @@ export function findLabelCandidates(body: ScriptBody): LabelCandidate[] {
       const nextRow = rows[rowIndex + 1];
       const startsParagraph =
         !previousRow || !isAdjacent(previousRow, row, typography) || isSceneBoundary(previousRow.text);
+      const isSetApart = isLabelSetApart(label, row, speechRow);
       candidates.push({
         row,
         rowIndex,
-        format: getFormat(label, isRecognized),
+        // OCR reads small capitals in any case.
+        format: getFormat(label, isSetApart || (isRecognized && label.isInline)),
+        isSetApart,
         speechRow,
         gapBelow: nextRow && getRowGap(row, nextRow),
         startsParagraph,

@@ -1,5 +1,5 @@
 import { getCenterX } from '../positioned-text';
-import { findMode, findQuantile, getFraction } from '../statistics';
+import { findMedian, findMode, getFraction } from '../statistics';
 import { collectCharacters, filterRecurring, hasWeakFormat, type LabelCandidate } from './label-candidates';
 import { isAligned } from './typography';
 
@@ -12,6 +12,7 @@ export interface LabelLayout {
   /** Labels are indented further than their speeches, as in a screenplay. */
   isIndented: boolean;
   isUpperCase: boolean;
+  hasWeakFormat: boolean;
   hasInlineLabels: boolean;
   separator: LabelCandidate['separator'] | undefined;
   startsParagraph: boolean;
@@ -24,7 +25,6 @@ const MIN_CONVENTION_FRACTION = 0.8;
 // Capitalized action rows can outnumber the labels of a screenplay, but they are never indented.
 const MIN_INDENTED_FRACTION = 0.3;
 const MAX_GAP_RATIO = 1.4;
-const UNCLOSED_BRACKET = /^[([][^)\]]*$/;
 
 export function isIndentedLabel({ row, speechRow }: LabelCandidate): boolean {
   return row.left > speechRow.left + row.fontSize;
@@ -42,11 +42,9 @@ export function inferLabelLayout(candidates: readonly LabelCandidate[]): LabelLa
     labelLeft: findPosition(({ row }) => row.left),
     labelCenter: findPosition(({ row }) => getCenterX(row)),
     speechLeft: findPosition(({ speechRow }) => speechRow.left),
-    gapBelowLabel: findQuantile(
-      sample.flatMap(({ gapBelow }) => gapBelow ?? []),
-      0.5,
-    ),
+    gapBelowLabel: findMedian(sample.flatMap(({ gapBelow }) => gapBelow ?? [])),
     isIndented,
+    hasWeakFormat: sample.every(hasWeakFormat),
     hasInlineLabels: sample.some((label) => label.isInline),
     separator: sample[0]?.separator,
     isUpperCase: sample.length > 2 && getFraction(sample, (label) => label.isUpperCase) >= MIN_CONVENTION_FRACTION,
@@ -56,14 +54,20 @@ export function inferLabelLayout(candidates: readonly LabelCandidate[]): LabelLa
   };
 }
 
-function hasUsualGap({ gapBelow }: LabelCandidate, { gapBelowLabel }: LabelLayout): boolean {
+export function hasUsualGap({ gapBelow }: LabelCandidate, { gapBelowLabel }: LabelLayout): boolean {
   return gapBelow === undefined || gapBelowLabel === undefined || gapBelow <= MAX_GAP_RATIO * gapBelowLabel;
+}
+
+/** Returns whether label and speech are displaced together, as they are on a photocopied page. */
+export function isShifted({ row, speechRow }: LabelCandidate, { labelLeft = 0, speechLeft = 0 }: LabelLayout): boolean {
+  return isAligned(row.left - speechRow.left, labelLeft - speechLeft, row.fontSize);
 }
 
 function matchesInlineLayout(candidate: LabelCandidate, layout: LabelLayout): boolean {
   const { row, character, isUpperCase, startsParagraph, followsOpenSentence } = candidate;
   const isAtLabelIndent = isAligned(row.left, layout.labelLeft, row.fontSize);
-  if (isUpperCase && !hasWeakFormat(candidate)) return isAtLabelIndent || !followsOpenSentence;
+  if ((isUpperCase && !hasWeakFormat(candidate)) || (candidate.isSetApart && !layout.isUpperCase))
+    return isAtLabelIndent || !followsOpenSentence;
   if (!isAtLabelIndent) return false;
   if (layout.recurringCharacters.has(character) && !hasWeakFormat(candidate)) return true;
   if (layout.isUpperCase && !isUpperCase) return false;
@@ -72,6 +76,7 @@ function matchesInlineLayout(candidate: LabelCandidate, layout: LabelLayout): bo
 
 function matchesStandaloneLayout(candidate: LabelCandidate, layout: LabelLayout): boolean {
   const { row, speechRow } = candidate;
+  if (layout.isUpperCase && hasWeakFormat(candidate)) return false;
   const { labelLeft = 0, speechLeft = 0 } = layout;
   const isCentered = isAligned(getCenterX(row), layout.labelCenter, row.fontSize);
   const isLabelAligned = isCentered || isAligned(row.left, labelLeft, row.fontSize);
@@ -86,52 +91,12 @@ function matchesStandaloneLayout(candidate: LabelCandidate, layout: LabelLayout)
     );
   }
   if (isSpeechAligned && isIndentedLabel(candidate)) return hasUsualGap(candidate, layout);
-  // A photocopied page is shifted as a whole, and some plays center their speeches too.
-  const isShifted = isAligned(row.left - speechRow.left, labelLeft - speechLeft, row.fontSize);
+  // Some plays center their speeches too.
   const isSpeechCentered = isCentered && isAligned(getCenterX(speechRow), layout.labelCenter, row.fontSize);
-  return (isShifted || isSpeechCentered) && candidate.isPunctuated && hasUsualGap(candidate, layout);
+  return (isShifted(candidate, layout) || isSpeechCentered) && candidate.isPunctuated && hasUsualGap(candidate, layout);
 }
 
 /** Returns whether `candidate`, which has the layout's format, is positioned like its labels. */
 export function matchesLayout(candidate: LabelCandidate, layout: LabelLayout): boolean {
   return candidate.isInline ? matchesInlineLayout(candidate, layout) : matchesStandaloneLayout(candidate, layout);
-}
-
-/** Returns whether `candidate`, which names a known character, is a label despite an unusual format or position. */
-export function isIrregularLabel(candidate: LabelCandidate, layout: LabelLayout): boolean {
-  const { row, isInline, separator, followsOpenSentence } = candidate;
-  const isAtLabelIndent = isAligned(row.left, layout.labelLeft, row.fontSize);
-  if (layout.isIndented) {
-    // Elsewhere, a name is the subject of an action or a word of a speech.
-    const isRightOfSpeech = row.left > (layout.speechLeft ?? 0) + row.fontSize;
-    return (
-      !isInline &&
-      isRightOfSpeech &&
-      (candidate.isUpperCase || isAtLabelIndent) &&
-      (isIndentedLabel(candidate) || hasUsualGap(candidate, layout))
-    );
-  }
-  if (hasWeakFormat(candidate)) {
-    // The separator of an inline label follows its parenthetical, which can wrap to the next row.
-    const isComplete =
-      !isInline || (layout.hasInlineLabels && UNCLOSED_BRACKET.test(row.text.slice(candidate.endOffset)));
-    return isComplete && separator === 'none' && isAtLabelIndent && !followsOpenSentence;
-  }
-  if (isAtLabelIndent) return !followsOpenSentence || separator !== 'period';
-  return !followsOpenSentence && (isInline || isAligned(candidate.speechRow.left, layout.speechLeft, row.fontSize));
-}
-
-/** Returns whether `candidate` differs from the layout only in being inline or not. Verse plays mix the two. */
-export function isLayoutVariant(candidate: LabelCandidate, layout: LabelLayout): boolean {
-  const { row, separator, isPunctuated, followsOpenSentence } = candidate;
-  if (
-    layout.isIndented ||
-    !layout.isUpperCase ||
-    hasWeakFormat(candidate) ||
-    candidate.isInline === layout.hasInlineLabels
-  )
-    return false;
-  const isSameSeparator =
-    separator === layout.separator || [separator, layout.separator].every((type) => type === 'tab' || type === 'none');
-  return isSameSeparator && isPunctuated && !followsOpenSentence && isAligned(row.left, layout.labelLeft, row.fontSize);
 }

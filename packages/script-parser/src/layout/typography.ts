@@ -1,5 +1,5 @@
 import { getRowGap, isSingleSpaced, type TextRow } from '../rows/text-row';
-import { findMode, findQuantile, getFraction } from '../statistics';
+import { findMedian, findMode, findQuantile, getFraction } from '../statistics';
 import { endsSentence, startsInLowerCase } from '../syntax/text-patterns';
 
 /** Measurements of a document that do not depend on what its rows mean. Lengths are in points. */
@@ -52,17 +52,9 @@ export function measureTypography(rows: readonly TextRow[]): Typography {
     (right) => Math.abs(right - commonRight) <= JUSTIFICATION_TOLERANCE,
   );
   return {
-    leftMargin:
-      findQuantile(
-        rows.map((row) => row.left),
-        0.03,
-      ) ?? 0,
-    rightMargin:
-      findQuantile(
-        rows.map((row) => row.right),
-        0.98,
-      ) ?? 0,
-    lineSpacing: findQuantile(wrapGaps, 0.5),
+    leftMargin: findQuantile(rows, 0.03, (row) => row.left) ?? 0,
+    rightMargin: findQuantile(rows, 0.98, (row) => row.right) ?? 0,
+    lineSpacing: findMedian(wrapGaps),
     isJustified: wrapRights.length >= MIN_JUSTIFIED_ROW_COUNT && justifiedFraction >= MIN_JUSTIFIED_ROW_FRACTION,
   };
 }

@@ -6,6 +6,7 @@ import { endsSentence } from '../syntax/text-patterns';
 import { findCrossedOutRows } from './cross-outs';
 import type { Mark } from './extract-marks';
 import { findFyiRanges, findPerformedRanges, findRangeIndex } from './marked-ranges';
+import { isHorizontal } from './strike-through';
 
 export interface MarkedBlock extends Block {
   isExcluded: boolean;
@@ -19,6 +20,9 @@ export function applyMarks(
   marks: readonly Mark[],
   pages: readonly PositionedPage[],
 ): MarkedBlock[] {
+  if (marks.length === 0 && pages.every((page) => page.strokes.every(isHorizontal))) {
+    return blocks.map(({ label, rows }) => ({ label, rows, isExcluded: false, rangeIndex: undefined }));
+  }
   const rows = new Set(blocks.flatMap((block) => (block.label ? [block.label.row, ...block.rows] : block.rows)));
   const crossedOutRows = findCrossedOutRows([...rows], pages);
   const speechRows = blocks.flatMap((block) => (block.label ? block.rows : []));

@@ -1,4 +1,4 @@
-import { getMiddleY, type PositionedPage, type Stroke } from '../positioned-text';
+import type { PositionedPage, Stroke } from '../positioned-text';
 import type { TextRow } from '../rows/text-row';
 import { groupBy } from '../statistics';
 import { isHorizontal } from './strike-through';
@@ -21,9 +21,13 @@ function findRowsUnderStroke({ start, end }: Stroke, pageRows: readonly TextRow[
       baseline - fontSize / 2 <= Math.max(start.y, end.y) &&
       spans.some((span) => span.right > left - HORIZONTAL_TOLERANCE && span.left < right + HORIZONTAL_TOLERANCE),
   );
+  const getX = (y: number): number => start.x + ((y - start.y) / (end.y - start.y)) * (end.x - start.x);
   const intersectedRows = coveredRows.filter(({ baseline, fontSize, spans }) => {
-    const x = start.x + ((getMiddleY(baseline, fontSize) - start.y) / (end.y - start.y)) * (end.x - start.x);
-    return spans.some((span) => x > span.left + fontSize / 2 && x < span.right - fontSize / 2);
+    const crossingXs = [getX(baseline), getX(baseline - fontSize / 2)];
+    return spans.some(
+      (span) =>
+        Math.max(...crossingXs) > span.left + fontSize / 2 && Math.min(...crossingXs) < span.right - fontSize / 2,
+    );
   });
   const minRowCount = right - left >= MIN_SINGLE_ROW_STROKE_WIDTH ? 1 : MIN_INTERSECTED_ROW_COUNT;
   return intersectedRows.length >= minRowCount ? coveredRows : [];

@@ -1,6 +1,6 @@
 import { getMiddleY, isInPageMargin, type PositionedPage, type TextSpan } from '../positioned-text';
 import { isUpperCase } from '../syntax/text-patterns';
-import { isDecorated, parseMarkWording, type MarkType } from './mark-wording';
+import { isDecorated, parseMarkWording, type MarkType, type MarkWording } from './mark-wording';
 import { findOverlaySpans, isBesideScript, isIsolated, isMarginNote } from './overlays';
 
 export interface Mark {
@@ -14,21 +14,26 @@ export interface Mark {
 
 // Each candidate is compared with every span of its page, so the limit keeps the time linear.
 const MAX_CANDIDATE_COUNT = 200;
+/** The last period of "F.Y.I." ends no sentence. */
+const SENTENCE_END = /(?<!\.\p{L})[.!?]$/u;
 
 function findEvidence(
   span: TextSpan,
-  isExact: boolean,
+  { type, isExact }: MarkWording,
   page: PositionedPage,
   isOverlay: boolean,
 ): Mark['evidence'] | undefined {
   const text = span.text.trim();
   if (page.notes.includes(span)) return 'position';
   if (!isIsolated(span, page.spans)) return undefined;
-  const isSentence = /[.!?]$/.test(text);
-  if (isSentence && !(isOverlay && isExact)) return undefined;
-  if (span.style.isRotated || isBesideScript(span, page.spans)) return 'position';
-  if (isOverlay || isDecorated(text)) return 'style';
-  return isUpperCase(text) || /^\p{Lu}\S* here$/u.test(text) ? 'wording' : undefined;
+  const isPositioned = span.style.isRotated || isBesideScript(span, page.spans);
+  if (isOverlay && (isExact || !SENTENCE_END.test(text))) return isPositioned ? 'position' : 'style';
+  if (type === 'fyi' && isInPageMargin(span, page)) return 'position';
+  // "Stop!" is beside the script in dual dialogue too.
+  if (SENTENCE_END.test(text)) return isPositioned && isExact && type !== 'fyi' ? 'wording' : undefined;
+  if (isPositioned) return 'position';
+  if (isDecorated(text)) return 'style';
+  return isUpperCase(text) || /^\p{Lu}.* here$/u.test(text) ? 'wording' : undefined;
 }
 
 function findPageMarks(page: PositionedPage, pageIndex: number, overlaySpans: ReadonlySet<TextSpan>): Mark[] {
@@ -38,7 +43,7 @@ function findPageMarks(page: PositionedPage, pageIndex: number, overlaySpans: Re
     const wording = parseMarkWording(span.text);
     if (!wording || !(wording.isExact || overlaySpans.has(span))) continue;
     if (++candidateCount > MAX_CANDIDATE_COUNT) break;
-    const evidence = findEvidence(span, wording.isExact, page, overlaySpans.has(span));
+    const evidence = findEvidence(span, wording, page, overlaySpans.has(span));
     // A title such as "Dead End" is in a font of its own too.
     const isTitle =
       !wording.startsWithKeyword && wording.type !== 'fyi' && (evidence !== 'position' || isInPageMargin(span, page));

@@ -1,11 +1,10 @@
 // Text that casting added to a finished page differs from the script in style or in position.
 import type { TextSpan } from '../positioned-text';
 import { findBodyStyle } from '../spans/body-style';
+import { isSameStyle, MAX_SPACE_WIDTH_EM, MIN_TAB_WIDTH_EM } from '../spans/phrases';
 import { findQuantile, groupBy } from '../statistics';
 import { parseStandaloneLabel } from '../syntax/speaker-label';
 
-// Slightly more than one Courier space.
-const MAX_WORD_GAP_EM = 0.7;
 // A style that more spans of a page use belongs to the script's design.
 const MAX_OVERLAY_SPAN_COUNT = 8;
 
@@ -24,7 +23,8 @@ function findRowNeighbors(span: TextSpan, pageSpans: readonly TextSpan[]): TextS
 export function isIsolated(span: TextSpan, pageSpans: readonly TextSpan[]): boolean {
   return findRowNeighbors(span, pageSpans).every((other) => {
     const gap = Math.max(other.left - span.right, span.left - other.right);
-    return Math.abs(gap) >= MAX_WORD_GAP_EM * other.style.fontSize;
+    const minGapEm = isSameStyle(span.style, other.style) ? MIN_TAB_WIDTH_EM : MAX_SPACE_WIDTH_EM;
+    return Math.abs(gap) >= minGapEm * other.style.fontSize;
   });
 }
 
@@ -32,8 +32,9 @@ export function isIsolated(span: TextSpan, pageSpans: readonly TextSpan[]): bool
 export function isBesideScript(span: TextSpan, pageSpans: readonly TextSpan[]): boolean {
   const neighbors = findRowNeighbors(span, pageSpans);
   if (neighbors.some((other) => other.left > span.left || !parseStandaloneLabel(other.text.trim()))) return true;
-  const otherLefts = pageSpans.filter((other) => other !== span).map((other) => other.left);
-  return span.left + 2 * span.style.fontSize < (findQuantile(otherLefts, 0.05) ?? -Infinity);
+  const otherSpans = pageSpans.filter((other) => other !== span);
+  const bodyLeft = findQuantile(otherSpans, 0.05, (other) => other.left) ?? -Infinity;
+  return span.left + 2 * span.style.fontSize < bodyLeft || (neighbors.length > 0 && isRightOfBody(span, otherSpans));
 }
 
 /** Returns the isolated spans of one page that have a rare font or color. */
@@ -58,11 +59,5 @@ export function isMarginNote(span: TextSpan, bodySpans: readonly TextSpan[]): bo
 }
 
 function isRightOfBody(span: TextSpan, bodySpans: readonly TextSpan[]): boolean {
-  return (
-    span.left >
-    (findQuantile(
-      bodySpans.map((other) => other.right),
-      0.7,
-    ) ?? Infinity)
-  );
+  return span.left > (findQuantile(bodySpans, 0.7, (other) => other.right) ?? Infinity);
 }

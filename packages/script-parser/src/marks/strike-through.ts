@@ -1,6 +1,8 @@
 import { getCenterX, type Stroke, type TextSpan } from '../positioned-text';
 
 const MAX_SLOPE = 0.06;
+// In points. A long stroke that rises further is one arm of a flat X.
+const MAX_RISE = 6;
 // Height above the baseline. An underline is below this band, and the previous row's underline is above it.
 const MIN_HEIGHT_EM = 0.1;
 const MAX_HEIGHT_EM = 0.55;
@@ -8,7 +10,7 @@ const MAX_HEIGHT_EM = 0.55;
 const MAX_STROKE_COUNT = 2000;
 
 export function isHorizontal({ start, end }: Stroke): boolean {
-  return Math.abs(end.y - start.y) < MAX_SLOPE * Math.abs(end.x - start.x);
+  return Math.abs(end.y - start.y) < Math.min(MAX_RISE, MAX_SLOPE * Math.abs(end.x - start.x));
 }
 
 function strikesSpan({ start, end }: Stroke, span: TextSpan): boolean {

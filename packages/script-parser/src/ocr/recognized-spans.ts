@@ -13,19 +13,14 @@ function getSlope({ baseline }: Line): number {
 
 /** Returns the slope of the rows. Short rows give unreliable slopes, so only the longer half counts. */
 function estimateSkew(lines: readonly Line[]): number {
-  const medianLength =
-    findQuantile(
-      lines.map((line) => line.text.length),
-      0.5,
-    ) ?? 0;
-  return findQuantile(lines.filter((line) => line.text.length >= medianLength).map(getSlope), 0.5) ?? 0;
+  const medianLength = findQuantile(lines, 0.5, (line) => line.text.length) ?? 0;
+  const longLines = lines.filter((line) => line.text.length >= medianLength);
+  return findQuantile(longLines, 0.5, getSlope) ?? 0;
 }
 
 function estimateFontSize(lines: readonly Line[]): number {
-  const characterWidths = lines
-    .flatMap((line) => line.words)
-    .map(({ bbox, text }) => (bbox.x1 - bbox.x0) / text.length);
-  return (findQuantile(characterWidths, 0.5) ?? 0) / CHARACTER_WIDTH_EM;
+  const words = lines.flatMap((line) => line.words);
+  return (findQuantile(words, 0.5, ({ bbox, text }) => (bbox.x1 - bbox.x0) / text.length) ?? 0) / CHARACTER_WIDTH_EM;
 }
 
 function isNoise({ text, confidence }: Word): boolean {

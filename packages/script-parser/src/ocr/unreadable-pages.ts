@@ -7,6 +7,7 @@ const MIN_SCAN_IMAGE_COVERAGE = 0.3;
 // A font without a Unicode mapping yields mostly symbols and control characters.
 const MIN_ALPHANUMERIC_FRACTION = 0.6;
 const MIN_SAMPLE_LENGTH = 40;
+const MAX_SAMPLE_SPAN_COUNT = 20;
 
 function countBodyRows(page: PositionedPage): number {
   const bodySpans = page.spans.filter((span) => !isInPageMargin(span, page));
@@ -14,11 +15,13 @@ function countBodyRows(page: PositionedPage): number {
 }
 
 function hasUnmappedFont({ spans }: PositionedPage): boolean {
+  const sampleStep = Math.ceil(spans.length / MAX_SAMPLE_SPAN_COUNT);
   const text = spans
+    .filter((_, index) => index % sampleStep === 0)
     .map((span) => span.text)
     .join('')
     .replace(/[\s_.…*=-]+/g, '');
-  const symbolCount = text.replace(/[\p{L}\p{M}\p{N}]+/gu, '').length;
+  const symbolCount = text.match(/[^\p{L}\p{M}\p{N}]/gu)?.length ?? 0;
   return text.length >= MIN_SAMPLE_LENGTH && 1 - symbolCount / text.length < MIN_ALPHANUMERIC_FRACTION;
 }
 

@@ -3,6 +3,7 @@ import { transformPoint, type Matrix } from './matrix';
 import { MAX_POINT_COUNT, readFloat, readPoint, readPoints, readString } from './output-parameters';
 import { MAX_PEN_WIDTH } from './page-objects';
 import { OUTPUT_BYTE_COUNT, type Pdfium } from './pdfium-instance';
+import { getDistance, getMidpoint } from './strokes';
 
 const SUBTYPES = { stickyNote: 1, freeText: 3, line: 4, polyline: 8, strikeOut: 12, stamp: 13, ink: 15 };
 const TEXT_SUBTYPES = [SUBTYPES.stickyNote, SUBTYPES.freeText, SUBTYPES.stamp];
@@ -26,10 +27,6 @@ function readContents(pdfium: Pdfium, annotation: number): string {
   return readString(pdfium, byteCount, 'utf16le');
 }
 
-function getMidpoint(first: Point, second: Point): Point {
-  return { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 };
-}
-
 /** Returns the center line of each quadrilateral. Producers order the last two corners either way. */
 function readStrikeOutLines(pdfium: Pdfium, annotation: number): Point[][] {
   const { api, outputPointer } = pdfium;
@@ -37,10 +34,9 @@ function readStrikeOutLines(pdfium: Pdfium, annotation: number): Point[][] {
     api.FPDFAnnot_GetAttachmentPoints(annotation, index, outputPointer);
     const third = readPoint(pdfium, 2);
     const fourth = readPoint(pdfium, 3);
-    return readPoints(pdfium, 2).map((corner) => {
-      const getDistance = ({ x, y }: Point): number => Math.hypot(x - corner.x, y - corner.y);
-      return getMidpoint(corner, getDistance(third) < getDistance(fourth) ? third : fourth);
-    });
+    return readPoints(pdfium, 2).map((corner) =>
+      getMidpoint(corner, getDistance(corner, third) < getDistance(corner, fourth) ? third : fourth),
+    );
   });
 }
 

@@ -33,6 +33,11 @@ export function getRotation({ a, b }: Matrix): number {
   return Math.atan2(b, a) / (Math.PI / 2);
 }
 
+/** Returns the cosine of the angle between the transformed axes, which is 0 unless `matrix` shears. */
+export function getShear({ a, b, c, d }: Matrix): number {
+  return (a * c + b * d) / Math.sqrt((a * a + b * b) * (c * c + d * d));
+}
+
 /** Returns the viewport of `page` after `quarterTurnCount` (0 to 3) clockwise quarter turns. */
 export function getViewport(pdfium: Pdfium, page: number, quarterTurnCount: number): Viewport {
   pdfium.api.FPDF_GetPageBoundingBox(page, pdfium.outputPointer);

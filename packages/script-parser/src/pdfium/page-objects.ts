@@ -3,12 +3,14 @@ import { sumBy } from '../statistics';
 import { readMatrix, transformPoint, type Matrix } from './matrix';
 import { readFloat, readPoint, readUnsignedInteger } from './output-parameters';
 import type { Pdfium } from './pdfium-instance';
+import { findCenterLine } from './strokes';
 import { getColor } from './text-style';
 
 export const OBJECT_TYPES = { text: 1, path: 2, image: 3, form: 5 };
 const FPDF_SEGMENT_MOVETO = 2;
-// Word processors draw a strike-through as a filled rectangle up to this height, in points.
-const MAX_RULE_HEIGHT = 2.5;
+// Word processors and browsers draw a line as a filled rectangle up to this thickness, in points.
+const MAX_FILLED_LINE_THICKNESS = 4;
+const MAX_RECTANGLE_SEGMENT_COUNT = 6;
 // A wider stroke, in points, is a highlighter.
 export const MAX_PEN_WIDTH = 8;
 // A faint path with more segments than an X is the outline of a watermark.
@@ -64,18 +66,13 @@ export function isStrokedPath(pdfium: Pdfium, { handle, type }: PageObject): boo
 }
 
 /** Returns each subpath as a polyline. The control points of a curve approximate it. */
-function readSubpaths(pdfium: Pdfium, path: PageObject): Point[][] {
+function readSubpaths(pdfium: Pdfium, { handle }: PageObject): Point[][] {
   const { api, outputPointer } = pdfium;
-  api.FPDFPageObj_GetStrokeWidth(path.handle, outputPointer);
-  const strokeWidth = readFloat(pdfium, 0);
-  if (strokeWidth * Math.sqrt(getAreaScale(pdfium, path)) > MAX_PEN_WIDTH) return [];
-
-  const matrix = getObjectMatrix(pdfium, path.handle);
+  const matrix = getObjectMatrix(pdfium, handle);
   const subpaths: Point[][] = [];
-  const segmentCount = api.FPDFPath_CountSegments(path.handle);
-  if (segmentCount > MAX_CROSS_SEGMENT_COUNT && getColor(pdfium, path.handle, 'stroke').isFaint) return [];
+  const segmentCount = api.FPDFPath_CountSegments(handle);
   for (let index = 0; index < segmentCount; index++) {
-    const segment = api.FPDFPath_GetPathSegment(path.handle, index);
+    const segment = api.FPDFPath_GetPathSegment(handle, index);
     if (api.FPDFPathSegment_GetType(segment) === FPDF_SEGMENT_MOVETO) subpaths.push([]);
     api.FPDFPathSegment_GetPoint(segment, outputPointer, outputPointer + 4);
     subpaths.at(-1)?.push(transformPoint(matrix, readPoint(pdfium, 0)));
@@ -83,15 +80,21 @@ function readSubpaths(pdfium: Pdfium, path: PageObject): Point[][] {
   return subpaths;
 }
 
-/** Returns the center line of a filled path that is thin enough to be a horizontal rule. */
-function readRule(pdfium: Pdfium, { handle }: PageObject): Point[][] {
+function readPenLines(pdfium: Pdfium, path: PageObject): Point[][] {
   const { api, outputPointer } = pdfium;
-  api.FPDFPageObj_GetBounds(handle, outputPointer, outputPointer + 4, outputPointer + 8, outputPointer + 12);
-  const bottomLeft = readPoint(pdfium, 0);
-  const topRight = readPoint(pdfium, 1);
-  if (topRight.y - bottomLeft.y > MAX_RULE_HEIGHT || getColor(pdfium, handle, 'fill').isFaint) return [];
-  const y = (bottomLeft.y + topRight.y) / 2;
-  return [[bottomLeft, topRight].map(({ x }) => ({ x, y }))];
+  api.FPDFPageObj_GetStrokeWidth(path.handle, outputPointer);
+  const isHighlighter = readFloat(pdfium, 0) * Math.sqrt(getAreaScale(pdfium, path)) > MAX_PEN_WIDTH;
+  const isWatermark =
+    api.FPDFPath_CountSegments(path.handle) > MAX_CROSS_SEGMENT_COUNT &&
+    getColor(pdfium, path.handle, 'stroke').isFaint;
+  return isHighlighter || isWatermark ? [] : readSubpaths(pdfium, path);
+}
+
+/** Returns the center line of a filled rectangle that is thin enough to be a line. */
+function readFilledLines(pdfium: Pdfium, path: PageObject): Point[][] {
+  if (pdfium.api.FPDFPath_CountSegments(path.handle) > MAX_RECTANGLE_SEGMENT_COUNT) return [];
+  if (getColor(pdfium, path.handle, 'fill').isFaint) return [];
+  return readSubpaths(pdfium, path).map((corners) => findCenterLine(corners, MAX_FILLED_LINE_THICKNESS));
 }
 
 /** Returns the lines that `objects` draw, in page space. */
@@ -99,7 +102,7 @@ export function readPathPolylines(pdfium: Pdfium, objects: readonly PageObject[]
   return objects
     .filter((object) => object.type === OBJECT_TYPES.path)
     .flatMap((path) => {
-      const polylines = isStrokedPath(pdfium, path) ? readSubpaths(pdfium, path) : readRule(pdfium, path);
+      const polylines = isStrokedPath(pdfium, path) ? readPenLines(pdfium, path) : readFilledLines(pdfium, path);
       const mapToPage = (point: Point): Point =>
         path.formMatrices.reduce((result, matrix) => transformPoint(matrix, result), point);
       return polylines.map((polyline) => polyline.map(mapToPage));

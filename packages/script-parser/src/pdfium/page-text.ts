@@ -14,13 +14,14 @@ interface Token {
 
 const ORIENTATION_SAMPLE_COUNT = 24;
 const SPACE = 0x20;
-const NO_BREAK_SPACE = 0xa0;
+const MAX_ASCII_CODE_POINT = 0x7e;
 // PDFium substitutes this code for a hyphen at the end of a row.
 const LINE_END_HYPHEN = 0x02;
 const MAX_CODE_POINT = 0x10ffff;
 
 function isWhitespace(codePoint: number): boolean {
-  return codePoint === SPACE || codePoint === NO_BREAK_SPACE || (codePoint >= 0x09 && codePoint <= 0x0d);
+  if (codePoint <= MAX_ASCII_CODE_POINT) return codePoint === SPACE || (codePoint >= 0x09 && codePoint <= 0x0d);
+  return /\s/.test(decodeCodePoint(codePoint));
 }
 
 function decodeCodePoint(codePoint: number): string {
@@ -55,6 +56,14 @@ function readTokens({ api }: Pdfium, textPage: number): Token[] {
   return tokens;
 }
 
+function splitIntoCharacters({ text, firstIndex }: Token): Token[] {
+  return Array.from(text.matchAll(/\S ?/g), ({ 0: character, index }) => ({
+    text: character,
+    firstIndex: firstIndex + index,
+    lastIndex: firstIndex + index,
+  }));
+}
+
 /** Returns the clockwise quarter turns that make most of the text upright, or undefined for a page without text. */
 export function detectQuarterTurnCount(pdfium: Pdfium, textPage: number): number | undefined {
   const { api, outputPointer } = pdfium;
@@ -76,7 +85,7 @@ export function readSpans(pdfium: Pdfium, page: number, textPage: number, quarte
   const { matrix, height } = getViewport(pdfium, page, quarterTurnCount);
   const readStyle = createStyleReader(pdfium, textPage, quarterTurnCount);
 
-  const spans = readTokens(pdfium, textPage).map(({ text, firstIndex, lastIndex }) => {
+  const readSpan = ({ text, firstIndex, lastIndex }: Token): TextSpan => {
     api.FPDFText_GetCharOrigin(textPage, firstIndex, outputPointer, outputPointer + 8);
     const origin = transformPoint(matrix, { x: readDouble(pdfium, 0), y: readDouble(pdfium, 1) });
     api.FPDFText_GetLooseCharBox(textPage, lastIndex, outputPointer);
@@ -85,6 +94,16 @@ export function readSpans(pdfium: Pdfium, page: number, textPage: number, quarte
       transformPoint(matrix, readPoint(pdfium, 1)).x,
     );
     return { text, left: origin.x, right, baseline: origin.y, style: readStyle(firstIndex), isStruck: false };
-  });
-  return spans.filter((span) => span.baseline >= 0 && span.baseline <= height);
+  };
+
+  const spans: TextSpan[] = [];
+  for (const token of readTokens(pdfium, textPage)) {
+    const span = readSpan(token);
+    if (span.baseline < 0 || span.baseline > height) continue;
+    // Ghostscript moves back along a row without a space, for example to print a scene number in the margin.
+    const movesBackwards = span.right <= span.left && !span.style.isRotated;
+    if (!movesBackwards) spans.push(span);
+    else for (const character of splitIntoCharacters(token)) spans.push(readSpan(character));
+  }
+  return spans;
 }

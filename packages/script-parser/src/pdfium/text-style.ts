@@ -1,5 +1,5 @@
 import { DEFAULT_TEXT_STYLE, type TextStyle } from '../positioned-text';
-import { getRotation, readMatrix, type Matrix } from './matrix';
+import { getRotation, getShear, readMatrix, type Matrix } from './matrix';
 import { readString, readUnsignedInteger } from './output-parameters';
 import { OUTPUT_BYTE_COUNT, type Pdfium } from './pdfium-instance';
 
@@ -12,6 +12,11 @@ const MAX_SKEW = 0.1;
 // A Type 3 font can scale its own glyphs, and then declares a size below this.
 const MIN_FONT_SIZE = 3;
 const ITALIC_FONT_FLAG = 1 << 6;
+// A producer imitates a missing italic font by shearing the upright one.
+const MIN_ITALIC_SHEAR = 0.15;
+// TeX abbreviates the variant, as in CMBX10 and SFTI1095.
+const BOLD_FONT_NAME = /bold|black|BX\d/i;
+const ITALIC_FONT_NAME = /italic|-ital|oblique|TI\d/i;
 const SUBSET_PREFIX = /^[A-Z]{6}\+/;
 const FONT_VARIANT_SUFFIX = /(?:[-,]|PS|MT|Bold|Italic).*/;
 
@@ -48,10 +53,13 @@ export function getQuarterTurnCount(matrix: Matrix): number {
 function getFont(pdfium: Pdfium, fontHandle: number): Font {
   const { api, outputPointer } = pdfium;
   const name = readString(pdfium, api.FPDFFont_GetBaseFontName(fontHandle, outputPointer, OUTPUT_BYTE_COUNT), 'utf8');
+  const hasItalicAngle =
+    api.FPDFFont_GetItalicAngle(fontHandle, outputPointer) !== 0 && readUnsignedInteger(pdfium, 0) !== 0;
   return {
     fontFamily: name.replace(SUBSET_PREFIX, '').replace(FONT_VARIANT_SUFFIX, ''),
-    isBold: /bold|black/i.test(name),
-    isItalic: /italic|oblique/i.test(name) || (api.FPDFFont_GetFlags(fontHandle) & ITALIC_FONT_FLAG) !== 0,
+    isBold: BOLD_FONT_NAME.test(name),
+    isItalic:
+      hasItalicAngle || ITALIC_FONT_NAME.test(name) || (api.FPDFFont_GetFlags(fontHandle) & ITALIC_FONT_FLAG) !== 0,
   };
 }
 
@@ -81,7 +89,7 @@ export function createStyleReader(
       fontSize: fontSize >= MIN_FONT_SIZE ? Math.round(fontSize) : DEFAULT_TEXT_STYLE.fontSize,
       color,
       isBold: font.isBold,
-      isItalic: font.isItalic,
+      isItalic: font.isItalic || getShear(matrix) >= MIN_ITALIC_SHEAR,
       isFaint,
       isRotated: isDiagonal(matrix) || getQuarterTurnCount(matrix) !== quarterTurnCount,
     };

@@ -16,16 +16,8 @@ export function removeMarginSymbols(rows: readonly TextRow[]): readonly TextRow[
   if (!rows.some((row) => row.spans.some(isSymbol))) return rows;
   const bodySpans = rows.flatMap((row) => row.spans).filter((span) => !isSymbol(span));
   // Quantiles, because a header or a footer can extend into the margin.
-  const bodyLeft =
-    findQuantile(
-      bodySpans.map((span) => span.left),
-      0.1,
-    ) ?? -Infinity;
-  const bodyRight =
-    findQuantile(
-      bodySpans.map((span) => span.right),
-      0.8,
-    ) ?? Infinity;
+  const bodyLeft = findQuantile(bodySpans, 0.1, (span) => span.left) ?? -Infinity;
+  const bodyRight = findQuantile(bodySpans, 0.8, (span) => span.right) ?? Infinity;
 
   return rows.flatMap((row) => {
     const cells = row.text.split('\t');

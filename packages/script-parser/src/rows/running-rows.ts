@@ -7,18 +7,27 @@ import { isSingleSpaced, type TextRow } from './text-row';
 const MAX_ROW_COUNT = 4;
 const MARGIN_FRACTION = 0.16;
 const MIN_REPEATED_PAGE_FRACTION = 0.3;
-const PAGE_NUMBER =
-  /(?:^|\t)(?:(?:page|pg\.?|p\.) ?)?[-–([]? ?\d{1,3}[A-Z]?(?: ?(?:of|\/) ?\d{1,3})? ?[-–.)\]]?$|\bpage \d+ of \d+/i;
+const PAGE_NUMBER = /(?:^|\t)(?:(?:page|pg\.?|p\.) ?)?[-–([]? ?\d{1,3}[A-Z]?(?: ?(?:of|\/) ?\d{1,3})? ?[-–.)\]]?$/i;
+const PAGE_COUNT = /\bpage \d+ of \d+/i;
+/** The end of a speaker label or of a clause. A title has neither. */
+const DIALOGUE_END = /(?:[:,;]|\s\p{Ll}+[.!?]?)$/u;
 const CONTINUATION_MARKER =
   /^(?:\w{0,2}\d\w{0,3}\s+)?(?:\((?:MORE|[Mm]ore|CONTINUED|[Cc]ontinued|CONT['’]D)\)|CONTINUED:?)(?:\s*\(\d+\))?(?:\s+\w{0,2}\d\w{0,3}\.?)?(?:\s\*)?$/;
+
+/** The top or the bottom of a page. Rows are ordered from the edge inwards. */
+interface PageEdge {
+  /** The rows that can be a header or a footer. */
+  marginRows: TextRow[];
+  /** `marginRows` and the rows next to them. */
+  orderedRows: TextRow[];
+}
 
 /** Page numbers and dates vary from page to page, so the key omits digits. */
 function getRepetitionKey(row: TextRow): string {
   return row.text.replace(/[\d\s]+/g, '');
 }
 
-/** Returns the rows that can be a header and those that can be a footer, each ordered from the edge inwards. */
-function listEdges(rows: readonly TextRow[], pageHeight: number): { marginRows: TextRow[]; orderedRows: TextRow[] }[] {
+function listEdges(rows: readonly TextRow[], pageHeight: number): PageEdge[] {
   const margin = MARGIN_FRACTION * pageHeight;
   const topRows = rows.slice(0, MAX_ROW_COUNT + 1);
   const bottomRows = rows.slice(-MAX_ROW_COUNT - 1).reverse();
@@ -55,23 +64,27 @@ function findRepeatedRows(marginRows: ReadonlySet<TextRow>, rowsByPage: readonly
   return new Set(repeatedRows);
 }
 
+/** Returns whether `row` has a page number, and is not a row of dialogue that ends with a number. */
+function hasPageNumber(row: TextRow, { orderedRows }: PageEdge): boolean {
+  const precedingText = row.text.replace(PAGE_NUMBER, '');
+  if (precedingText === '' || PAGE_COUNT.test(row.text)) return true;
+  return precedingText !== row.text && row === orderedRows[0] && !DIALOGUE_END.test(precedingText);
+}
+
+function findRunningRows(edge: PageEdge, repeatedRows: ReadonlySet<TextRow>): TextRow[] {
+  const isRunning = (row: TextRow): boolean =>
+    !isSlugline(row.text) && (hasPageNumber(row, edge) || (repeatedRows.has(row) && !isSceneHeading(row.text)));
+  const bodyIndex = edge.marginRows.findIndex((row) => !isRunning(row));
+  const candidates = bodyIndex < 0 ? edge.marginRows : edge.marginRows.slice(0, bodyIndex);
+  const lastIndex = candidates.findLastIndex((row, index) => !areAttached(row, edge.orderedRows[index + 1]));
+  return candidates.slice(0, lastIndex + 1);
+}
+
 /** Removes page numbers, (MORE) and CONTINUED markers, and the headers and footers that repeat across pages. */
 export function removeRunningRows(allRowsByPage: readonly TextRow[][], pages: readonly PositionedPage[]): TextRow[][] {
   const rowsByPage = allRowsByPage.map((rows) => rows.filter((row) => !CONTINUATION_MARKER.test(row.text)));
   const edges = pages.flatMap((page, pageIndex) => listEdges(rowsByPage[pageIndex] ?? [], page.height));
   const repeatedRows = findRepeatedRows(new Set(edges.flatMap((edge) => edge.marginRows)), rowsByPage);
-  const isRunning = (row: TextRow): boolean =>
-    !isSlugline(row.text) && (PAGE_NUMBER.test(row.text) || (repeatedRows.has(row) && !isSceneHeading(row.text)));
-
-  const runningRows = new Set(
-    edges.flatMap((edge) => {
-      const bodyIndex = edge.marginRows.findIndex((row) => !isRunning(row));
-      const candidates = bodyIndex < 0 ? edge.marginRows : edge.marginRows.slice(0, bodyIndex);
-      return candidates.slice(
-        0,
-        candidates.findLastIndex((row, index) => !areAttached(row, edge.orderedRows[index + 1])) + 1,
-      );
-    }),
-  );
+  const runningRows = new Set(edges.flatMap((edge) => findRunningRows(edge, repeatedRows)));
   return rowsByPage.map((rows) => rows.filter((row) => !runningRows.has(row)));
 }

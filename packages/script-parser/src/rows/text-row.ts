@@ -57,6 +57,10 @@ export function filterRowSpans(row: TextRow, predicate: (span: TextSpan) => bool
   return firstSpan ? [createRow([firstSpan, ...otherSpans], row.pageIndex)] : [];
 }
 
+export function convertToAside(row: TextRow): TextRow {
+  return { ...row, role: 'aside' };
+}
+
 /** Older software imitates bold by printing twice, and underlines with underscores. */
 function isOverprint(span: TextSpan, previousSpan: TextSpan): boolean {
   const overlaps = span.left < previousSpan.right - span.style.fontSize / 2;
@@ -83,10 +87,7 @@ export function insertNotes(rows: readonly TextRow[], page: PositionedPage, page
   const mergedRows = [...rows];
   for (const note of page.notes) {
     const rowIndex = mergedRows.findIndex((row) => row.baseline >= note.baseline - row.fontSize / 2);
-    mergedRows.splice(rowIndex < 0 ? mergedRows.length : rowIndex, 0, {
-      ...createRow([note], pageIndex),
-      role: 'aside',
-    });
+    mergedRows.splice(rowIndex < 0 ? mergedRows.length : rowIndex, 0, convertToAside(createRow([note], pageIndex)));
   }
   return mergedRows;
 }

@@ -16,20 +16,15 @@ export function buildLines(blocks: readonly MarkedBlock[], isJustified: boolean)
     const { label, rangeIndex } = block;
     for (const fragment of readBlockText(block, isJustified)) {
       const isExcluded = block.isExcluded || fragment.isStruck;
-      const appendLines = (character: string | null, fullText: string): void => {
-        for (const text of splitLongText(fullText.replace(/\s{2,}|\t/g, ' ').trim(), MAX_LINE_TEXT_LENGTH)) {
+      const parts = label ? splitParentheticals(fragment.text) : [{ text: fragment.text, isParenthetical: false }];
+      if (label && label !== previousLabel) parts.unshift({ text: label.direction, isParenthetical: true });
+      previousLabel = label ?? previousLabel;
+
+      for (const part of parts) {
+        const character = label && !part.isParenthetical ? label.character : null;
+        for (const text of splitLongText(part.text.replace(/\s{2,}|\t/g, ' ').trim(), MAX_LINE_TEXT_LENGTH)) {
           lines.push({ order: lines.length + 1, character, text, isExcluded, rangeIndex });
         }
-      };
-
-      if (!label) {
-        appendLines(null, fragment.text);
-        continue;
-      }
-      if (label !== previousLabel) appendLines(null, label.direction);
-      previousLabel = label;
-      for (const { text, isParenthetical } of splitParentheticals(fragment.text)) {
-        appendLines(isParenthetical ? null : label.character, text);
       }
     }
   }

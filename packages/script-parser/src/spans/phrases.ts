@@ -3,8 +3,10 @@ import type { PositionedPage, TextSpan, TextStyle } from '../positioned-text';
 import { groupAdjacent, type NonEmptyArray } from '../statistics';
 
 const MIN_SPACE_WIDTH_EM = 0.14;
+// Slightly more than one Courier space, and less than the padding between two table cells.
+export const MAX_SPACE_WIDTH_EM = 0.75;
 // Wider than two Courier spaces, which typists put between sentences.
-const MIN_TAB_WIDTH_EM = 1.35;
+export const MIN_TAB_WIDTH_EM = 1.35;
 const MAX_OVERLAP_EM = 0.5;
 const MAX_BASELINE_SHIFT_EM = 0.2;
 const NEEDS_NORMALIZATION = /[^ -~]| {2}/;
@@ -29,7 +31,7 @@ function normalizeText(text: string): string {
     .trimStart();
 }
 
-function isSameStyle(first: TextStyle, second: TextStyle): boolean {
+export function isSameStyle(first: TextStyle, second: TextStyle): boolean {
   return (
     first.fontFamily === second.fontFamily &&
     first.fontSize === second.fontSize &&
@@ -48,7 +50,7 @@ function isSamePhrase(previousSpan: TextSpan, span: TextSpan): boolean {
   if (isRotated)
     return Math.hypot(span.left - previousSpan.left, baselineShift) <= (previousSpan.text.length + 1) * fontSize;
   const gapEm = (span.left - previousSpan.right) / fontSize;
-  return baselineShift <= MAX_BASELINE_SHIFT_EM * fontSize && gapEm > -MAX_OVERLAP_EM && gapEm < MIN_TAB_WIDTH_EM;
+  return baselineShift <= MAX_BASELINE_SHIFT_EM * fontSize && gapEm > -MAX_OVERLAP_EM && gapEm < MAX_SPACE_WIDTH_EM;
 }
 
 function joinSpans(spans: NonEmptyArray<TextSpan>): TextSpan {

@@ -23,7 +23,7 @@ const CUE_NUMBER = String.raw`(?:\d{1,4}[.):]?\s+(?:[-–]\s+)?)?`;
 const ABBREVIATION = String.raw`(?:M[RrSsXx]|M[Rr][Ss]|D[Rr]|S[TtRr]|S[Rr][Aa]|J[Rr]|L[Tt]|F[Rr]|N[Oo](?=\. ?\d)|SGT|Sgt|CAPT|Capt|DET|Det|PROF|Prof|REV|Rev|COL|Col|GEN|Gen|MME|Mme)`;
 const NAME_WORD = String.raw`(?:${ABBREVIATION}\.|(?:\p{Lu}\.){1,3}|[\p{L}\p{N}#][\p{L}\p{M}\p{N}'’/#-]*,?|[&/+])`;
 const NAME = String.raw`(?<name>${NAME_WORD}(?: ${NAME_WORD}){0,5}?)(?<!(?:^| )${ABBREVIATION}(?=\.))`;
-const UPPER_CASE_WORD = String.raw`(?:${ABBREVIATION}\.|\p{Lu}[\p{Lu}'’-]+)`;
+const UPPER_CASE_WORD = String.raw`(?:${ABBREVIATION}\. )?\p{Lu}[\p{Lu}'’-]+`;
 const PARENTHETICALS = String.raw`(?:,?\s?[(\[][^()\[\]]*[)\]])*`;
 const BARE_EXTENSION = String.raw` (?:V\.O\.?|V\/?O|O\.[SC]\.?|CONT['’]D\.?|[Vv]oice[- ]?[Oo]ver[^:]*|VOICE[- ]?OVER)`;
 const QUALIFIER = String.raw`(?<qualifier>(?:${BARE_EXTENSION})?${PARENTHETICALS})`;
@@ -50,6 +50,9 @@ const EXTENSION =
 const LOWER_CASE_AFFIX =
   /\b(?:Ma?c|D[aeiu]|L[ae]|Mrs?\.?|Ms\.?|Dr\.?) ?(?=\p{Lu}{2})| (?:and|und|et|y|og|de|van|von) |(?<=\d)(?:st|nd|rd|th)|['’]s\b|ß/gu;
 const UNCAPITALIZED_WORD = /(?:^| )(?!(?:and|of|the|de|van|von) )\p{Ll}/u;
+
+/** Most rows start like this, which is quicker to test than the label patterns. */
+const PROSE_OPENING = /^(?:[A-Z][A-Za-z'’,]* )?(?!(?:and|of|the|de|van|von) )[a-z]/;
 
 function classifySeparator(separator: string): SpeakerLabel['separator'] {
   if (/[:：]/.test(separator)) return 'colon';
@@ -95,6 +98,7 @@ function parseInlineLabel(text: string): SpeakerLabel | undefined {
 
 /** Returns every reading of `text` as a row that has a speaker label. "MARA. NO." has two. */
 export function parseSpeakerLabels(text: string): SpeakerLabel[] {
+  if (PROSE_OPENING.test(text) && !/[:：]/.test(text)) return [];
   const standaloneLabel = parseStandaloneLabel(text);
   const inlineLabel = parseInlineLabel(text);
   if (standaloneLabel && standaloneLabel.character === inlineLabel?.character) return [standaloneLabel];

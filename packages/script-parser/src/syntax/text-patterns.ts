@@ -6,7 +6,7 @@ const ACT_OR_SCENE_HEADING =
 const TRANSITION =
   /^(?:[A-Z ]{2,20} TO(?::| BLACK[.:]?)|FADE (?:IN|OUT|UP)[.:]?|BLACK ?OUT\.?|CURTAIN\.?|THE END\.?|END OF [A-Z\d ]{1,20}\.?)$/;
 const PRODUCTION_CUE =
-  /^(?:\d{1,4}\.?\s+)?(?:[SV]?FX|F\/X|GFX|LX|sound(?: effects?| cue)?|music(?: cue)?|grams|atmos|super|title card|chyron|caption|graphics?|legal|logo|(?:on[- ]screen )?text|on[- ]screen|lights?|lighting|camera|video|visuals?|(?:\w+ )?shot|setting|at rise)\s?:/i;
+  /^(?:\d{1,4}\.?\s+)?(?:[SV]?FX|F\/X|GFX|LX|sound(?: effects?| cue)?|music(?: cue)?|grams|atmos|super|title card|chyron|caption|graphics?|legal|logo|(?:on[- ]screen )?text|on[- ]screen|lights?|lighting|camera|video|visuals?|(?:\w+ )?shot|wide|[EM]?CU|close[- ]?up|end (?:card|frame)|setting|at rise)\s?:/i;
 const MAX_HEADING_LENGTH = 160;
 // Only the end of a row matters, and the slice keeps matching time independent of the row's length.
 const SENTENCE_END_LENGTH = 6;
