@@ -1,4 +1,60 @@
-// SKELETON: replace this file.
-export function SelfTapeScreen(): null {
-  return null;
+import { useReducer, useState, type ReactElement } from 'react';
+import type { RootScreenProps } from '../../app/routes';
+import { useServices } from '../../app/services-context';
+import { useSpeechCapabilities } from '../rehearsal/use-speech-capabilities';
+import type { Script } from '../scripts/script';
+import { useScript } from '../scripts/script-store';
+import { ScriptUnavailableScreen } from '../scripts/ScriptUnavailableScreen';
+import { CaptureGate } from './CaptureGate';
+import { useSelfTapeSettings, useSoundCheckOutcome, type SoundCheckOutcome } from './self-tape-settings';
+import { SoundCheck } from './SoundCheck';
+import { TakeCamera } from './TakeCamera';
+
+function SelfTape({ script, sceneId }: { script: Script; sceneId: string | null }): ReactElement | null {
+  const { osVersion } = useServices().camera;
+  const { capabilities } = useSpeechCapabilities();
+  const [, updateSettings] = useSelfTapeSettings();
+  const storedOutcome = useSoundCheckOutcome();
+  const [isSoundCheckOpen, setIsSoundCheckOpen] = useState(storedOutcome === null);
+  const [repeatCount, repeatSoundCheck] = useReducer((count: number) => count + 1, 0);
+
+  function saveOutcome(outcome: SoundCheckOutcome): void {
+    updateSettings({ soundCheck: { outcome, osVersion } });
+  }
+
+  function skipSoundCheck(): void {
+    if (storedOutcome === null) saveOutcome('skipped');
+    setIsSoundCheckOpen(false);
+  }
+
+  if (!capabilities) return null;
+  return isSoundCheckOpen ? (
+    <SoundCheck
+      key={repeatCount}
+      script={script}
+      capabilities={capabilities}
+      onOutcome={saveOutcome}
+      onRepeat={repeatSoundCheck}
+      onSkip={skipSoundCheck}
+      onClose={() => setIsSoundCheckOpen(false)}
+    />
+  ) : (
+    <TakeCamera
+      script={script}
+      sceneId={sceneId}
+      capabilities={capabilities}
+      onSoundCheck={() => setIsSoundCheckOpen(true)}
+    />
+  );
+}
+
+export function SelfTapeScreen({ route }: RootScreenProps<'SelfTape'>): ReactElement {
+  const script = useScript(route.params.scriptId);
+
+  if (!script) return <ScriptUnavailableScreen />;
+  return (
+    <CaptureGate>
+      <SelfTape script={script} sceneId={route.params.sceneId} />
+    </CaptureGate>
+  );
 }

@@ -1,2 +1,36 @@
-// SKELETON: replace this file.
-export function useTakeRecovery(): void {}
+import { useEffect, useEffectEvent } from 'react';
+import { useRootNavigation } from '../../app/routes';
+import { useUserScope } from '../../app/user-scope';
+import { getTakeStore } from './take-store';
+
+/**
+ * At launch, recovers each take that was recording when the app closed. A file with any content is kept, and Take
+ * review reports whether it plays: a repair tool can restore a file that the phone's player rejects.
+ */
+export function useTakeRecovery(): void {
+  const scope = useUserScope();
+  const navigation = useRootNavigation();
+
+  const recoverTakes = useEffectEvent(async () => {
+    const { dialogs } = scope.services;
+    const { takes, completeTake } = getTakeStore(scope).getState();
+    const unfinishedTakes = takes.filter(({ endReason }) => endReason === null);
+    if (unfinishedTakes.length === 0) return;
+
+    const title = 'The app closed during a take';
+    const recoveredTake = unfinishedTakes.map(({ id }) => completeTake(id, { endReason: 'appClosed' })).find(Boolean);
+    if (!recoveredTake) {
+      dialogs.showMessage({ title, message: 'No video had been saved yet. Your other takes are safe.' });
+      return;
+    }
+    const shouldReview = await dialogs.confirmAction({
+      title,
+      message: `We kept the file as Take ${recoveredTake.number}. Check how much of it plays.`,
+      confirmLabel: 'Review take',
+      cancelLabel: 'Later',
+    });
+    if (shouldReview) navigation.navigate('TakeReview', { takeId: recoveredTake.id });
+  });
+
+  useEffect(() => void recoverTakes(), []);
+}

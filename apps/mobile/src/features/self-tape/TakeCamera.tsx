@@ -1,0 +1,81 @@
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import SwitchCamera from 'lucide-react-native/icons/switch-camera';
+import { useMemo, useState, type ReactElement } from 'react';
+import { IconButton } from '../../ui/IconButton';
+import type { SpeechCapabilities } from '../rehearsal/speech-capabilities';
+import type { Script } from '../scripts/script';
+import { useRetakeRequest } from '../takes/retake-request';
+import { CameraStage } from './CameraStage';
+import { ControlBar } from './ControlBar';
+import { useSelfTapeSettings } from './self-tape-settings';
+import { SelfTapeSettingsSheet } from './SelfTapeSettingsSheet';
+import { SetupOverlay } from './SetupOverlay';
+import { listStartLines } from './start-lines';
+import { StartLineSheet } from './StartLineSheet';
+import { useTakePlan } from './take-plan';
+import { TakeOverlay } from './TakeOverlay';
+import { useRecordingController } from './use-recording-controller';
+import { useTakeRecording } from './use-take-recording';
+
+interface TakeCameraProps {
+  script: Script;
+  sceneId: string | null;
+  capabilities: SpeechCapabilities;
+  onSoundCheck: () => void;
+}
+
+function SwitchCameraButton(): ReactElement {
+  const [{ cameraPosition }, updateSettings] = useSelfTapeSettings();
+  const isFront = cameraPosition === 'front';
+
+  return (
+    <IconButton
+      label={isFront ? 'Use rear camera' : 'Use front camera'}
+      icon={SwitchCamera}
+      onPress={() => updateSettings({ cameraPosition: isFront ? 'back' : 'front' })}
+    />
+  );
+}
+
+export function TakeCamera({ script, sceneId, capabilities, onSoundCheck }: TakeCameraProps): ReactElement {
+  const controller = useRecordingController();
+  const [{ isGuideVisible }] = useSelfTapeSettings();
+  const plan = useTakePlan(script, sceneId, capabilities);
+  const { activeReader, recordTake } = useTakeRecording(controller, { scriptId: script.id, sceneId }, plan);
+  const startLines = useMemo(() => listStartLines(script, sceneId), [script, sceneId]);
+  const [startLine, setStartLine] = useState(startLines.at(0));
+  const [openSheetName, setOpenSheetName] = useState<'settings' | 'startLine' | null>(null);
+  const closeSheet = (): void => setOpenSheetName(null);
+
+  useRetakeRequest(({ startLineOrder, shouldStartCountdown }) => {
+    const retakeLine = startLines.find(({ lineOrder }) => lineOrder === startLineOrder) ?? startLines.at(0);
+    setStartLine(retakeLine);
+    if (retakeLine && shouldStartCountdown) void recordTake(retakeLine);
+  });
+
+  return (
+    <CameraStage controller={controller} isGuideVisible={isGuideVisible}>
+      {activeReader ? (
+        <TakeOverlay controller={controller} reader={activeReader} plan={plan} />
+      ) : (
+        <SetupOverlay controller={controller} plan={plan} startLine={startLine} onOpenSheet={setOpenSheetName} />
+      )}
+      <ControlBar
+        controller={controller}
+        onRecord={startLine && !activeReader ? () => void recordTake(startLine) : null}
+        leadingControl={
+          <IconButton
+            label="Self-tape settings"
+            icon={SlidersHorizontal}
+            onPress={() => setOpenSheetName('settings')}
+          />
+        }
+        trailingControl={<SwitchCameraButton />}
+      />
+      {openSheetName === 'settings' && <SelfTapeSettingsSheet onSoundCheck={onSoundCheck} onClose={closeSheet} />}
+      {openSheetName === 'startLine' && (
+        <StartLineSheet startLines={startLines} selectedLine={startLine} onSelect={setStartLine} onClose={closeSheet} />
+      )}
+    </CameraStage>
+  );
+}
