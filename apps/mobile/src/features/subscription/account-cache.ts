@@ -29,11 +29,12 @@ export function readCachedStatus({ authStore, services, userId }: AccountScope):
   return user?.id === userId ? calculateEntitlementStatus(user, services.clock.getTimeMs()) : SIGNED_OUT_STATUS;
 }
 
-/** Replaces the cached account with the server's. A failed request leaves the cache unchanged. */
-export async function refreshAccount({ api, authStore }: AccountScope): Promise<void> {
+/** Replaces the cached account with the server's. Resolves to false, with the cache unchanged, if the request fails. */
+export async function refreshAccount({ api, authStore }: AccountScope): Promise<boolean> {
   const credentialsBeforeRequest = authStore.getState().credentials;
   const user = await fetchAccount(api).catch(() => null);
   const { credentials, updateUser } = authStore.getState();
   // A purchase or import that updated the cache during the request can be newer than this response.
   if (user && credentials === credentialsBeforeRequest) updateUser(user);
+  return user !== null;
 }

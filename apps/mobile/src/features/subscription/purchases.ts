@@ -40,9 +40,11 @@ export async function redeemUnfinishedPurchases(scope: AccountScope): Promise<Bi
 }
 
 export async function restorePurchases(scope: AccountScope): Promise<BillingOutcome> {
+  // The account can hold a subscription from the other platform's store.
+  const isServerReachable = await refreshAccount(scope);
+  if (!isServerReachable) return 'restore_failed';
   try {
-    // The account can hold a subscription from the other platform's store.
-    const [purchases] = await Promise.all([scope.services.storeBilling.restorePurchases(), refreshAccount(scope)]);
+    const purchases = await scope.services.storeBilling.restorePurchases();
     return purchases === null ? 'cancelled' : await redeemPurchases(scope, purchases);
   } catch {
     return 'restore_failed';
