@@ -30,6 +30,13 @@ export function createFakeNetwork(fetchFromServer: AppServices['fetch']): FakeNe
   let pendingRequestCount = 0;
   let shouldDropResponse: RequestPredicate | null = null;
 
+  /** `fetch` resolves when the headers arrive, but a request is pending until its body has arrived too. */
+  async function fetchCompleteResponse(url: string, init: RequestInit): Promise<Response> {
+    const response = await fetchFromServer(url, init);
+    await response.clone().arrayBuffer();
+    return response;
+  }
+
   return {
     requests,
     subscribeToReconnect: reconnectEmitter.addListener,
@@ -41,7 +48,7 @@ export function createFakeNetwork(fetchFromServer: AppServices['fetch']): FakeNe
       if (isResponseDropped) shouldDropResponse = null;
 
       pendingRequestCount += 1;
-      const response = await fetchFromServer(url, init).finally(() => (pendingRequestCount -= 1));
+      const response = await fetchCompleteResponse(url, init).finally(() => (pendingRequestCount -= 1));
       if (isResponseDropped) throw new TypeError('Network request failed');
       return response;
     },

@@ -1,5 +1,36 @@
 // Drives the audition screens as a user does: by role and label.
-import { pressButton, pressControl, typeText, waitForRequests } from './app-driver';
+import { act, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
+import { launchApp, openTab, pressButton, pressControl, typeText, waitForRequests } from './app-driver';
+import { listServerAuditions, putServerAudition } from './test-auditions';
+import { createSignedInPhone } from './test-phone';
+
+/** Resolves to a phone that has pulled `auditions` and shows the Auditions tab. */
+export async function launchAuditionList(auditions = [], phoneOptions = {}) {
+  const phone = await createSignedInPhone(phoneOptions);
+  for (const audition of auditions) await putServerAudition(phone.credentials, audition);
+  await launchApp(phone);
+  await openTab('Auditions');
+  return phone;
+}
+
+/** Returns the project of each row, from the top. */
+export function listVisibleProjects() {
+  const statusLabelPattern = /^Status of (.*), \w+$/;
+  return screen
+    .queryAllByRole('button', { name: statusLabelPattern })
+    .map(({ props }) => props.accessibilityLabel.match(statusLabelPattern)[1]);
+}
+
+export async function pullToRefresh(phone) {
+  await act(async () => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+  await waitForRequests(phone);
+}
+
+export async function reconnectPhone(phone) {
+  await act(async () => phone.networkMonitor.setOnline(true));
+  await waitForRequests(phone);
+}
 
 /** Opens the row or filter named `label`, and selects `optionLabel` in its sheet. */
 export async function selectOption(label, optionLabel) {
@@ -20,4 +51,14 @@ export async function logAudition(phone, { project, castingContact = '', statusL
   await typeText('Casting contact', castingContact);
   await selectOption('Status', statusLabel);
   await saveAuditionForm(phone);
+}
+
+// The two requests below run inside `act`, because the app's animation timers fire while they are in progress.
+
+export function fetchSyncedAuditions(phone) {
+  return act(() => listServerAuditions({ token: phone.tokenStore.readToken() }));
+}
+
+export function saveOnOtherPhone(phone, audition) {
+  return act(() => putServerAudition(phone.credentials, audition));
 }

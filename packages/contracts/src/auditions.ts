@@ -3,6 +3,8 @@ import { z } from 'zod';
 /** Per user. Deletions count towards it. */
 export const MAX_AUDITION_RECORD_COUNT = 10_000;
 
+export const MAX_AUDITION_ROLE_LENGTH = 80;
+
 export const AUDITION_TYPES = ['self-tape', 'in-person', 'callback', 'chemistry'] as const;
 export const AUDITION_STATUSES = ['submitted', 'callback', 'pinned', 'booked', 'passed'] as const;
 
@@ -21,7 +23,7 @@ function createTextSchema(maxLength: number): z.ZodString {
 export const auditionFieldsSchema = z.object({
   date: z.iso.date(),
   project: createTextSchema(120).min(1, 'Enter the project'),
-  role: createTextSchema(80),
+  role: createTextSchema(MAX_AUDITION_ROLE_LENGTH),
   castingContact: createTextSchema(80),
   type: z.enum(AUDITION_TYPES),
   status: z.enum(AUDITION_STATUSES),

@@ -1,4 +1,77 @@
-// SKELETON: replace this file.
-export function AuditionListScreen(): null {
-  return null;
+import { FlashList } from '@shopify/flash-list';
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useRootNavigation } from '../../app/routes';
+import { Button } from '../../ui/Button';
+import { Screen } from '../../ui/Screen';
+import { SPACING } from '../../ui/theme';
+import { useAuditionStore } from './audition-store';
+import { EMPTY_FILTER, filterAuditions } from './list/audition-filter';
+import { AuditionListHeader } from './list/AuditionListHeader';
+import { AuditionRow } from './list/AuditionRow';
+import { EmptyAuditionList } from './list/EmptyAuditionList';
+import { GroupHeading } from './list/GroupHeading';
+import { createListItems, type ListItem } from './list/list-items';
+import { StatusSheet } from './list/StatusSheet';
+import { useSyncStore } from './sync/sync-store';
+
+/** Only a sync that the user requests shows the refresh indicator. */
+function useManualSync(): { isRefreshing: boolean; refreshList: () => void } {
+  const requestSync = useSyncStore((state) => state.requestSync);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  function refreshList(): void {
+    setIsRefreshing(true);
+    void requestSync().then(() => setIsRefreshing(false));
+  }
+
+  return { isRefreshing, refreshList };
 }
+
+export function AuditionListScreen(): ReactElement {
+  const navigation = useRootNavigation();
+  const auditions = useAuditionStore((state) => state.listAuditions());
+  const { isRefreshing, refreshList } = useManualSync();
+  const [filter, setFilter] = useState(EMPTY_FILTER);
+  const [statusAuditionId, setStatusAuditionId] = useState<string | null>(null);
+  const items = useMemo(() => createListItems(filterAuditions(auditions, filter)), [auditions, filter]);
+  const clearFilter = (): void => setFilter(EMPTY_FILTER);
+
+  function addAudition(): void {
+    // A filter could hide the new audition.
+    clearFilter();
+    navigation.navigate('AuditionEdit', {});
+  }
+
+  function renderItem({ item }: { item: ListItem }): ReactElement {
+    if (item.type === 'heading') return <GroupHeading groupKey={item.key} />;
+    return <AuditionRow item={item} onStatusPress={() => setStatusAuditionId(item.audition.id)} />;
+  }
+
+  return (
+    <Screen isScrollable={false} footer={<Button label="Add audition" icon={Plus} onPress={addAudition} />}>
+      <FlashList
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={({ key }) => key}
+        getItemType={({ type }) => type}
+        refreshing={isRefreshing}
+        onRefresh={refreshList}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          <AuditionListHeader auditions={auditions} filter={filter} onFilterChange={setFilter} onRetry={refreshList} />
+        }
+        ListEmptyComponent={<EmptyAuditionList hasAuditions={auditions.length > 0} onClearFilter={clearFilter} />}
+      />
+      {statusAuditionId && <StatusSheet auditionId={statusAuditionId} onClose={() => setStatusAuditionId(null)} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+});

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useServices } from '../../../app/services-context';
+import { AppText } from '../../../ui/AppText';
+import { SPACING } from '../../../ui/theme';
+import { formatCalendarDate } from '../calendar-date';
+
+export function GroupHeading({ groupKey }: { groupKey: string }): ReactElement {
+  const { deviceLocale } = useServices();
+
+  return (
+    <AppText variant="overline" color="mutedText" role="heading" style={styles.heading}>
+      {formatCalendarDate(`${groupKey}-01`, deviceLocale, { month: 'long', year: 'numeric' })}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg, paddingBottom: SPACING.sm },
+});
