@@ -2,10 +2,10 @@ import FilePlus from 'lucide-react-native/icons/file-plus';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
-import { useImportLauncher } from './use-import-launcher';
+import type { ImportLauncher } from './use-import-launcher';
 
-export function ImportButtons(): ReactElement {
-  const { importPickedPdf, importText } = useImportLauncher();
+export function ImportButtons({ launcher }: { launcher: ImportLauncher }): ReactElement {
+  const { importPickedPdf, importText } = launcher;
   const [isPicking, setIsPicking] = useState(false);
 
   // The picker downloads a cloud file before it resolves, and rejects a second call meanwhile.

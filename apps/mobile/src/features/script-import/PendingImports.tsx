@@ -11,12 +11,16 @@ import { SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import type { PendingImport } from './pending-import';
 import { usePendingImportStore } from './pending-import-store';
-import { useImportLauncher } from './use-import-launcher';
+import type { ImportLauncher } from './use-import-launcher';
 
-function PendingImportRow({ pendingImport }: { pendingImport: PendingImport }): ReactElement {
+interface PendingImportRowProps {
+  pendingImport: PendingImport;
+  onResume: () => void;
+}
+
+function PendingImportRow({ pendingImport, onResume }: PendingImportRowProps): ReactElement {
   const { id, title } = pendingImport;
   const { dialogs } = useServices();
-  const { resumeImport } = useImportLauncher();
   const deletePendingImport = usePendingImportStore((state) => state.deletePendingImport);
   const guardSave = useSaveGuard();
 
@@ -32,11 +36,7 @@ function PendingImportRow({ pendingImport }: { pendingImport: PendingImport }): 
 
   return (
     <View style={styles.row}>
-      <Touchable
-        label={`Finish importing ${title}`}
-        onPress={() => void resumeImport(pendingImport)}
-        style={styles.fill}
-      >
+      <Touchable label={`Finish importing ${title}`} onPress={onResume} style={styles.fill}>
         <ListRow icon={FileClock} label={title} description="Not imported yet. Tap to finish." />
       </Touchable>
       <IconButton label={`Remove ${title}`} icon={Trash} color="mutedText" onPress={() => void requestRemoval()} />
@@ -44,14 +44,18 @@ function PendingImportRow({ pendingImport }: { pendingImport: PendingImport }): 
   );
 }
 
-export function PendingImports(): ReactElement | null {
+export function PendingImports({ launcher }: { launcher: ImportLauncher }): ReactElement | null {
   const pendingImports = usePendingImportStore((state) => state.pendingImports);
   if (pendingImports.length === 0) return null;
 
   return (
     <Section>
       {pendingImports.map((pendingImport) => (
-        <PendingImportRow key={pendingImport.id} pendingImport={pendingImport} />
+        <PendingImportRow
+          key={pendingImport.id}
+          pendingImport={pendingImport}
+          onResume={() => void launcher.resumeImport(pendingImport)}
+        />
       ))}
     </Section>
   );

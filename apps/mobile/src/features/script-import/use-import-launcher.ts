@@ -19,12 +19,13 @@ export const FILE_COPY_FAILURE_MESSAGE: Message = {
 };
 
 /** The ways to start an import. Each one checks the import limit first. */
-interface ImportLauncher {
+export interface ImportLauncher {
   importPickedPdf: () => Promise<void>;
   importText: () => Promise<void>;
   resumeImport: (pendingImport: PendingImport) => Promise<void>;
 }
 
+/** Call it once per screen, because each `useEntitlementService` refreshes the account on focus. */
 export function useImportLauncher(): ImportLauncher {
   const scope = useUserScope();
   const navigation = useRootNavigation();

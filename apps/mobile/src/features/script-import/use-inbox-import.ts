@@ -4,19 +4,18 @@ import { useStore } from 'zustand';
 import { useRootNavigation } from '../../app/routes';
 import { useUserScope } from '../../app/user-scope';
 import { useInboxStore } from './inbox-store';
-import { FILE_COPY_FAILURE_MESSAGE, useImportLauncher } from './use-import-launcher';
+import { FILE_COPY_FAILURE_MESSAGE, type ImportLauncher } from './use-import-launcher';
 
 /**
  * Imports the files that other apps sent, whenever Scripts, the calling screen, has the focus.
  * The last file opens in Import progress, and the others are listed as pending.
  */
-export function useInboxImport(): void {
+export function useInboxImport({ resumeImport }: ImportLauncher): void {
   const scope = useUserScope();
   const navigation = useRootNavigation();
   const inboxStore = useInboxStore();
   const inboxFiles = useStore(inboxStore, ({ files }) => files);
   const isFocused = useIsFocused();
-  const { resumeImport } = useImportLauncher();
 
   const importFiles = useEffectEvent(async () => {
     try {

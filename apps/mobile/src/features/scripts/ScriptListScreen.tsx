@@ -12,13 +12,14 @@ import { Screen } from '../../ui/Screen';
 import { SPACING } from '../../ui/theme';
 import { ImportButtons } from '../script-import/ImportButtons';
 import { PendingImports } from '../script-import/PendingImports';
+import { useImportLauncher, type ImportLauncher } from '../script-import/use-import-launcher';
 import { useInboxImport } from '../script-import/use-inbox-import';
 import { useEntitlementStatus } from '../subscription/use-entitlement';
 import { useScriptStore } from './script-store';
 import { ScriptCard } from './ScriptCard';
 import { useScriptDeletion } from './use-script-deletion';
 
-function ImportFooter(): ReactElement {
+function ImportFooter({ launcher }: { launcher: ImportLauncher }): ReactElement {
   const { isSubscriber, remainingFreeImportCount } = useEntitlementStatus();
 
   return (
@@ -28,12 +29,12 @@ function ImportFooter(): ReactElement {
           Imports left: {remainingFreeImportCount} of {FREE_IMPORT_LIMIT}
         </AppText>
       )}
-      <ImportButtons />
+      <ImportButtons launcher={launcher} />
     </>
   );
 }
 
-function ListHeader(): ReactElement {
+function ListHeader({ launcher }: { launcher: ImportLauncher }): ReactElement {
   const unreadableCount = useScriptStore((state) => state.unreadableCount);
 
   return (
@@ -44,7 +45,7 @@ function ListHeader(): ReactElement {
           message={`Couldn't open ${formatCount(unreadableCount, 'script')}. Nothing was deleted: update the app, or import the file again.`}
         />
       )}
-      <PendingImports />
+      <PendingImports launcher={launcher} />
     </View>
   );
 }
@@ -63,16 +64,17 @@ export function ScriptListScreen(): ReactElement {
   const navigation = useRootNavigation();
   const summaries = useScriptStore((state) => state.summaries);
   const deleteScript = useScriptDeletion();
-  useInboxImport();
+  const launcher = useImportLauncher();
+  useInboxImport(launcher);
 
   return (
-    <Screen isScrollable={false} footer={<ImportFooter />}>
+    <Screen isScrollable={false} footer={<ImportFooter launcher={launcher} />}>
       <FlashList
         data={summaries}
         keyExtractor={({ id }) => id}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
-        ListHeaderComponent={ListHeader}
+        ListHeaderComponent={<ListHeader launcher={launcher} />}
         ListFooterComponent={summaries.every(({ isDemo }) => isDemo) ? FirstImportHint : null}
         renderItem={({ item: summary }) => (
           <View style={styles.item}>

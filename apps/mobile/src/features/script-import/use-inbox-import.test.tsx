@@ -1,0 +1,79 @@
+import { act, screen } from '@testing-library/react-native';
+import {
+  answerDialog,
+  findDialog,
+  launchApp,
+  launchSignedInApp,
+  openTab,
+  pressButton,
+  restartApp,
+  signInByEmail,
+  typeText,
+} from '../../../test/app-driver';
+import { createFixtureFile, findSpeakerNames, listUploads } from '../../../test/import-driver';
+import { createPhone, createSignedInPhone } from '../../../test/test-phone';
+import { createEmailAddress } from '../../../test/test-server';
+
+async function sendScreenplay(phone) {
+  await act(async () => phone.incomingFiles.sendFile(createFixtureFile(phone, 'screenplay.pdf')));
+}
+
+test('imports the file that launched the app', async () => {
+  const phone = await createSignedInPhone({ isSubscriber: true });
+  await sendScreenplay(phone);
+
+  await launchApp(phone);
+
+  expect(await findSpeakerNames()).toContain('MARA');
+});
+
+test('imports a file that arrives while another tab is open', async () => {
+  const phone = await launchSignedInApp({ isSubscriber: true });
+  await openTab('Auditions');
+
+  await sendScreenplay(phone);
+
+  expect(await findSpeakerNames()).toContain('MARA');
+});
+
+test('keeps a file through a restart, sign-in and onboarding', async () => {
+  const phone = createPhone();
+  await launchApp(phone);
+  await sendScreenplay(phone);
+
+  await restartApp(phone);
+  await signInByEmail(createEmailAddress());
+  await pressButton('Skip');
+  await answerDialog(phone, 'Continue');
+
+  expect(await findSpeakerNames()).toContain('MARA');
+});
+
+test('does not close a screen with unsaved text when the user keeps editing', async () => {
+  const phone = await launchSignedInApp({ isSubscriber: true });
+  await pressButton('Paste or type');
+  await typeText('Script text', 'NELL: Wait.');
+
+  await sendScreenplay(phone);
+  await answerDialog(phone, 'Keep editing');
+
+  expect(screen.getByLabelText('Script text')).toHaveDisplayValue('NELL: Wait.');
+});
+
+test('keeps a file pending, with no upload, when the user closes the Paywall', async () => {
+  const phone = await launchSignedInApp({ freeImportsUsed: 3 });
+
+  await sendScreenplay(phone);
+  await pressButton('Close');
+
+  expect(screen.getByRole('button', { name: 'Finish importing screenplay' })).toBeOnTheScreen();
+  expect(listUploads(phone)).toEqual([]);
+});
+
+test('reports a file that could not be copied', async () => {
+  const phone = await launchSignedInApp();
+
+  phone.incomingFiles.emitFailure();
+
+  expect((await findDialog(phone)).title).toBe("Couldn't open that file");
+});
