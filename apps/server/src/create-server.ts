@@ -1,32 +1,17 @@
 import Fastify, { LogController, type FastifyServerOptions } from 'fastify';
-import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
-import { registerAccountRoutes } from './account/account-routes';
-import { registerAuditionRoutes } from './auditions/audition-routes';
-import { registerSignInRoutes, registerSignOutRoute } from './auth/auth-routes';
-import { requireAuthentication } from './auth/require-authentication';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import { registerApiRoutes } from './api-routes';
 import { scheduleExpiredRowDeletion } from './database/delete-expired-rows';
 import { MINUTE_MS } from './durations';
 import { ApiError } from './http/api-error';
 import { handleError } from './http/handle-error';
-import { registerHealthRoute } from './http/health-route';
 import type { ApiServer } from './http/route-schemas';
-import { registerImportRoute } from './imports/import-route';
 import type { ServerDependencies } from './server-dependencies';
-import { registerPurchaseRoute, registerStoreNotificationRoutes } from './subscriptions/subscription-routes';
 
 // The largest body outside `POST /imports` is an Apple notification, with three certificate chains.
 const MAX_BODY_BYTE_COUNT = 128 * 1024;
 // Allows a 25 MB upload at 1 Mbit/s.
 const REQUEST_TIMEOUT_MS = 5 * MINUTE_MS;
-
-const PUBLIC_ROUTE_GROUPS = [registerHealthRoute, registerSignInRoutes, registerStoreNotificationRoutes];
-const AUTHENTICATED_ROUTE_GROUPS = [
-  registerSignOutRoute,
-  registerAccountRoutes,
-  registerImportRoute,
-  registerAuditionRoutes,
-  registerPurchaseRoute,
-];
 
 /** Builds the HTTP API without listening. The caller owns `dependencies` and closes them. */
 export function createServer(
@@ -43,8 +28,6 @@ export function createServer(
     return503OnClosing: false,
   }).withTypeProvider<ZodTypeProvider>();
 
-  server.setValidatorCompiler(validatorCompiler);
-  server.setSerializerCompiler(serializerCompiler);
   server.setErrorHandler(handleError);
   server.setNotFoundHandler((request) => {
     throw new ApiError('not_found', `No route matches ${request.method} ${request.url}`);
@@ -55,14 +38,6 @@ export function createServer(
     done();
   });
   scheduleExpiredRowDeletion(server, dependencies.database);
-
-  // Each group has its own scope, which encapsulates its hooks and body parsers.
-  for (const registerRoutes of [...PUBLIC_ROUTE_GROUPS, ...AUTHENTICATED_ROUTE_GROUPS]) {
-    server.register((scope: ApiServer, _options, done) => {
-      if (!PUBLIC_ROUTE_GROUPS.includes(registerRoutes)) requireAuthentication(scope, dependencies);
-      registerRoutes(scope, dependencies);
-      done();
-    });
-  }
+  registerApiRoutes(server, dependencies);
   return server;
 }

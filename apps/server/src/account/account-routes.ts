@@ -8,19 +8,25 @@ import { deleteUser, serializeUser } from './users';
 export function registerAccountRoutes(server: ApiServer, dependencies: ServerDependencies): void {
   const { database } = dependencies;
 
-  server.get('/account', { schema: { response: { 200: userSchema, ...ERROR_RESPONSES } } }, (request) =>
-    serializeUser(getAuthentication(request).user),
+  server.get(
+    '/account',
+    { schema: { summary: 'Read the account', response: { 200: userSchema, ...ERROR_RESPONSES } } },
+    (request) => serializeUser(getAuthentication(request).user),
   );
 
-  server.delete('/account', { schema: { response: NO_CONTENT_RESPONSES } }, async (request, reply) => {
-    const { user } = getAuthentication(request);
-    const appleGrants = await listAppleGrants(database, user.id);
-    await deleteUser(database, user.id);
-    for (const appleGrant of appleGrants) {
-      await revokeAppleGrant(dependencies, appleGrant).catch((error: unknown) => {
-        request.log.warn(error, 'Revoking the Apple grant failed');
-      });
-    }
-    return reply.status(204).send(null);
-  });
+  server.delete(
+    '/account',
+    { schema: { summary: 'Delete the account', response: NO_CONTENT_RESPONSES } },
+    async (request, reply) => {
+      const { user } = getAuthentication(request);
+      const appleGrants = await listAppleGrants(database, user.id);
+      await deleteUser(database, user.id);
+      for (const appleGrant of appleGrants) {
+        await revokeAppleGrant(dependencies, appleGrant).catch((error: unknown) => {
+          request.log.warn(error, 'Revoking the Apple grant failed');
+        });
+      }
+      return reply.status(204).send(null);
+    },
+  );
 }

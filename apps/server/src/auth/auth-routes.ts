@@ -8,6 +8,7 @@ import {
 import { findOrCreateUser, serializeUser } from '../account/users';
 import type { UserRow } from '../database/tables';
 import { ERROR_RESPONSES, NO_CONTENT_RESPONSES, type ApiServer } from '../http/route-schemas';
+import { getClientNetwork } from '../limits/client-network';
 import { consumeRateLimit } from '../limits/rate-limiter';
 import type { ServerDependencies } from '../server-dependencies';
 import { getAppleIdentityProvider, storeAppleGrant } from './apple-grants';
@@ -27,9 +28,9 @@ export function registerSignInRoutes(server: ApiServer, dependencies: ServerDepe
 
   server.post(
     '/auth/email/request',
-    { schema: { body: emailCodeRequestSchema, response: NO_CONTENT_RESPONSES } },
+    { schema: { summary: 'Email a sign-in code', body: emailCodeRequestSchema, response: NO_CONTENT_RESPONSES } },
     async (request, reply) => {
-      await consumeRateLimit(dependencies, 'emailCodesPerIp', request.ip);
+      await consumeRateLimit(dependencies, 'emailCodesPerIp', getClientNetwork(request.ip));
       await sendEmailCode(dependencies, request.body.email);
       return reply.status(204).send(null);
     },
@@ -37,9 +38,9 @@ export function registerSignInRoutes(server: ApiServer, dependencies: ServerDepe
 
   server.post(
     '/auth/email/verify',
-    { schema: { body: emailCodeVerificationSchema, response: SIGN_IN_RESPONSES } },
+    { schema: { summary: 'Sign in with a code', body: emailCodeVerificationSchema, response: SIGN_IN_RESPONSES } },
     async (request) => {
-      await consumeRateLimit(dependencies, 'signInsPerIp', request.ip);
+      await consumeRateLimit(dependencies, 'signInsPerIp', getClientNetwork(request.ip));
       await redeemEmailCode(dependencies, request.body);
       return signInUser(dependencies, await findOrCreateUser(database, request.body.email));
     },
@@ -47,9 +48,9 @@ export function registerSignInRoutes(server: ApiServer, dependencies: ServerDepe
 
   server.post(
     '/auth/apple',
-    { schema: { body: appleCredentialSchema, response: SIGN_IN_RESPONSES } },
+    { schema: { summary: 'Sign in with Apple', body: appleCredentialSchema, response: SIGN_IN_RESPONSES } },
     async (request) => {
-      await consumeRateLimit(dependencies, 'signInsPerIp', request.ip);
+      await consumeRateLimit(dependencies, 'signInsPerIp', getClientNetwork(request.ip));
       const identity = await getAppleIdentityProvider(dependencies).verifyIdentity(request.body);
       const user = await redeemAppleIdentity(database, identity);
       await storeAppleGrant(dependencies, identity.subject, request.body.authorizationCode).catch((error: unknown) => {
@@ -61,8 +62,12 @@ export function registerSignInRoutes(server: ApiServer, dependencies: ServerDepe
 }
 
 export function registerSignOutRoute(server: ApiServer, { database }: ServerDependencies): void {
-  server.delete('/auth/token', { schema: { response: NO_CONTENT_RESPONSES } }, async (request, reply) => {
-    await revokeToken(database, getAuthentication(request).tokenHash);
-    return reply.status(204).send(null);
-  });
+  server.delete(
+    '/auth/token',
+    { schema: { summary: 'Revoke the token', response: NO_CONTENT_RESPONSES } },
+    async (request, reply) => {
+      await revokeToken(database, getAuthentication(request).tokenHash);
+      return reply.status(204).send(null);
+    },
+  );
 }

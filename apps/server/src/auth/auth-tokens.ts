@@ -68,8 +68,17 @@ export async function authenticateToken(dependencies: TokenDependencies, token: 
   const row = await database
     .selectFrom('auth_tokens')
     .innerJoin('users', 'users.id', 'auth_tokens.user_id')
-    .selectAll('users')
-    .select('auth_tokens.expires_at as token_expires_at')
+    // The columns are listed, because a query with `*` is not prepared.
+    .select([
+      'id',
+      'email',
+      'created_at',
+      'free_imports_used',
+      'entitlement_expires_at',
+      'audition_record_count',
+      'audition_list_version',
+      'expires_at as token_expires_at',
+    ])
     .where('token_hash', '=', tokenHash)
     .executeTakeFirst();
   if (!row || row.token_expires_at <= new Date()) throw await createRefusalError(dependencies, token);

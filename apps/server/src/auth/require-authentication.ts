@@ -4,6 +4,7 @@ import type { ServerDependencies } from '../server-dependencies';
 import { authenticateToken, type Authentication } from './auth-tokens';
 
 const DECORATOR_NAME = 'authentication';
+const OPENAPI_SECURITY = [{ bearerToken: [] }];
 
 export function getBearerToken(request: FastifyRequest): string {
   const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
@@ -14,6 +15,9 @@ export function getBearerToken(request: FastifyRequest): string {
 /** Authenticates every route of `scope`, before the request body is read. */
 export function requireAuthentication(scope: FastifyInstance, dependencies: ServerDependencies): void {
   scope.decorateRequest(DECORATOR_NAME, null);
+  scope.addHook('onRoute', (route) => {
+    route.schema = { ...route.schema, security: OPENAPI_SECURITY };
+  });
   scope.addHook('onRequest', async (request) => {
     request.setDecorator(DECORATOR_NAME, await authenticateToken(dependencies, getBearerToken(request)));
   });

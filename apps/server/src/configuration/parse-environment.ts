@@ -9,7 +9,8 @@ export const databaseUrlSchema = z.url({ protocol: /^postgres(ql)?$/ });
 export const commonVariablesSchema = z.object({
   HOST: z.string().default('0.0.0.0'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
-  LOG_LEVEL: z.enum(['silent', 'fatal', 'error', 'warn', 'info', 'debug', 'trace']).default('info'),
+  // At `trace`, Fastify logs the bytes of a malformed request, which can hold a token or script text.
+  LOG_LEVEL: z.enum(['silent', 'fatal', 'error', 'warn', 'info', 'debug']).default('info'),
   IMPORT_WORKER_COUNT: z.coerce.number().int().min(1).default(2),
 });
 

@@ -2,6 +2,7 @@ import { Kysely, Migrator, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import { ConfigurationError } from '../configuration/parse-environment';
 import { createTables } from './migrations/0001-create-tables';
+import { enablePreparedStatements } from './prepared-statements';
 import type { Tables } from './tables';
 
 export type Database = Kysely<Tables>;
@@ -36,7 +37,8 @@ export async function connectPool(databaseUrl: string): Promise<pg.Pool> {
 
 /** Connects and migrates. The migrator holds an advisory lock, so instances can start concurrently. */
 export async function openDatabase(databaseUrl: string): Promise<Database> {
-  const database = new Kysely<Tables>({ dialect: new PostgresDialect({ pool: await connectPool(databaseUrl) }) });
+  const pool = enablePreparedStatements(await connectPool(databaseUrl));
+  const database = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
   const migrator = new Migrator({ db: database, provider: { getMigrations: () => Promise.resolve(MIGRATIONS) } });
   const { error } = await migrator.migrateToLatest();
   if (error) {

@@ -19,6 +19,8 @@ import { limitUploadMemory } from './upload-memory-limit';
 const MAX_JSON_BYTE_COUNT = 7 * MAX_TEXT_BYTE_COUNT;
 
 const importRouteSchema = {
+  summary: 'Parse a script',
+  consumes: ['application/pdf', 'application/json'],
   querystring: z.object({ useOcr: z.stringbool().default(false), allowSingleCharacter: z.stringbool().default(false) }),
   headers: z.looseObject({
     'idempotency-key': z.uuid().optional(),
@@ -65,19 +67,24 @@ export function registerImportRoute(scope: ApiServer, dependencies: ServerDepend
     consumeRateLimit(dependencies, 'importsPerUser', getAuthentication(request).user.id),
   );
 
-  scope.post('/imports', { schema: importRouteSchema }, async (request, reply) => {
-    const { body, headers, query } = request;
-    const { user } = getAuthentication(request);
-    const disconnectSignal = createDisconnectSignal(reply);
-    const content = body instanceof Uint8Array ? body : body.text;
-    const password = decodePassword(headers['x-pdf-password']);
-    const attempt = {
-      id: headers['idempotency-key'] ?? randomUUID(),
-      contentHash: await computeContentHash(keys, content),
-    };
+  // The worker has validated the script. Validating it again would block the event loop.
+  scope.post(
+    '/imports',
+    { schema: importRouteSchema, serializerCompiler: () => JSON.stringify },
+    async (request, reply) => {
+      const { body, headers, query } = request;
+      const { user } = getAuthentication(request);
+      const disconnectSignal = createDisconnectSignal(reply);
+      const content = body instanceof Uint8Array ? body : body.text;
+      const password = decodePassword(headers['x-pdf-password']);
+      const attempt = {
+        id: headers['idempotency-key'] ?? randomUUID(),
+        contentHash: await computeContentHash(keys, content),
+      };
 
-    await authorizeImport(database, user, attempt);
-    const script = await parserPool.parseScript({ content, password, ...query }, disconnectSignal);
-    return { ...script, freeImportsUsed: await recordImport(database, user.id, attempt) };
-  });
+      await authorizeImport(database, user, attempt);
+      const script = await parserPool.parseScript({ content, password, ...query }, disconnectSignal);
+      return { ...script, freeImportsUsed: await recordImport(database, user.id, attempt) };
+    },
+  );
 }

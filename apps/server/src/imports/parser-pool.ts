@@ -3,6 +3,7 @@ import { PARSE_TIMEOUT_MS, type ParsedScript } from '@rehearsal-reader/contracts
 import { Piscina } from 'piscina';
 import { ApiError, createServerBusyError } from '../http/api-error';
 import type { ParseJob, ParseResult } from './parse-job';
+import { WARM_UP_PDF } from './warm-up-pdf';
 
 const MAX_HEAP_MB = 192;
 const MAX_WASM_MEMORY_MB = 192;
@@ -10,7 +11,7 @@ const WASM_PAGES_PER_MB = 16;
 // Time in the queue counts towards PARSE_TIMEOUT_MS, so a longer queue would mostly add timeouts.
 const MAX_PENDING_JOBS_PER_WORKER = 8;
 const PARSER_WORKER_URL = new URL('./parser-worker.ts', import.meta.url);
-const EMPTY_JOB: ParseJob = { content: '', password: undefined, useOcr: false, allowSingleCharacter: false };
+const WARM_UP_JOB: ParseJob = { content: WARM_UP_PDF, password: undefined, useOcr: false, allowSingleCharacter: false };
 
 type Workers = Piscina<ParseJob, ParseResult>;
 
@@ -74,7 +75,8 @@ async function startWorkers({ workerCount, workerUrl = PARSER_WORKER_URL }: Pars
   // Piscina replaces a worker that fails between jobs. Without a listener, its `error` event ends the process.
   workers.on('error', (error) => process.emitWarning(removeErrorMessage(error)));
   try {
-    await workers.run(EMPTY_JOB);
+    // V8 compiles each PDFium function at its first call, which would make the first import several times slower.
+    await Promise.all(Array.from({ length: workerCount }, () => workers.run(WARM_UP_JOB)));
     return workers;
   } catch (error) {
     await workers.destroy();
@@ -82,7 +84,7 @@ async function startWorkers({ workerCount, workerUrl = PARSER_WORKER_URL }: Pars
   }
 }
 
-/** Resolves when a worker has loaded the parser, so a broken installation fails at start. */
+/** Resolves when the workers have parsed a page, so a broken installation fails at start. */
 export async function startParserPool(options: ParserPoolOptions): Promise<ParserPool> {
   const workers = await startWorkers(options);
   // Piscina's `maxQueue` does not count tasks that have an abort signal.

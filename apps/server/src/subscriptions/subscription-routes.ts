@@ -18,7 +18,13 @@ export function registerPurchaseRoute(server: ApiServer, dependencies: ServerDep
 
   server.post(
     '/subscriptions/purchases',
-    { schema: { body: purchaseSubmissionSchema, response: { 200: userSchema, ...ERROR_RESPONSES } } },
+    {
+      schema: {
+        summary: 'Verify and store a purchase',
+        body: purchaseSubmissionSchema,
+        response: { 200: userSchema, ...ERROR_RESPONSES },
+      },
+    },
     async (request) => {
       const { user } = getAuthentication(request);
       const { store, purchaseToken } = request.body;
@@ -36,7 +42,7 @@ export function registerStoreNotificationRoutes(
 ): void {
   server.post(
     '/subscriptions/apple-notifications',
-    { schema: { body: appleNotificationSchema, response: NOTIFICATION_RESPONSES } },
+    { schema: { summary: 'App Store notification', body: appleNotificationSchema, response: NOTIFICATION_RESPONSES } },
     async (request) => {
       const verifier = requireProvider(storeVerifiers.apple, 'Store apple');
       const update = await verifier.verifyNotification(request.body.signedPayload);
@@ -47,7 +53,9 @@ export function registerStoreNotificationRoutes(
 
   server.post(
     '/subscriptions/google-notifications',
-    { schema: { body: googlePushMessageSchema, response: NOTIFICATION_RESPONSES } },
+    {
+      schema: { summary: 'Google Play notification', body: googlePushMessageSchema, response: NOTIFICATION_RESPONSES },
+    },
     async (request) => {
       const verifier = requireProvider(storeVerifiers.google, 'Store google');
       const update = await verifier.verifyNotification(getBearerToken(request), request.body.message.data);

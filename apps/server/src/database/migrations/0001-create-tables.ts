@@ -37,7 +37,8 @@ export const createTables: Migration = {
       );
       create index on apple_identities (user_id);
 
-      create table rate_limits (
+      -- Unlogged, so that counting a request does not wait for the disk. A database crash resets the counters.
+      create unlogged table rate_limits (
         key text primary key,
         request_count integer not null,
         expires_at timestamptz not null
