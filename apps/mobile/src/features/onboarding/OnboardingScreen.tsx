@@ -14,15 +14,34 @@ import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { SPACING } from '../../ui/theme';
 import { ActorLineText } from '../rehearsal/line-list/ActorLineText';
-import { requestSpeechPermissions } from '../rehearsal/speech-capabilities';
+import { requestSpeechPermissionsOnce } from '../rehearsal/speech-capabilities';
 import { DEMO_SCRIPT_ID } from '../scripts/demo-script';
 import { completeOnboarding } from './onboarding-status';
 
 const EXAMPLE_SEGMENTS = {
-  spokenText: 'Your lines light up ',
-  visibleText: 'as you say them out loud.',
+  spokenText: 'My lines light up ',
+  visibleText: 'as I say them.',
   hiddenText: '',
 };
+
+function ExampleExchange(): ReactElement {
+  return (
+    <View style={styles.exchange}>
+      <View>
+        <AppText variant="overline" color="mutedText">
+          Reader
+        </AppText>
+        <AppText variant="largeDialogue">From the top?</AppText>
+      </View>
+      <View>
+        <AppText variant="overline" color="accentText">
+          You
+        </AppText>
+        <ActorLineText segments={EXAMPLE_SEGMENTS} />
+      </View>
+    </View>
+  );
+}
 
 function ReaderFeatures(): ReactElement {
   return (
@@ -32,26 +51,26 @@ function ReaderFeatures(): ReactElement {
       <ListRow
         icon={MessageSquareQuote}
         label="Feeds you the line"
-        description="Dried? Call “line” for the next few words."
+        description="Gone blank? Call “line” for the next few words."
       />
       <ListRow
         icon={ShieldCheck}
         label="Listens only on this phone"
-        description="It will ask to use the microphone and speech recognition. Your audio never leaves the phone."
+        description="Allow the microphone and speech recognition next. No audio is uploaded."
       />
     </Section>
   );
 }
 
 export function OnboardingScreen({ navigation }: RootScreenProps<'Onboarding'>): ReactElement {
-  const { services, storage } = useUserScope();
+  const scope = useUserScope();
   const guardSave = useSaveGuard();
   const [isRequestingPermissions, setIsRequestingPermissions] = useState(false);
 
   async function openDemoScene(): Promise<void> {
     setIsRequestingPermissions(true);
-    await requestSpeechPermissions(services.permissions).finally(() => setIsRequestingPermissions(false));
-    guardSave(() => completeOnboarding(storage));
+    await requestSpeechPermissionsOnce(scope).finally(() => setIsRequestingPermissions(false));
+    guardSave(() => completeOnboarding(scope.storage));
     navigation.reset({
       index: 1,
       routes: [{ name: 'Tabs' }, { name: 'Rehearse', params: { scriptId: DEMO_SCRIPT_ID, sceneId: null } }],
@@ -59,7 +78,7 @@ export function OnboardingScreen({ navigation }: RootScreenProps<'Onboarding'>):
   }
 
   function skipOnboarding(): void {
-    guardSave(() => completeOnboarding(storage));
+    guardSave(() => completeOnboarding(scope.storage));
     navigation.replace('Tabs');
   }
 
@@ -72,17 +91,18 @@ export function OnboardingScreen({ navigation }: RootScreenProps<'Onboarding'>):
 
   return (
     <Screen footer={footer}>
-      <View style={styles.introduction}>
+      <View style={styles.content}>
         <AppText variant="display" role="heading">
           Meet your reader
         </AppText>
-        <ActorLineText segments={EXAMPLE_SEGMENTS} />
+        <ExampleExchange />
+        <ReaderFeatures />
       </View>
-      <ReaderFeatures />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  introduction: { flexGrow: 1, justifyContent: 'center', gap: SPACING.lg },
+  content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xl },
+  exchange: { gap: SPACING.md },
 });

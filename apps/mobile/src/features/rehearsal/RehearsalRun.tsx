@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Screen } from '../../ui/Screen';
 import { SegmentedControl } from '../../ui/SegmentedControl';
-import { SPACING } from '../../ui/theme';
+import { SPACING, useTheme } from '../../ui/theme';
 import type { Script, ScriptLine } from '../scripts/script';
 import { useReaderConfiguration } from './reader-configuration';
 import { RecognitionBanner } from './RecognitionBanner';
@@ -36,6 +36,7 @@ export function RehearsalRun({
   reloadCapabilities,
   isVisible,
 }: RehearsalRunProps): ReactElement {
+  const { colors } = useTheme();
   const { hideMode } = useScriptSettings(script.id);
   const updateSettings = useScriptSettingsUpdate(script.id);
   const configuration = useReaderConfiguration(script, lines, capabilities);
@@ -65,7 +66,9 @@ export function RehearsalRun({
           onChange={(value) => updateSettings({ hideMode: value })}
         />
       </ScrollView>
-      <RehearsalLineList controller={controller} script={script} lines={lines} />
+      <View style={[styles.list, { borderTopColor: colors.separator }]}>
+        <RehearsalLineList controller={controller} script={script} lines={lines} />
+      </View>
     </Screen>
   );
 }
@@ -74,4 +77,5 @@ const styles = StyleSheet.create({
   // With large text, the banners scroll and leave half of the height to the script.
   header: { flexGrow: 0, flexShrink: 0, maxHeight: '50%' },
   headerContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  list: { flex: 1, borderTopWidth: StyleSheet.hairlineWidth },
 });

@@ -3,7 +3,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useEffect, useLayoutEffect, useMemo, useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useRootNavigation, type RootScreenProps } from '../../app/routes';
-import { useServices } from '../../app/services-context';
+import { useUserScope } from '../../app/user-scope';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
 import { useTheme } from '../../ui/theme';
@@ -14,7 +14,7 @@ import { ScriptUnavailableScreen } from '../scripts/ScriptUnavailableScreen';
 import { findNextSceneId } from './next-scene';
 import { RehearsalRun } from './RehearsalRun';
 import { RehearsalSettingsSheet } from './settings/RehearsalSettingsSheet';
-import { requestSpeechPermissions } from './speech-capabilities';
+import { requestSpeechPermissionsOnce } from './speech-capabilities';
 import { useSpeechCapabilities } from './use-speech-capabilities';
 
 function LoadingScreen(): ReactElement {
@@ -69,7 +69,7 @@ function Rehearsal({ script, sceneId }: { script: Script; sceneId: string | null
 
 export function RehearseScreen({ navigation, route }: RootScreenProps<'Rehearse'>): ReactElement {
   const { scriptId, sceneId } = route.params;
-  const { permissions } = useServices();
+  const scope = useUserScope();
   const script = useScript(scriptId);
   const [hasRequestedPermissions, setHasRequestedPermissions] = useState(false);
   const title = script?.scenes.find(({ id }) => id === sceneId)?.title ?? script?.title;
@@ -79,8 +79,8 @@ export function RehearseScreen({ navigation, route }: RootScreenProps<'Rehearse'
 
   // The run mounts afterwards, because an Android permission dialog sends a background event, which would pause it.
   useEffect(() => {
-    void requestSpeechPermissions(permissions).finally(() => setHasRequestedPermissions(true));
-  }, [permissions]);
+    void requestSpeechPermissionsOnce(scope).finally(() => setHasRequestedPermissions(true));
+  }, [scope]);
 
   if (!script) return <ScriptUnavailableScreen />;
   return hasRequestedPermissions ? <Rehearsal script={script} sceneId={sceneId} /> : <LoadingScreen />;

@@ -1,3 +1,4 @@
+import { memoizePerScope } from '../../app/user-scope';
 import type { AppServices } from '../../services/app-services';
 import type { Permissions } from '../../services/permissions';
 import type { RecognitionAvailability } from '../../services/speech-recognizer';
@@ -22,13 +23,18 @@ export async function requestSpeechPermissions({ hasPermission, requestPermissio
   }
 }
 
+/** Asks once per launch, because Android repeats its dialog after a first refusal. */
+export const requestSpeechPermissionsOnce = memoizePerScope(({ services }) =>
+  requestSpeechPermissions(services.permissions),
+);
+
 /** Shows no dialog. A null `selectedLocale` selects the phone's language. */
 export async function loadSpeechCapabilities(
   { deviceLocale, permissions, speechRecognizer, speechSynthesizer }: AppServices,
   selectedLocale: string | null,
 ): Promise<SpeechCapabilities> {
   const [voices, supportedLocales, canUseMicrophone, canRecognizeSpeech] = await Promise.all([
-    // Android rejects when no speech engine is installed.
+    // Android rejects when its speech engine cannot list voices.
     speechSynthesizer.listVoices().catch(() => []),
     speechRecognizer.listLocales(),
     permissions.hasPermission('microphone'),

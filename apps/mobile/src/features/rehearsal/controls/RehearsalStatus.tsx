@@ -6,7 +6,7 @@ import MessageSquareQuote from 'lucide-react-native/icons/message-square-quote';
 import Pointer from 'lucide-react-native/icons/pointer';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type TextProps } from 'react-native';
 import { useShallow } from 'zustand/shallow';
 import { AppText } from '../../../ui/AppText';
 import { SPACING, useTheme, type ColorName } from '../../../ui/theme';
@@ -15,8 +15,8 @@ import type { RehearsalController } from '../rehearsal-controller';
 import { useRehearsalView } from '../use-rehearsal-view';
 
 const STATUS_ICON_SIZE = 28;
-// The footer does not scroll, so larger text would leave no room for the script.
-const MAX_FONT_SCALE = 1.3;
+// Text that wraps would change the footer's height, and move the script, at each change of phase.
+const SINGLE_LINE_PROPS: TextProps = { numberOfLines: 1, adjustsFontSizeToFit: true };
 
 interface Status {
   title: string;
@@ -42,12 +42,12 @@ function selectStatus(view: RehearsalView): Status {
       return { title: 'Reader', caption, color: 'text', icon: Volume2 };
     }
     case 'prompting':
-      return { title: 'Prompting', caption: 'Tap again for it all', color: 'text', icon: MessageSquareQuote };
+      return { title: 'Prompting', caption: 'Tap for the full line', color: 'text', icon: MessageSquareQuote };
     case 'ready':
       return { title: 'Stand by', caption: 'Getting ready', color: 'mutedText', icon: Hourglass };
     case 'paused':
     case 'finished':
-      return { title: 'Paused', caption: 'Tap a line to go there', color: 'text', icon: CirclePause };
+      return { title: 'Paused', caption: 'Tap a line to start', color: 'text', icon: CirclePause };
   }
 }
 
@@ -59,10 +59,10 @@ export function RehearsalStatus({ controller }: { controller: RehearsalControlle
     <View style={styles.status}>
       {Icon ? <Icon size={STATUS_ICON_SIZE} color={colors[color]} /> : <LevelMeter controller={controller} />}
       <View style={styles.text}>
-        <AppText variant="title" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <AppText variant="title" color={color} {...SINGLE_LINE_PROPS}>
           {title}
         </AppText>
-        <AppText variant="caption" color="mutedText" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <AppText variant="caption" color="mutedText" {...SINGLE_LINE_PROPS}>
           {caption}
         </AppText>
       </View>

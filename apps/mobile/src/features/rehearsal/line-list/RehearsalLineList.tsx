@@ -53,5 +53,5 @@ export function RehearsalLineList({ controller, script, lines }: RehearsalLineLi
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.sm, paddingBottom: SPACING.xxl },
+  content: { padding: SPACING.sm, paddingBottom: SPACING.xxl },
 });

@@ -1,0 +1,39 @@
+import { splitLineSegments } from './line-segments';
+
+const TEXT = 'I came back -- (quietly) because you kept the key all winter.';
+
+function splitText(text, hideMode, progress) {
+  return Object.values(splitLineSegments(text, hideMode, { spokenWordCount: 0, linePromptText: null, ...progress }));
+}
+
+test.each([
+  ['show', ['', TEXT, '']],
+  ['first', ['', 'I came back ', '-- (quietly) because you kept the key all winter.']],
+  ['hide', ['', '', TEXT]],
+])('splits an unspoken line for hideMode %s', (hideMode, expectedSegments) => {
+  expect(splitText(TEXT, hideMode)).toEqual(expectedSegments);
+});
+
+test('shows only half of a short line as its first words', () => {
+  expect(splitText('Get out.', 'first')).toEqual(['', 'Get ', 'out.']);
+});
+
+test('reveals the spoken words of a hidden line', () => {
+  expect(splitText('And did it hold?', 'hide', { spokenWordCount: 2 })).toEqual(['And did ', '', 'it hold?']);
+});
+
+test('reveals the words of a prompt that omits a direction', () => {
+  const actualSegments = splitText(TEXT, 'hide', { spokenWordCount: 1, linePromptText: 'came back because you kept' });
+
+  expect(actualSegments).toEqual(['I ', 'came back -- (quietly) because you kept ', 'the key all winter.']);
+});
+
+test('reveals every word after a prompt of the whole line', () => {
+  const text = 'No, no, no, no, never.';
+
+  expect(splitText(text, 'hide', { spokenWordCount: 2, linePromptText: text })).toEqual([
+    'No, no, ',
+    'no, no, never.',
+    '',
+  ]);
+});
