@@ -4,9 +4,13 @@ import {
   type AuditionDeletion,
   type AuditionList,
 } from '@rehearsal-reader/contracts';
+import { z } from 'zod';
 import type { ApiClient } from './api-client';
 
 const NOT_MODIFIED_STATUS = 304;
+
+// Each edit causes a pull, which validates the whole list.
+const compiledListSchema = z.compile(auditionListSchema);
 
 export interface TaggedAuditionList extends AuditionList {
   entityTag: string | null;
@@ -21,7 +25,7 @@ export async function fetchAuditionList(
   const headers = entityTag === null ? undefined : { 'if-none-match': entityTag };
   const response = await api.sendRequest({ method: 'GET', path: '/auditions', headers, signal });
   if (response.status === NOT_MODIFIED_STATUS) return null;
-  return { ...auditionListSchema.parse(response.body), entityTag: response.headers.get('etag') };
+  return { ...compiledListSchema.parse(response.body), entityTag: response.headers.get('etag') };
 }
 
 export async function sendAudition(api: ApiClient, { id, ...body }: Audition, signal: AbortSignal): Promise<void> {

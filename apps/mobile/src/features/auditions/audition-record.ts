@@ -10,12 +10,17 @@ import { z } from 'zod';
 /** The result of one write. A deletion is a write with its own timestamp. */
 export type AuditionVersion = Audition | AuditionDeletion;
 
-/** The sync status is stored with the version, so that one atomic write changes both. */
-export const auditionRecordSchema = z.object({
-  version: z.union([auditionSchema, auditionDeletionSchema]),
-  /** `invalid` and `over_limit` are the server's reasons for rejecting the version. */
-  syncStatus: z.enum(['synced', 'pending', 'invalid', 'over_limit']),
-});
+/**
+ * The sync status is stored with the version, so that one atomic write changes both.
+ * The schema is compiled, because opening the list validates every record.
+ */
+export const auditionRecordSchema = z.compile(
+  z.object({
+    version: z.union([auditionSchema, auditionDeletionSchema]),
+    /** `invalid` and `over_limit` are the server's reasons for rejecting the version. */
+    syncStatus: z.enum(['synced', 'pending', 'invalid', 'over_limit']),
+  }),
+);
 export type AuditionRecord = z.infer<typeof auditionRecordSchema>;
 export type SyncStatus = AuditionRecord['syncStatus'];
 

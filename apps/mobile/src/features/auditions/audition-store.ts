@@ -1,6 +1,8 @@
 import { auditionFieldsSchema, type Audition, type AuditionFields } from '@rehearsal-reader/contracts';
 import { createStore, useStore, type StoreApi } from 'zustand';
-import { memoizePerScope, useUserScope, type UserScope } from '../../app/user-scope';
+import { memoizePerScope, useUserScope } from '../../app/user-scope';
+import type { Clock } from '../../services/clock';
+import type { KeyValueStore } from '../../services/key-value-store';
 import {
   createDeletionVersion,
   createEditVersion,
@@ -49,7 +51,7 @@ function listSortedAuditions(records: readonly AuditionRecord[]): Audition[] {
     .sort(compareAuditions);
 }
 
-function createAuditionStore({ storage, services: { clock } }: UserScope): StoreApi<AuditionState> {
+export function createAuditionStore(storage: KeyValueStore, clock: Clock): StoreApi<AuditionState> {
   const repository = createAuditionRepository(storage, isActiveRecord);
   let sortedAuditions: Audition[] | null = null;
 
@@ -97,7 +99,9 @@ function createAuditionStore({ storage, services: { clock } }: UserScope): Store
   return store;
 }
 
-export const getAuditionStore = memoizePerScope(createAuditionStore);
+export const getAuditionStore = memoizePerScope(({ storage, services }) =>
+  createAuditionStore(storage, services.clock),
+);
 
 export function useAuditionStore<Selection>(selectValue: (state: AuditionState) => Selection): Selection {
   return useStore(getAuditionStore(useUserScope()), selectValue);
