@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { launchSignedInApp, navigateBack, pressButton, pressControl } from '../app-driver';
-import { findSpeakerNames, pickFixture } from '../import-driver';
+import { findSpeakerNames, pickFixture, waitForReview } from '../import-driver';
 
 describe('acceptance check 3: a free user with 2 imports used imports a text PDF with two characters', () => {
   test('Script review shows the lines attributed', async () => {
@@ -15,6 +15,7 @@ describe('acceptance check 3: a free user with 2 imports used imports a text PDF
   test('the counter reads 0 of 3 after Save', async () => {
     const phone = await launchSignedInApp({ freeImportsUsed: 2 });
     await pickFixture(phone, 'screenplay.pdf');
+    await waitForReview();
 
     await pressControl('checkbox', 'MARA');
     await pressButton('Save');

@@ -35,22 +35,9 @@ export function ImportFailureView({ failure, upload, isText, onEnterText }: Impo
     ),
   };
 
+  // The password field is in the footer, so that it stays above the keyboard on a small phone.
   const footer = (
     <>
-      {retryAction && buttonByRetryAction[retryAction]}
-      {canEnterText && (
-        <Button
-          label={isText ? 'Edit the text' : 'Paste the text instead'}
-          variant={retryAction ? 'plain' : 'primary'}
-          onPress={onEnterText}
-        />
-      )}
-    </>
-  );
-
-  return (
-    <Screen footer={footer}>
-      <EmptyState icon={needsPassword ? Lock : FileWarning} title={title} message={message} />
       {needsPassword && (
         <TextField
           label="Password"
@@ -65,6 +52,20 @@ export function ImportFailureView({ failure, upload, isText, onEnterText }: Impo
           returnKeyType="go"
         />
       )}
+      {retryAction && buttonByRetryAction[retryAction]}
+      {canEnterText && (
+        <Button
+          label={isText ? 'Edit the text' : 'Paste the text instead'}
+          variant={retryAction ? 'plain' : 'primary'}
+          onPress={onEnterText}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen footer={footer}>
+      <EmptyState icon={needsPassword ? Lock : FileWarning} title={title} message={message} />
     </Screen>
   );
 }

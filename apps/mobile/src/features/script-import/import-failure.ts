@@ -57,7 +57,8 @@ const GENERAL_FAILURES: FailureTable = {
     retryAction: 'subscribe',
     canEnterText: false,
   },
-  timeout: TIMEOUT_FAILURE,
+  // The server may have counted this upload, and entered text would be a second import.
+  timeout: { ...TIMEOUT_FAILURE, canEnterText: false },
   parse_timeout: TIMEOUT_FAILURE,
   parse_failed: TIMEOUT_FAILURE,
   password_required: PASSWORD_FAILURE,

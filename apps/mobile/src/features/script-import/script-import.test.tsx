@@ -1,4 +1,4 @@
-import { MAX_PDF_BYTE_COUNT, MAX_TEXT_BYTE_COUNT } from '@rehearsal-reader/contracts';
+import { MAX_PDF_BYTE_COUNT, MAX_TEXT_BYTE_COUNT, PARSE_TIMEOUT_MS } from '@rehearsal-reader/contracts';
 import { act, screen } from '@testing-library/react-native';
 import {
   advanceTime,
@@ -18,6 +18,7 @@ import {
   listUploads,
   pickFile,
   pickFixture,
+  waitForReview,
 } from '../../../test/import-driver';
 import { createSignedInPhone } from '../../../test/test-phone';
 import { sendServerRequest } from '../../../test/test-server';
@@ -163,8 +164,9 @@ describe('the next step after a failure', () => {
     await pickFixture(await launchSignedInApp({ isSubscriber: true }), 'scanned.pdf');
 
     await pressButton('Read it as a scan');
+    await waitForReview({ timeout: PARSE_TIMEOUT_MS });
 
-    expect(await screen.findByText('You kept the key?', {}, { timeout: 60_000 })).toBeOnTheScreen();
+    expect(screen.getByText('You kept the key?')).toBeOnTheScreen();
   });
 
   test("imports a monologue with its only character as the actor's", async () => {
@@ -172,8 +174,9 @@ describe('the next step after a failure', () => {
     await importText('NELL: I have stapled worse.\nNELL: And I would again.');
 
     await pressButton('Import as a monologue');
+    await waitForReview();
 
-    expect(await screen.findByRole('checkbox', { name: 'NELL' })).toBeChecked();
+    expect(screen.getByRole('checkbox', { name: 'NELL' })).toBeChecked();
   });
 
   test("replaces an unreadable PDF with pasted text, under the PDF's title", async () => {
@@ -183,8 +186,9 @@ describe('the next step after a failure', () => {
     await pressButton('Paste the text instead');
     await typeText('Script text', DIALOGUE_TEXT);
     await pressButton('Import');
+    await waitForReview();
 
-    expect(await screen.findByRole('button', { name: 'Rename scanned' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Rename scanned' })).toBeOnTheScreen();
     expect(phone.fileSystem.listPaths()).toEqual([]);
   });
 

@@ -10,12 +10,17 @@ import { MyCharacterPicker } from './MyCharacterPicker';
 import type { SheetRequest } from './ReviewSheet';
 import type { EditorProps } from './use-script-draft';
 
+const EDIT_HINT = 'Tap a name to change who speaks, or a line to fix it.';
+const EXCLUSION_HINT = "Crossed-out lines aren't part of your scene, so the reader skips them.";
+
 interface ReviewHeaderProps extends EditorProps {
   onOpenSheet: (request: SheetRequest) => void;
 }
 
 export function ReviewHeader({ script, onEdit, onOpenSheet }: ReviewHeaderProps): ReactElement {
   const { colors } = useTheme();
+  const hasExcludedLines = script.lines.some(({ isExcluded }) => isExcluded);
+  const hasLaterScene = script.scenes.some(({ startLineIndex }) => startLineIndex > 0);
 
   return (
     <View style={styles.header}>
@@ -30,11 +35,9 @@ export function ReviewHeader({ script, onEdit, onOpenSheet }: ReviewHeaderProps)
         <Pencil size={ICON_SIZE} color={colors.mutedText} />
       </Touchable>
       <MyCharacterPicker script={script} onEdit={onEdit} onShowAll={() => onOpenSheet({ type: 'myCharacters' })} />
-      <Section footnote="Tap a name to change who speaks, or a line to fix it.">
+      <Section footnote={hasExcludedLines ? `${EDIT_HINT} ${EXCLUSION_HINT}` : EDIT_HINT}>
         <LinkRow label="Edit characters" onPress={() => onOpenSheet({ type: 'characters' })} />
-        {script.scenes.length > 1 && (
-          <LinkRow label="Go to a scene" onPress={() => onOpenSheet({ type: 'sceneList' })} />
-        )}
+        {hasLaterScene && <LinkRow label="Go to a scene" onPress={() => onOpenSheet({ type: 'sceneList' })} />}
       </Section>
     </View>
   );

@@ -22,7 +22,7 @@ interface SpeakerChipProps {
   isMine: boolean;
 }
 
-function SpeakerChip({ character, isMine }: SpeakerChipProps): ReactElement {
+const SpeakerChip = memo(function SpeakerChip({ character, isMine }: SpeakerChipProps): ReactElement {
   const { colors } = useTheme();
 
   return (
@@ -37,7 +37,7 @@ function SpeakerChip({ character, isMine }: SpeakerChipProps): ReactElement {
       <ChevronDown size={14} color={colors.mutedText} />
     </View>
   );
-}
+});
 
 interface ReviewLineRowProps extends LineHandlers, SpeakerChipProps {
   line: ScriptLine;
