@@ -12,6 +12,7 @@ import { createFakeIncomingFiles, type FakeIncomingFiles } from './fake-incoming
 import { createFakeKeyValueStores, type FakeKeyValueStores } from './fake-key-value-stores';
 import { createFakeNetwork, type FakeNetwork } from './fake-network';
 import { createFakePermissions, type FakePermissions } from './fake-permissions';
+import { createFakeReminderScheduler, type FakeReminderScheduler } from './fake-reminder-scheduler';
 import { createFakeShareSheet, type FakeShareSheet } from './fake-share-sheet';
 import { createFakeSpeechRecognizer, type FakeSpeechRecognizer } from './fake-speech-recognizer';
 import { createFakeSpeechSynthesizer, type FakeSpeechSynthesizer } from './fake-speech-synthesizer';
@@ -40,6 +41,7 @@ export interface FakeServices extends AppServices {
   keyValueStores: FakeKeyValueStores;
   networkMonitor: FakeNetwork;
   permissions: FakePermissions;
+  reminderScheduler: FakeReminderScheduler;
   shareSheet: FakeShareSheet;
   speechRecognizer: FakeSpeechRecognizer;
   speechSynthesizer: FakeSpeechSynthesizer;
@@ -76,6 +78,7 @@ export function createFakeServices(options: FakeServiceOptions): FakeServices {
     keyValueStores: createFakeKeyValueStores(backingStore),
     networkMonitor: network,
     permissions: createFakePermissions(),
+    reminderScheduler: createFakeReminderScheduler(clock),
     shareSheet: createFakeShareSheet(fileSystem),
     speechSynthesizer: createFakeSpeechSynthesizer(speechRecognizer.simulateEcho),
     storeBilling: createFakeStoreBilling(platform === 'ios' ? 'apple' : 'google', createUuid),

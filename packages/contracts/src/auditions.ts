@@ -29,6 +29,8 @@ export const auditionFieldsSchema = z.object({
   status: z.enum(AUDITION_STATUSES),
   notes: createTextSchema(2000),
   scriptId: z.uuid().nullable(),
+  /** The deadline. Unlike `date`, it is an instant. */
+  dueAt: z.iso.datetime().nullish(),
 });
 export type AuditionFields = z.infer<typeof auditionFieldsSchema>;
 

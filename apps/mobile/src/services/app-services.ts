@@ -11,6 +11,7 @@ import type { IncomingFiles } from './incoming-files';
 import type { KeyValueStores } from './key-value-store';
 import type { NetworkMonitor } from './network-monitor';
 import type { Permissions } from './permissions';
+import type { ReminderScheduler } from './reminder-scheduler';
 import type { ShareSheet } from './share-sheet';
 import type { SpeechRecognizer } from './speech-recognizer';
 import type { SpeechSynthesizer } from './speech-synthesizer';
@@ -42,6 +43,7 @@ export interface AppServices {
   keyValueStores: KeyValueStores;
   networkMonitor: NetworkMonitor;
   permissions: Permissions;
+  reminderScheduler: ReminderScheduler;
   shareSheet: ShareSheet;
   speechRecognizer: SpeechRecognizer;
   speechSynthesizer: SpeechSynthesizer;

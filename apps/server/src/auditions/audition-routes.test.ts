@@ -167,6 +167,8 @@ describe('values', () => {
   test.each([
     [{ notes: 'a\0b\ud800c' }, { notes: 'abc' }],
     [{ notes: "\\u0000'); drop table users; --" }, {}],
+    [{ dueAt: '2026-03-02T09:00:00.000Z' }, {}],
+    [{ dueAt: null }, {}],
     [{ date: '0000-01-01', updatedAt: '0000-01-01T00:00:00.000Z' }, {}],
     [{ date: '9999-12-31', updatedAt: '9999-12-31T23:59:59.9999999999Z' }, { updatedAt: '9999-12-31T23:59:59.999Z' }],
   ])('stores %j', async (fields, expectedChanges) => {
@@ -175,12 +177,16 @@ describe('values', () => {
     expect((await pullAuditions(client)).auditions).toEqual([{ ...audition, ...expectedChanges }]);
   });
 
-  test.each([{ id: '1' }, { project: ' \0' }, { date: '2026-02-30' }, { status: 'hired' }, { updatedAt: 'now' }])(
-    'refuses %j',
-    async (fields) => {
-      const client = await signInByEmail(await createTestServer());
+  test.each([
+    { id: '1' },
+    { project: ' \0' },
+    { date: '2026-02-30' },
+    { status: 'hired' },
+    { updatedAt: 'now' },
+    { dueAt: '2026-03-02' },
+  ])('refuses %j', async (fields) => {
+    const client = await signInByEmail(await createTestServer());
 
-      expect(getOutcome(await putAudition(client, createAudition(fields)))).toBe('400 invalid_request');
-    },
-  );
+    expect(getOutcome(await putAudition(client, createAudition(fields)))).toBe('400 invalid_request');
+  });
 });

@@ -5,6 +5,7 @@ import { Button } from '../../ui/Button';
 import { FormTextField } from '../../ui/FormTextField';
 import { Screen } from '../../ui/Screen';
 import { SPACING } from '../../ui/theme';
+import { DeadlineSection } from './deadlines/DeadlineSection';
 import { CastingContactField } from './edit/CastingContactField';
 import { DetailsSection } from './edit/DetailsSection';
 import { useAuditionForm } from './edit/use-audition-form';
@@ -38,6 +39,7 @@ export function AuditionEditScreen({ route: { params } }: RootScreenProps<'Audit
         <CastingContactField form={form} />
       </View>
       <DetailsSection control={control} isNew={isNew} />
+      <DeadlineSection control={control} />
       <FormTextField control={control} name="notes" label="Notes" multiline />
       {!isNew && <Button label="Delete" variant="destructive" onPress={() => void requestDeletion()} />}
     </Screen>

@@ -126,3 +126,39 @@ describe('after status 401 with a pending audition', () => {
     expect(requests.filter(({ path }) => path.startsWith('/auditions'))).toMatchObject([{ method: 'GET' }]);
   });
 });
+
+describe('History', () => {
+  let phone;
+
+  beforeEach(async () => {
+    phone = await launchAuditionList([PILOT, FEATURE, createTestAudition({ date: '2025-06-30' })]);
+    await pressButton('History');
+  });
+
+  test('opens on the latest year, with a chart and the same counts as text', () => {
+    expect(screen.getByRole('img', { name: /^Chart of auditions and bookings/ })).toBeOnTheScreen();
+    expect(screen.getByLabelText('February: 1 audition, 0 booked')).toBeOnTheScreen();
+  });
+
+  test('shows only the months of the selected year', async () => {
+    await pressButton('Earlier year');
+
+    expect(screen.getByLabelText(/ booked$/)).toHaveAccessibleName('June: 2 auditions, 1 booked');
+  });
+
+  test('shares every audition as a CSV file', async () => {
+    await pressButton('Export all as CSV');
+
+    const [{ uri, mimeType, bytes }] = phone.shareSheet.deliveries;
+    expect([uri.split('/').at(-1), mimeType]).toEqual(['Auditions.csv', 'text/csv']);
+    expect(Buffer.from(bytes).toString()).toMatch(/"Pilot".*"The Spare Key".*"Feature"/s);
+  });
+
+  test('reports a failed export', async () => {
+    jest.spyOn(phone.shareSheet, 'shareFile').mockRejectedValue(new Error('shareAsync failed'));
+
+    await pressButton('Export all as CSV');
+
+    expect(phone.dialogs.getVisibleDialog().title).toBe("Couldn't export");
+  });
+});

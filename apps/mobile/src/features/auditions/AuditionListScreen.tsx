@@ -7,6 +7,8 @@ import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
 import { SPACING } from '../../ui/theme';
 import { useAuditionStore } from './audition-store';
+import { useCurrentTime } from './deadlines/use-current-time';
+import { HistoryLauncher } from './history/HistoryLauncher';
 import { EMPTY_FILTER, filterAuditions } from './list/audition-filter';
 import { AuditionListHeader } from './list/AuditionListHeader';
 import { AuditionRow } from './list/AuditionRow';
@@ -35,7 +37,8 @@ export function AuditionListScreen(): ReactElement {
   const { isRefreshing, refreshList } = useManualSync();
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const [statusAuditionId, setStatusAuditionId] = useState<string | null>(null);
-  const items = useMemo(() => createListItems(filterAuditions(auditions, filter)), [auditions, filter]);
+  const timeMs = useCurrentTime();
+  const items = useMemo(() => createListItems(filterAuditions(auditions, filter), timeMs), [auditions, filter, timeMs]);
   const clearFilter = (): void => setFilter(EMPTY_FILTER);
 
   function addAudition(): void {
@@ -46,7 +49,7 @@ export function AuditionListScreen(): ReactElement {
 
   function renderItem({ item }: { item: ListItem }): ReactElement {
     if (item.type === 'heading') return <GroupHeading groupKey={item.key} />;
-    return <AuditionRow item={item} onStatusPress={() => setStatusAuditionId(item.audition.id)} />;
+    return <AuditionRow item={item} timeMs={timeMs} onStatusPress={() => setStatusAuditionId(item.audition.id)} />;
   }
 
   return (
@@ -68,6 +71,7 @@ export function AuditionListScreen(): ReactElement {
         ListEmptyComponent={<EmptyAuditionList hasAuditions={auditions.length > 0} onClearFilter={clearFilter} />}
       />
       {statusAuditionId && <StatusSheet auditionId={statusAuditionId} onClose={() => setStatusAuditionId(null)} />}
+      {auditions.length > 0 && <HistoryLauncher auditions={auditions} />}
     </Screen>
   );
 }

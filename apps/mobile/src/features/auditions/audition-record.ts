@@ -28,6 +28,11 @@ export function isAudition(version: AuditionVersion): version is Audition {
   return 'updatedAt' in version;
 }
 
+/** Omits deletions. */
+export function extractAuditions(records: readonly AuditionRecord[]): Audition[] {
+  return records.map(({ version }) => version).filter(isAudition);
+}
+
 export function getVersionTimeMs(version: AuditionVersion): number {
   return Date.parse(isAudition(version) ? version.updatedAt : version.deletedAt);
 }

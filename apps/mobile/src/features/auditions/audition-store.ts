@@ -6,6 +6,7 @@ import type { KeyValueStore } from '../../services/key-value-store';
 import {
   createDeletionVersion,
   createEditVersion,
+  extractAuditions,
   isAudition,
   type AuditionRecord,
   type AuditionVersion,
@@ -13,10 +14,11 @@ import {
   type WriteContext,
 } from './audition-record';
 import { createAuditionRepository } from './audition-repository';
+import { isDue } from './deadlines/due-auditions';
 import { listMergeChanges } from './sync/merge-versions';
 
 interface AuditionState {
-  /** The records that a launch needs: see `isActiveRecord`. */
+  /** Includes every unsynced or due record. A launch reads only these. */
   activeRecords: AuditionRecord[];
   /** Increases each time that a record becomes pending. */
   enqueueCount: number;
@@ -34,8 +36,8 @@ interface AuditionState {
   mergeServerVersions: (serverVersions: readonly AuditionVersion[]) => void;
 }
 
-function isActiveRecord({ syncStatus }: AuditionRecord): boolean {
-  return syncStatus !== 'synced';
+function isActiveRecord({ version, syncStatus }: AuditionRecord, timeMs: number): boolean {
+  return syncStatus !== 'synced' || (isAudition(version) && isDue(version, timeMs));
 }
 
 function compareAuditions(a: Audition, b: Audition): number {
@@ -44,15 +46,8 @@ function compareAuditions(a: Audition, b: Audition): number {
   return a.id < b.id ? 1 : -1;
 }
 
-function listSortedAuditions(records: readonly AuditionRecord[]): Audition[] {
-  return records
-    .map(({ version }) => version)
-    .filter(isAudition)
-    .sort(compareAuditions);
-}
-
 export function createAuditionStore(storage: KeyValueStore, clock: Clock): StoreApi<AuditionState> {
-  const repository = createAuditionRepository(storage, isActiveRecord);
+  const repository = createAuditionRepository(storage, (record) => isActiveRecord(record, clock.getTimeMs()));
   let sortedAuditions: Audition[] | null = null;
 
   function writeRecords(records: readonly AuditionRecord[]): void {
@@ -72,7 +67,7 @@ export function createAuditionStore(storage: KeyValueStore, clock: Clock): Store
   const store = createStore<AuditionState>((setState) => ({
     activeRecords: repository.listActiveRecords(),
     enqueueCount: 0,
-    listAuditions: () => (sortedAuditions ??= listSortedAuditions(repository.listAllRecords())),
+    listAuditions: () => (sortedAuditions ??= extractAuditions(repository.listAllRecords()).sort(compareAuditions)),
     getAudition(id) {
       const version = repository.getRecord(id)?.version;
       return version && isAudition(version) ? version : null;

@@ -13,5 +13,6 @@ export function createNewAuditionFields(timeMs: number, script: ScriptSummary | 
     status: 'submitted',
     notes: '',
     scriptId: script?.id ?? null,
+    dueAt: null,
   };
 }

@@ -22,7 +22,7 @@ interface AuditionForm {
 
 function getInitialFields(scope: UserScope, { auditionId, scriptId }: EditParams): AuditionFields {
   const audition = auditionId === undefined ? null : getAuditionStore(scope).getState().getAudition(auditionId);
-  if (audition) return auditionFieldsSchema.parse(audition);
+  if (audition) return { dueAt: null, ...auditionFieldsSchema.parse(audition) };
 
   const { summaries } = getScriptStore(scope).getState();
   const script = summaries.find(({ id }) => id === scriptId);

@@ -1,4 +1,5 @@
 import type { Audition } from '@rehearsal-reader/contracts';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
@@ -15,6 +16,7 @@ import type { SyncStatus } from '../audition-record';
 import { useAuditionStore } from '../audition-store';
 import { formatCalendarDate } from '../calendar-date';
 import { Chip, type ChipTone } from '../Chip';
+import { describeDueTime, isDue } from '../deadlines/due-auditions';
 import { IconCaption, type IconCaptionProps } from '../IconCaption';
 import type { RowItem } from './list-items';
 
@@ -36,7 +38,12 @@ const NOTE_BY_SYNC_STATUS: Record<SyncStatus, IconCaptionProps | null> = {
   over_limit: { icon: CircleAlert, text: 'Only on this phone', color: 'danger' },
 };
 
-function AuditionLink({ audition }: { audition: Audition }): ReactElement {
+function createDueNote(audition: Audition, timeMs: number, locale: string): IconCaptionProps | null {
+  if (!audition.dueAt || !isDue(audition, timeMs)) return null;
+  return { icon: AlarmClock, text: describeDueTime(audition.dueAt, timeMs, locale), color: 'accentText' };
+}
+
+function AuditionLink({ audition, timeMs }: { audition: Audition; timeMs: number }): ReactElement {
   const { id, date, project, role, castingContact, type } = audition;
   const navigation = useRootNavigation();
   const { deviceLocale } = useServices();
@@ -47,7 +54,9 @@ function AuditionLink({ audition }: { audition: Audition }): ReactElement {
     [role, castingContact].filter(Boolean).join(' · '),
     `${formatCalendarDate(date, deviceLocale, { month: 'short', day: 'numeric' })} · ${TYPE_LABELS[type]}`,
   ].filter(Boolean);
-  const notes = [NOTE_BY_SYNC_STATUS[syncStatus]].filter((note) => note !== null);
+  const notes = [createDueNote(audition, timeMs, deviceLocale), NOTE_BY_SYNC_STATUS[syncStatus]].filter(
+    (note) => note !== null,
+  );
 
   return (
     <Touchable
@@ -71,7 +80,13 @@ function AuditionLink({ audition }: { audition: Audition }): ReactElement {
   );
 }
 
-export function AuditionRow({ item, onStatusPress }: { item: RowItem; onStatusPress: () => void }): ReactElement {
+interface AuditionRowProps {
+  item: RowItem;
+  timeMs: number;
+  onStatusPress: () => void;
+}
+
+export function AuditionRow({ item, timeMs, onStatusPress }: AuditionRowProps): ReactElement {
   const { audition, isFirstInGroup, isLastInGroup } = item;
   const { colors } = useTheme();
   const statusLabel = STATUS_LABELS[audition.status];
@@ -80,7 +95,7 @@ export function AuditionRow({ item, onStatusPress }: { item: RowItem; onStatusPr
     <View style={[{ backgroundColor: colors.surface }, isFirstInGroup && styles.first, isLastInGroup && styles.last]}>
       {!isFirstInGroup && <Separator />}
       <View style={styles.content}>
-        <AuditionLink audition={audition} />
+        <AuditionLink audition={audition} timeMs={timeMs} />
         <Chip
           label={`Status of ${audition.project}, ${statusLabel}`}
           text={statusLabel}

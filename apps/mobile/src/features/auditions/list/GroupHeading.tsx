@@ -4,13 +4,16 @@ import { useServices } from '../../../app/services-context';
 import { AppText } from '../../../ui/AppText';
 import { SPACING } from '../../../ui/theme';
 import { formatCalendarDate } from '../calendar-date';
+import { DUE_GROUP_KEY } from './list-items';
 
 export function GroupHeading({ groupKey }: { groupKey: string }): ReactElement {
   const { deviceLocale } = useServices();
 
   return (
     <AppText variant="overline" color="mutedText" role="heading" style={styles.heading}>
-      {formatCalendarDate(`${groupKey}-01`, deviceLocale, { month: 'long', year: 'numeric' })}
+      {groupKey === DUE_GROUP_KEY
+        ? 'Due'
+        : formatCalendarDate(`${groupKey}-01`, deviceLocale, { month: 'long', year: 'numeric' })}
     </AppText>
   );
 }
