@@ -38,7 +38,8 @@ function createEvents(trace: Trace, transcriptDelayMs: number): RehearsalEvent[]
     levelDb,
     timeMs: (index + 1) * trace.levelIntervalMs,
   }));
-  const events = [...transcriptEvents, ...levelEvents].sort((left, right) => left.timeMs - right.timeMs);
+  // At equal times the level comes first: it is measured before the same audio is decoded.
+  const events = [...levelEvents, ...transcriptEvents].sort((left, right) => left.timeMs - right.timeMs);
   const endTimeMs = (events.at(-1)?.timeMs ?? 0) + TRAILING_SILENCE_MS;
   return [{ type: 'started', timeMs: 0 }, ...events, { type: 'timerElapsed', timeMs: endTimeMs }];
 }

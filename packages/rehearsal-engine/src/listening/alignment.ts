@@ -1,10 +1,13 @@
 export const MATCH_SCORE = 4;
 const SIMILAR_SCORE = 1;
 const MISMATCH_SCORE = -3;
-export const GAP_SCORE = -2;
+const GAP_SCORE = -3;
 
 // Phonemes that recognizers confuse with each other.
-const SIMILAR_PHONEME_GROUPS = ['aeiouy', 'pb', 'tdT', 'kg', 'fv', 'sSj', 'mn', 'lrw'];
+const SIMILAR_PHONEME_GROUPS = ['aeiouI', 'pb', 'td', 'kg', 'fvT', 'sSj', 'mn', 'lw'];
+const GROUP_BY_PHONEME = new Map(
+  SIMILAR_PHONEME_GROUPS.flatMap((group) => group.split('').map((phoneme) => [phoneme, group])),
+);
 
 /**
  * Needleman-Wunsch alignment, one row per recognized phoneme. `scores[position]` is the best score of everything
@@ -15,32 +18,47 @@ export function extendAlignment(
   expectedPhonemes: string,
   recognizedPhonemes: string,
 ): readonly number[] {
-  let row = scores;
-  for (const phoneme of recognizedPhonemes.split('')) row = calculateNextRow(row, expectedPhonemes, phoneme);
+  const phonemes = expectedPhonemes.split('');
+  const groups = phonemes.map(getPhonemeGroup);
+  const row = [...scores];
+  for (const phoneme of recognizedPhonemes.split('')) {
+    const group = getPhonemeGroup(phoneme);
+    let diagonalScore = row[0] ?? 0;
+    let leftScore = diagonalScore + GAP_SCORE;
+    row[0] = leftScore;
+    // Hermes has no JIT, so this loop calls no function.
+    for (let index = 0; index < phonemes.length; index++) {
+      const upperScore = row[index + 1] ?? 0;
+      const substitutionScore = groups[index] === group ? SIMILAR_SCORE : MISMATCH_SCORE;
+      const pairScore = diagonalScore + (phonemes[index] === phoneme ? MATCH_SCORE : substitutionScore);
+      const gapScore = (upperScore > leftScore ? upperScore : leftScore) + GAP_SCORE;
+      leftScore = pairScore > gapScore ? pairScore : gapScore;
+      row[index + 1] = leftScore;
+      diagonalScore = upperScore;
+    }
+  }
   return row;
 }
 
-function calculateNextRow(row: readonly number[], expectedPhonemes: string, phoneme: string): number[] {
-  const similarPhonemes = SIMILAR_PHONEME_GROUPS.find((group) => group.includes(phoneme)) ?? phoneme;
-  let diagonalScore = -Infinity;
-  let leftScore = -Infinity;
-  return row.map((upperScore, position) => {
-    const expectedPhoneme = expectedPhonemes.charAt(position - 1);
-    let pairScore = MISMATCH_SCORE;
-    if (expectedPhoneme === phoneme) pairScore = MATCH_SCORE;
-    else if (similarPhonemes.includes(expectedPhoneme)) pairScore = SIMILAR_SCORE;
-    leftScore = Math.max(diagonalScore + pairScore, upperScore + GAP_SCORE, leftScore + GAP_SCORE);
-    diagonalScore = upperScore;
-    return leftScore;
-  });
+/** Returns the score of aligning all of `recognizedPhonemes` with all of `expectedPhonemes`. */
+export function scoreAlignment(expectedPhonemes: string, recognizedPhonemes: string): number {
+  return extendAlignment(createFirstRow(expectedPhonemes), expectedPhonemes, recognizedPhonemes).at(-1) ?? 0;
 }
 
 /** The first row of an alignment that starts at position 0. */
-export function createAnchoredRow(expectedPhonemes: string): number[] {
+export function createFirstRow(expectedPhonemes: string): number[] {
   return Array.from({ length: expectedPhonemes.length + 1 }, (_, position) => position * GAP_SCORE);
 }
 
-/** The first row of an alignment that may start at any position. */
-export function createUnanchoredRow(expectedPhonemes: string): number[] {
-  return new Array<number>(expectedPhonemes.length + 1).fill(0);
+/** Raises `row[startIndex]` to `startScore`, and each later element to the score of reaching it through gaps. */
+export function addEntryPoint(row: number[], startIndex: number, startScore: number): void {
+  let score = startScore;
+  for (let index = startIndex; score > (row[index] ?? Infinity); index++) {
+    row[index] = score;
+    score += GAP_SCORE;
+  }
+}
+
+function getPhonemeGroup(phoneme: string): string {
+  return GROUP_BY_PHONEME.get(phoneme) ?? phoneme;
 }

@@ -1,11 +1,13 @@
 import { encodePhonemes } from '../text/phonemes';
-import { createUnanchoredRow, extendAlignment } from './alignment';
+import { extendAlignment } from './alignment';
 import type { RecognizedWord } from './transcript';
 
 // The recognizer delivers the loudspeaker's words at most this long after they were played.
 const MAX_ECHO_DELAY_MS = 1500;
 // About two seconds of speech: the part of one utterance whose echo can arrive after a short next utterance.
 const CARRIED_PHONEME_COUNT = 25;
+// About six seconds of speech. The echo of anything earlier has arrived before the utterance ends.
+const MAX_SOURCE_PHONEME_COUNT = 80;
 
 /** The reader's latest speech, which the recognizer may still transcribe. */
 export interface EchoSource {
@@ -33,14 +35,19 @@ interface EchoContext {
 
 export function createEchoSource(previousSource: EchoSource | null, utterance: EndedUtterance): EchoSource {
   const { text, startTimeMs, endTimeMs, wasTranscribed } = utterance;
-  const isPreviousPending = previousSource !== null && endTimeMs - previousSource.endTimeMs < MAX_ECHO_DELAY_MS;
+  const isPreviousPending = previousSource !== null && !hasEchoExpired(previousSource, endTimeMs);
   const carriedPhonemes = isPreviousPending ? previousSource.phonemes.slice(-CARRIED_PHONEME_COUNT) : '';
   const wasEchoDue = endTimeMs - startTimeMs > MAX_ECHO_DELAY_MS;
   return {
-    phonemes: carriedPhonemes + encodePhonemes(text),
+    phonemes: (carriedPhonemes + encodePhonemes(text)).slice(-MAX_SOURCE_PHONEME_COUNT),
     endTimeMs,
     isAudible: wasTranscribed || (!wasEchoDue && (previousSource?.isAudible ?? true)),
   };
+}
+
+/** True once no more of the source's words can arrive. */
+export function hasEchoExpired({ endTimeMs }: EchoSource, timeMs: number): boolean {
+  return timeMs - endTimeMs > MAX_ECHO_DELAY_MS;
 }
 
 /**
@@ -51,7 +58,7 @@ export function removeEcho(
   words: readonly RecognizedWord[],
   { echoSource, actorPhonemes, voiceStartTimeMs }: EchoContext,
 ): readonly RecognizedWord[] {
-  if (!echoSource) return words;
+  if (!echoSource?.phonemes) return words;
   const latestEchoTimeMs = Math.min(
     echoSource.endTimeMs + MAX_ECHO_DELAY_MS,
     echoSource.isAudible ? Infinity : (voiceStartTimeMs ?? Infinity),
@@ -75,7 +82,7 @@ function scoreSuffixes(encodedWords: readonly string[], expectedPhonemes: string
 }
 
 function alignWords(encodedWords: readonly string[], expectedPhonemes: string): (readonly number[])[] {
-  let row: readonly number[] = createUnanchoredRow(expectedPhonemes);
+  let row: readonly number[] = new Array<number>(expectedPhonemes.length + 1).fill(0);
   const rows = [row];
   for (const phonemes of encodedWords) {
     row = extendAlignment(row, expectedPhonemes, phonemes);

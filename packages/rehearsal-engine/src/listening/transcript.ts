@@ -3,6 +3,8 @@ import { splitDisplayWords } from '../text/words';
 
 // Only this many trailing characters are compared, so an event's cost does not grow with the run.
 const MAX_REVISION_LENGTH = 120;
+// A revision of earlier text shifts those characters. They are found again by this many at their start.
+const LOCATOR_LENGTH = 30;
 // The first result after a reset is at most this many characters.
 const MAX_RESET_RESULT_LENGTH = 2000;
 // A revision can merge a few words. A result that loses more of them is a reset.
@@ -46,7 +48,7 @@ export function restartTranscript(transcript: Transcript): Transcript {
 export function updateTranscript(transcript: Transcript, text: string, timeMs: number): Transcript {
   // An empty result can be followed by the previous text, so the next result decides whether this is a reset.
   if (text === '') return transcript;
-  const diff = diffWords(transcript.text, text, transcript.text.length - MAX_REVISION_LENGTH);
+  const diff = diffEndings(transcript.text, text);
   const words = isReset(diff, timeMs - transcript.changeTimeMs)
     ? applyDiff(transcript.words, diffAfterReset(transcript.text, text), timeMs)
     : applyDiff(transcript.words, diff, timeMs);
@@ -59,10 +61,22 @@ function splitRecognizedWords(text: string): string[] {
     .map((word) => word.replace(/[\s.,!?;:]+$/, ''));
 }
 
-/** Compares both texts from `startOffset`, and returns their words after the common prefix. */
-function diffWords(previousText: string, text: string, startOffset: number): WordDiff {
-  const previousWords = splitRecognizedWords(previousText.substring(startOffset));
-  const words = splitRecognizedWords(text.substring(startOffset));
+/** Compares the last `MAX_REVISION_LENGTH` characters of `previousText` with the corresponding part of `text`. */
+function diffEndings(previousText: string, text: string): WordDiff {
+  const previousOffset = Math.max(0, previousText.length - MAX_REVISION_LENGTH);
+  const locator = previousText.slice(previousOffset, previousOffset + LOCATOR_LENGTH);
+  const isUnshifted = previousOffset === 0 || text.startsWith(locator, previousOffset);
+  const shiftedOffset = isUnshifted ? -1 : text.indexOf(locator, previousOffset - MAX_REVISION_LENGTH);
+  return diffWords(
+    previousText.slice(previousOffset),
+    text.slice(shiftedOffset === -1 ? previousOffset : shiftedOffset),
+  );
+}
+
+/** Returns the words of both texts after their common prefix. */
+function diffWords(previousText: string, text: string): WordDiff {
+  const previousWords = splitRecognizedWords(previousText);
+  const words = splitRecognizedWords(text);
   let commonCount = 0;
   while (commonCount < words.length && words[commonCount] === previousWords[commonCount]) commonCount++;
   return { removedWords: previousWords.slice(commonCount), addedWords: words.slice(commonCount) };
@@ -76,7 +90,8 @@ function isReset({ removedWords, addedWords }: WordDiff, elapsedMs: number): boo
 }
 
 function diffAfterReset(previousText: string, text: string): WordDiff {
-  const { addedWords } = diffWords(previousText.slice(0, text.length + 1), text, text.length - MAX_RESET_RESULT_LENGTH);
+  const offset = Math.max(0, text.length - MAX_RESET_RESULT_LENGTH);
+  const { addedWords } = diffWords(previousText.slice(offset, text.length + 1), text.slice(offset));
   return { removedWords: [], addedWords };
 }
 

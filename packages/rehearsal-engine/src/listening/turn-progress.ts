@@ -1,50 +1,67 @@
 import { encodePhonemes } from '../text/phonemes';
-import { createAnchoredRow, extendAlignment } from './alignment';
 import type { ExpectedTurn } from './expected-turn';
 import type { RecognizedWord } from './transcript';
+import { alignWord, INITIAL_TURN_ALIGNMENT, type TurnAlignment } from './turn-alignment';
 
 interface AlignedWord extends RecognizedWord {
-  readonly scores: readonly number[];
+  /** The alignment after this word, kept so that a revision realigns only the words that it changes. */
+  readonly alignment: TurnAlignment;
 }
 
+/** A listening window opens at the turn's start, after a line prompt and after a pause. */
 export interface TurnProgress {
   readonly expectedTurn: ExpectedTurn;
   readonly windowStartTimeMs: number;
-  readonly windowStartScores: readonly number[];
+  readonly windowStartAlignment: TurnAlignment;
+  /** The actor's words in the current window. */
   readonly words: readonly AlignedWord[];
+  /** When `words` last changed. */
+  readonly changeTimeMs: number;
 }
 
 export function createTurnProgress(expectedTurn: ExpectedTurn): TurnProgress {
-  return { expectedTurn, windowStartTimeMs: 0, windowStartScores: createAnchoredRow(expectedTurn.phonemes), words: [] };
+  return {
+    expectedTurn,
+    windowStartTimeMs: 0,
+    windowStartAlignment: INITIAL_TURN_ALIGNMENT,
+    words: [],
+    changeTimeMs: 0,
+  };
 }
 
-export function getScores(progress: TurnProgress): readonly number[] {
-  return progress.words.at(-1)?.scores ?? progress.windowStartScores;
-}
-
-function findBestPosition(scores: readonly number[]): number {
-  return scores.indexOf(Math.max(...scores));
+/** Returns the alignment after the first `wordCount` words of the window. */
+export function getAlignment(progress: TurnProgress, wordCount = progress.words.length): TurnAlignment {
+  return progress.words[wordCount - 1]?.alignment ?? progress.windowStartAlignment;
 }
 
 export function openListeningWindow(progress: TurnProgress, timeMs: number): TurnProgress {
-  return { ...progress, windowStartTimeMs: timeMs, windowStartScores: getScores(progress), words: [] };
+  const windowStartAlignment = { ...getAlignment(progress), unmatchedPhonemeCount: 0 };
+  return { ...progress, windowStartTimeMs: timeMs, windowStartAlignment, words: [], changeTimeMs: timeMs };
 }
 
-export function updateTurnProgress(progress: TurnProgress, actorWords: readonly RecognizedWord[]): TurnProgress {
+export function updateTurnProgress(
+  progress: TurnProgress,
+  actorWords: readonly RecognizedWord[],
+  timeMs: number,
+): TurnProgress {
+  const { expectedTurn } = progress;
   const changedIndex = progress.words.findIndex((word, index) => word.text !== actorWords[index]?.text);
+  if (changedIndex === -1 && actorWords.length === progress.words.length) return progress;
+
   const words = progress.words.slice(0, changedIndex === -1 ? undefined : changedIndex);
   for (const word of actorWords.slice(words.length)) {
-    const scores = words.at(-1)?.scores ?? progress.windowStartScores;
-    words.push({ ...word, scores: extendAlignment(scores, progress.expectedTurn.phonemes, encodePhonemes(word.text)) });
+    const previousAlignment = words.at(-1)?.alignment ?? progress.windowStartAlignment;
+    words.push({ ...word, alignment: alignWord(previousAlignment, expectedTurn, encodePhonemes(word.text)) });
   }
-  return { ...progress, words };
+  return { ...progress, words, changeTimeMs: timeMs };
 }
 
 export function countSpokenWords(progress: TurnProgress): number {
-  const position = findBestPosition(getScores(progress));
-  return progress.expectedTurn.words.filter((word) => word.startPosition + word.endPosition < 2 * position).length;
+  const { wordIndexByPosition, words, phonemes } = progress.expectedTurn;
+  if (phonemes === '' && progress.words.length === 0) return 0;
+  return wordIndexByPosition.get(getAlignment(progress).anchor.position) ?? words.length;
 }
 
 export function getUnspokenPhonemes(progress: TurnProgress): string {
-  return progress.expectedTurn.phonemes.slice(findBestPosition(progress.windowStartScores));
+  return progress.expectedTurn.phonemes.slice(progress.windowStartAlignment.anchor.position);
 }

@@ -1,6 +1,6 @@
-import { removeEcho } from '../listening/echo';
+import { hasEchoExpired, removeEcho } from '../listening/echo';
 import { createExpectedTurn } from '../listening/expected-turn';
-import { clearWords, keepWordsSince, updateTranscript } from '../listening/transcript';
+import { clearWords, keepWordsSince, updateTranscript, type RecognizedWord } from '../listening/transcript';
 import {
   createTurnProgress,
   getUnspokenPhonemes,
@@ -50,8 +50,15 @@ function followTranscript(state: RehearsalState): RehearsalState {
     actorPhonemes: getUnspokenPhonemes(actorTurn.progress),
     voiceStartTimeMs: state.voiceActivity.bursts[0]?.startTimeMs ?? null,
   });
-  const progress = updateTurnProgress(actorTurn.progress, actorWords);
-  return { ...state, actorTurn: { ...actorTurn, progress, isLineHintVisible: false } };
+  const progress = updateTurnProgress(actorTurn.progress, actorWords, state.timeMs);
+  return { ...discardExpiredEcho(state, actorWords), actorTurn: { ...actorTurn, progress, isLineHintVisible: false } };
+}
+
+/** Makes the split between echo and `actorWords` final, so that later events do not compute it again. */
+function discardExpiredEcho(state: RehearsalState, actorWords: readonly RecognizedWord[]): RehearsalState {
+  const { echoSource, transcript, timeMs } = state;
+  if (!echoSource?.phonemes || !hasEchoExpired(echoSource, timeMs)) return state;
+  return { ...state, echoSource: { ...echoSource, phonemes: '' }, transcript: { ...transcript, words: actorWords } };
 }
 
 export function receiveTranscript(state: RehearsalState, text: string): RehearsalState {

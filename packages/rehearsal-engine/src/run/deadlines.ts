@@ -1,5 +1,5 @@
 import { planCue } from '../listening/cue-rule';
-import { findLineCallTimeMs } from '../listening/line-call';
+import { findLineCall } from '../listening/line-call';
 import { measureSpeech } from '../listening/speech-timing';
 import {
   BEAT_DURATION_MS,
@@ -18,7 +18,8 @@ const HANDS_FREE_DURATION_FACTOR = 3;
 /** A transition that occurs at `timeMs` unless an event changes the state first. */
 export type Deadline = { readonly timeMs: number } & (
   | { readonly kind: 'cue'; readonly isEndingRecognized: boolean; readonly turnEndTimeMs: number }
-  | { readonly kind: 'stepTimeout' | 'utteranceTimeout' | 'lineCall' | 'lineHint' }
+  | { readonly kind: 'lineCall'; readonly callIndex: number }
+  | { readonly kind: 'stepTimeout' | 'utteranceTimeout' | 'lineHint' }
 );
 
 /** Returns the earliest deadline, or null if only an event can change the state. */
@@ -60,8 +61,8 @@ function listListeningDeadlines(state: RehearsalState, actorTurn: ActorTurn): De
   const speech = measureSpeech(progress, state.voiceActivity);
   const deadlines: Deadline[] = [];
 
-  const lineCallTimeMs = findLineCallTimeMs(progress, speech);
-  if (lineCallTimeMs !== null) return [{ kind: 'lineCall', timeMs: lineCallTimeMs }];
+  const lineCall = findLineCall(progress, speech);
+  if (lineCall) return [{ kind: 'lineCall', ...lineCall }];
 
   const cue = planCue(progress, speech, { cuePauseMs, matchThreshold: state.settings.matchThreshold });
   if (cue) deadlines.push({ kind: 'cue', ...cue, turnEndTimeMs: Math.min(cue.timeMs, speech.endTimeMs + cuePauseMs) });

@@ -35,3 +35,10 @@ export function promptLine(state: RehearsalState): RehearsalState {
     ? startUtterance({ ...state, promptedLineIds, actorTurn }, text, null)
     : startListening({ ...endUtterance(state), promptedLineIds, transcript: clearWords(state.transcript) }, actorTurn);
 }
+
+/** Prompts from where the actor was before the spoken call, which can resemble the script's next word. */
+export function answerLineCall(state: RehearsalState, callIndex: number): RehearsalState {
+  if (!state.actorTurn) return state;
+  const progress = { ...state.actorTurn.progress, words: state.actorTurn.progress.words.slice(0, callIndex) };
+  return promptLine({ ...state, actorTurn: { ...state.actorTurn, progress } });
+}

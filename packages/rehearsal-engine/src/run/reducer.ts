@@ -4,7 +4,7 @@ import { createSpeechCommands, type RehearsalCommand } from './commands';
 import { findNextDeadline, type Deadline } from './deadlines';
 import { hasPlausibleTurnDuration } from './durations';
 import type { RehearsalEvent } from './events';
-import { promptLine } from './line-prompt';
+import { answerLineCall, promptLine } from './line-prompt';
 import { moveBack, moveForward, pauseRun, playFromLine, playStep, restartRun, resumeRun } from './navigation';
 import type { RehearsalState } from './state';
 import { endUtterance } from './utterances';
@@ -84,7 +84,7 @@ function applyDeadline(state: RehearsalState, deadline: Deadline): RehearsalStat
     case 'utteranceTimeout':
       return completeUtterance({ ...state, isEndKnown: false });
     case 'lineCall':
-      return promptLine(state);
+      return answerLineCall(state, deadline.callIndex);
     case 'lineHint':
       return { ...state, actorTurn: state.actorTurn && { ...state.actorTurn, isLineHintVisible: true } };
   }

@@ -3,6 +3,7 @@ import { toCardinal, toOrdinal } from 'n2words/en-US';
 // Written forms that a script and a recognizer spell differently for the same speech.
 const EXPANSIONS = new Map(
   Object.entries({
+    alright: 'all right',
     capt: 'captain',
     col: 'colonel',
     det: 'detective',
@@ -35,8 +36,8 @@ function spellDigits(digits: string): string {
 }
 
 function spellNumber(digits: string): string {
-  const isYear = /^(1[1-9]|20)[1-9]\d$/.test(digits);
-  if (isYear) return `${toCardinal(digits.slice(0, 2))} ${toCardinal(digits.slice(2))}`;
+  const isYear = /^(?:(?:1[1-9]|20)[1-9]\d|1[1-9]0[1-9])$/.test(digits);
+  if (isYear) return `${toCardinal(digits.slice(0, 2))} ${spellNumber(digits.slice(2))}`;
   const isDigitSequence = /^0\d|^911$|\d{10}/.test(digits);
   return isDigitSequence ? spellDigits(digits) : toCardinal(digits);
 }
@@ -44,7 +45,9 @@ function spellNumber(digits: string): string {
 function spellNumbers(text: string): string {
   return text
     .replace(/(\d),(?=\d{3})/g, '$1')
-    .replace(/\$(\d+)/g, '$1 dollars ')
+    .replace(/\$(\d+(?:\.\d(?!\d))?)/g, '$1 dollars ')
+    .replace(/£(\d+(?:\.\d(?!\d))?)/g, '$1 pounds ')
+    .replace(/(\d)\.(?=\d)/g, '$1 point ')
     .replace(/%/g, ' percent ')
     .replace(/:00\b/g, '')
     .replace(/\b([1-9]\d{0,8})(?:st|nd|rd|th)\b/g, (_ordinal, digits: string) => toOrdinal(digits))
