@@ -1,4 +1,5 @@
 import { expect, inject, test, vi } from 'vitest';
+import { SCENE_TEXT } from '../test/imports';
 import { postJson, startServerProcess } from '../test/server-process';
 import { startSmtpServer } from '../test/smtp-server';
 import { createEmail } from '../test/test-client';
@@ -9,6 +10,7 @@ async function startProductionServer(onMessage = vi.fn()) {
     SERVER_SECRET: 's'.repeat(32),
     SMTP_URL: await startSmtpServer(onMessage),
     MAIL_FROM: 'Rehearsal Reader <codes@example.com>',
+    LOG_LEVEL: 'debug',
   });
   return { ...serverProcess, serverUrl: await serverProcess.waitForServerUrl() };
 }
@@ -25,6 +27,27 @@ test('has no dev route', async () => {
 
   expect((await fetch(`${serverUrl}/dev/email-code`)).status).toBe(404);
   expect((await fetch(`${serverUrl}/dev/subscription`, { method: 'PUT' })).status).toBe(404);
+});
+
+test('prints no address, code, token, password, file name or script text', async () => {
+  const onMessage = vi.fn();
+  const { serverUrl, stopProcess, exitResult } = await startProductionServer(onMessage);
+  const email = createEmail();
+
+  await postJson(`${serverUrl}/auth/email/request`, { email });
+  const code = /code is (\d{6})/.exec(onMessage.mock.lastCall[0].source)[1];
+  const { token } = await (await postJson(`${serverUrl}/auth/email/verify`, { email, code })).json();
+  await postJson(`${serverUrl}/auth/email/verify`, { email, code });
+  const headers = { authorization: `Bearer ${token}`, 'x-pdf-password': 'swordfish' };
+  await postJson(`${serverUrl}/imports`, { text: SCENE_TEXT, fileName: 'confidential-pilot.txt' }, headers);
+  await postJson(`${serverUrl}/imports`, { text: SCENE_TEXT }, headers);
+  await stopProcess();
+
+  const { output } = await exitResult;
+  expect(output.match(/(?<="code":")\w+/g)).toEqual(['code_expired', 'invalid_request']);
+  expect(output).not.toMatch(
+    new RegExp(`${email}|(?<!"pid":)\\b${code}\\b|${token}|swordfish|confidential|kept the key`),
+  );
 });
 
 test('completes a started request after SIGTERM has closed the port', async () => {

@@ -2,6 +2,7 @@
 import runParseJob from '../src/imports/parser-worker';
 
 const WASM_PAGES_PER_GB = 16_384;
+const retainedMemories = [];
 const hangChannel = new BroadcastChannel('parser-hang');
 
 const FAULTS = {
@@ -18,6 +19,10 @@ const FAULTS = {
   FILL_HEAP() {
     const arrays = [];
     for (;;) arrays.push(new Array(10_000).fill(0.5));
+  },
+  RETAIN_WASM_MEMORY() {
+    retainedMemories.push(new WebAssembly.Memory({ initial: WASM_PAGES_PER_GB / 8 }));
+    if (retainedMemories.length > 1) throw new Error('The worker was reused with retained memory');
   },
   FILL_WASM_MEMORY() {
     new WebAssembly.Memory({ initial: 1 }).grow(WASM_PAGES_PER_GB);

@@ -42,7 +42,7 @@ export async function createTestServer({ databaseUrl, ...overrides }: TestServer
       storeVerifiers: createFakeStoreVerifiers(),
       ...overrides,
     },
-    { logger: { level: 'trace', stream: { write: (line) => logLines.push(line) } } },
+    { logger: { level: 'debug', stream: { write: (line) => logLines.push(line) } } },
   );
   onTestFinished(async () => {
     await instance.close();

@@ -4,8 +4,10 @@ import { createClient, createEmail, getOutcome, sendRequest } from '../../test/t
 import { createTestServer } from '../../test/test-server';
 import { createSmtpMailer } from './mailer';
 
+const senderAddress = 'codes@example.com';
+
 async function createSmtpClient(onMessage) {
-  const mailer = createSmtpMailer({ smtpUrl: await startSmtpServer(onMessage), senderAddress: 'codes@example.com' });
+  const mailer = createSmtpMailer({ smtpUrl: await startSmtpServer(onMessage), senderAddress });
   return createClient(await createTestServer({ mailer }));
 }
 
@@ -38,4 +40,12 @@ test("logs the SMTP server's reason for a failure", async () => {
   await sendRequest(client, 'POST /auth/email/request', { email: createEmail() });
 
   expect(client.server.logLines.join('')).toContain('Queue is full');
+});
+
+test('refuses to use a password with an SMTP server that has no TLS', async () => {
+  const smtpUrl = (await startSmtpServer(vi.fn())).replace('//', '//user:password@');
+
+  const delivery = createSmtpMailer({ smtpUrl, senderAddress }).sendEmailCode(createEmail(), '123456');
+
+  await expect(delivery).rejects.toMatchObject({ code: 'ETLS' });
 });

@@ -17,6 +17,8 @@ interface SmtpOptions {
 export function createSmtpMailer({ smtpUrl, senderAddress }: SmtpOptions): Mailer {
   const transport = createTransport({
     url: smtpUrl,
+    // By default, nodemailer sends the password in plain text to a server that does not offer STARTTLS.
+    requireTLS: new URL(smtpUrl).password !== '',
     dnsTimeout: SMTP_TIMEOUT_MS,
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,

@@ -60,6 +60,7 @@ test('configures Google without Apple', async () => {
 test.each([
   ['SERVER_SECRET is missing', { SERVER_SECRET: '' }],
   ['SERVER_SECRET is invalid', { SERVER_SECRET: 'short' }],
+  ['LOG_LEVEL is invalid', { LOG_LEVEL: 'trace' }],
   ['PORT is invalid', { PORT: 'http' }],
   ['APPLE_PRIVATE_KEY_FILE is missing', { APPLE_BUNDLE_ID: 'com.example.reader' }],
   ['GOOGLE_PACKAGE_NAME is missing', { GOOGLE_PUSH_AUDIENCE: 'rehearsal-reader' }],

@@ -1,8 +1,8 @@
 import { once } from 'node:events';
-import { PARSE_TIMEOUT_MS } from '@rehearsal-reader/contracts';
+import { MAX_TEXT_BYTE_COUNT, PARSE_TIMEOUT_MS } from '@rehearsal-reader/contracts';
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { importText, SCENE_TEXT } from '../../test/imports';
-import { getOutcome, signInByEmail } from '../../test/test-client';
+import { countOutcomes, getOutcome, signInByEmail } from '../../test/test-client';
 import { createTestServer } from '../../test/test-server';
 import { startParserPool } from './parser-pool';
 
@@ -44,6 +44,15 @@ test.each([
 
   expect(getOutcome(await importText(client, fault))).toBe(expectedOutcome);
   expect((await importText(client)).json().freeImportsUsed).toBe(1);
+});
+
+test('replaces a worker that retains memory after refusing an oversized input', async () => {
+  const client = await createImportClient();
+  const text = 'RETAIN_WASM_MEMORY '.padEnd(MAX_TEXT_BYTE_COUNT + 1, 'a');
+
+  const outcomeCounts = await countOutcomes(WORKER_COUNT + 1, () => importText(client, text));
+
+  expect(outcomeCounts).toEqual({ '413 too_large': WORKER_COUNT + 1 });
 });
 
 test('reports an unexpected error of the real parser as parse_failed', async () => {

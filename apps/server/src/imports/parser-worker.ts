@@ -1,6 +1,9 @@
+import { getHeapStatistics } from 'node:v8';
 import { parsedScriptSchema } from '@rehearsal-reader/contracts';
 import { ImportError, loadPdfium, parsePdf, parseText } from '@rehearsal-reader/script-parser';
 import type { ParseJob, ParseResult } from './parse-job';
+
+const MAX_RETAINED_BYTE_COUNT = 96 * 1024 * 1024;
 
 await loadPdfium();
 
@@ -19,8 +22,12 @@ export default async function runParseJob({ content, ...options }: ParseJob): Pr
     // Validated here, so that a result that the route cannot serialize is never counted.
     return { script: parsedScriptSchema.parse(script) };
   } catch (error) {
-    if (error instanceof ImportError) return { errorCode: error.code, message: error.message };
     // An unexpected error can leave PDFium's WebAssembly memory corrupt.
-    return crashWorker(error);
+    if (!(error instanceof ImportError)) return crashWorker(error);
+    // A PDFium instance that has reached its memory limit stays allocated beside its replacement.
+    if (error.code === 'too_large' && getHeapStatistics().external_memory > MAX_RETAINED_BYTE_COUNT) {
+      return crashWorker(error);
+    }
+    return { errorCode: error.code, message: error.message };
   }
 }
