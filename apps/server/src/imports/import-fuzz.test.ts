@@ -1,6 +1,6 @@
 import { createScreenplayPdf } from '@rehearsal-reader/script-parser/dev';
 import fc from 'fast-check';
-import { expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeAll, expect, test } from 'vitest';
 import { importPdf, importText, SCENE_LINES } from '../../test/imports';
 import { getOutcome, signInByEmail } from '../../test/test-client';
 import { createTestServer } from '../../test/test-server';
@@ -30,12 +30,16 @@ const randomTextArbitrary = fc.string({
   size: 'medium',
 });
 
+let parserPool;
+beforeAll(async () => {
+  parserPool = await startParserPool({ workerCount: 1 });
+});
+afterAll(() => parserPool.close());
+
 test.each([
   ['mutated PDF', mutatedPdfArbitrary, importPdf],
   ['random text', randomTextArbitrary, importText],
 ])('parses or refuses every %s', async (_description, contentArbitrary, importContent) => {
-  const parserPool = await startParserPool({ workerCount: 1 });
-  onTestFinished(() => parserPool.close());
   const server = await createTestServer({ parserPool });
 
   await fc.assert(

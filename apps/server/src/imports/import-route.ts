@@ -21,7 +21,10 @@ const MAX_JSON_BYTE_COUNT = 7 * MAX_TEXT_BYTE_COUNT;
 const importRouteSchema = {
   summary: 'Parse a script',
   consumes: ['application/pdf', 'application/json'],
-  querystring: z.object({ useOcr: z.stringbool().default(false), allowSingleCharacter: z.stringbool().default(false) }),
+  querystring: z.object({
+    useOcr: z.stringbool().default(false).describe('`true` reads scanned pages'),
+    allowSingleCharacter: z.stringbool().default(false).describe('`true` accepts a monologue'),
+  }),
   headers: z.looseObject({
     'idempotency-key': z.uuid().optional(),
     'x-pdf-password': z.string().optional().describe('Percent-encoded'),
