@@ -1,5 +1,5 @@
 import { deflateSync } from 'node:zlib';
-import { concatTransformationMatrix, drawObject, PDFDocument } from '@cantoo/pdf-lib';
+import { concatTransformationMatrix, drawObject, PDFDocument, PDFName, StandardFonts } from '@cantoo/pdf-lib';
 import { renderPage } from '../src/pdfium/render-page';
 import { createPdf, type PdfOptions } from './create-pdf';
 import { layOutScript, type LayoutOptions, type ScreenplayElement } from './script-layout';
@@ -43,6 +43,15 @@ export async function createScannedPdf(
     );
   }
   return document.save();
+}
+
+/** Returns a US Letter page with the uncompressed content stream `operators`, which can use the font /Courier. */
+export async function createContentStreamPdf(operators: string): Promise<Uint8Array> {
+  const document = await PDFDocument.create({ updateMetadata: false });
+  const { node } = document.addPage([612, 792]);
+  node.setFontDictionary(PDFName.of('Courier'), document.embedStandardFont(StandardFonts.Courier).ref);
+  node.addContentStream(document.context.register(document.context.stream(operators)));
+  return document.save({ useObjectStreams: false });
 }
 
 /** Returns a PDF of a few kilobytes whose only page inflates to `inflatedByteCount` spaces. */

@@ -17,8 +17,3 @@ export class ImportError extends Error {
     this.code = code;
   }
 }
-
-/** Throws `too_large` if `value`, the value of the parameter `name`, exceeds `limit`. */
-export function assertWithinLimit(name: string, value: number, limit: number): void {
-  if (value > limit) throw new ImportError('too_large', `${name} ${value} exceeds the limit of ${limit}`);
-}

@@ -1,5 +1,6 @@
 import { MAX_OCR_PAGE_COUNT, MAX_PAGE_COUNT, MAX_PDF_BYTE_COUNT, type ParsedScript } from '@rehearsal-reader/contracts';
-import { assertWithinLimit, ImportError } from './import-error';
+import { ImportError } from './import-error';
+import { assertWithinLimit } from './limits';
 import { recognizePages } from './ocr/recognize-pages';
 import { findUnreadablePageIndexes } from './ocr/unreadable-pages';
 import { parsePages } from './parse-pages';
@@ -37,7 +38,7 @@ export async function parsePdf(
 ): Promise<ParsedScript> {
   assertWithinLimit('pdfByteCount', pdfBytes.length, MAX_PDF_BYTE_COUNT);
   const file = { bytes: pdfBytes, password };
-  const pages = await extractPages(file, useOcr ? MAX_OCR_PAGE_COUNT : MAX_PAGE_COUNT, mergePhrases);
+  const pages = await extractPages(file, useOcr ? MAX_OCR_PAGE_COUNT : MAX_PAGE_COUNT);
   const unreadablePageIndexes = findUnreadablePageIndexes(pages);
 
   if (useOcr && unreadablePageIndexes.length > 0) {

@@ -1,5 +1,5 @@
 import { MAX_TEXT_BYTE_COUNT, type ParsedScript } from '@rehearsal-reader/contracts';
-import { assertWithinLimit } from './import-error';
+import { assertWithinLimit } from './limits';
 import { parsePages } from './parse-pages';
 import { readPlainText } from './plain-text/read-plain-text';
 import { mergePhrases } from './spans/phrases';

@@ -3,7 +3,7 @@ import type { ScriptBody } from '../layout/script-body';
 import { continuesSentence, isAdjacent, isAligned } from '../layout/typography';
 import { getRowGap, type TextRow } from '../rows/text-row';
 import { findQuantile, getFraction } from '../statistics';
-import { isProductionCue, isSceneBoundary } from '../syntax/text-patterns';
+import { isProductionCue, isSceneBoundary, isSlugline } from '../syntax/text-patterns';
 import type { Section } from './sections';
 
 /** How a document sets its directions apart from its speeches, where indentation does not. */
@@ -13,10 +13,11 @@ export interface Conventions {
   plainParagraphType: 'speech' | 'direction' | undefined;
   /** Where speeches wrap in text that was copied from a screenplay and lost its indents and blank rows. */
   speechRight: number | undefined;
+  hasSluglines: boolean;
 }
 
 const STAGE_ACTION =
-  /^(?:(?:Enter|Exit|Exeunt|Re-enter|Lights)\b|(?:A |Long |A long )?(?:[Bb]eat|[Pp]ause|[Ss]ilence)\.?$)/;
+  /^(?:(?:Enter|Exit|Exeunt|Re-enter|Lights)\b|(?:A |Long |A long )?(?:[Bb]eat|[Pp]ause|[Ss]ilence)(?:\.(?!\.)|$))/;
 /** A subject and a verb in the present tense: "Mara opens", "She slowly turns". */
 const THIRD_PERSON_CLAUSE =
   /^(?<subject>\p{Lu}[\p{L}.'’]*(?: \p{Lu}[\p{L}'’]+)?)(?: \([^()]*\))?(?: \p{Ll}+ly)? (?<verb>\p{Ll}+s)\b/u;
@@ -73,5 +74,6 @@ export function inferConventions(sections: readonly Section[], body: ScriptBody)
     characters,
     plainParagraphType: inferPlainParagraphType(sections, body, characters),
     speechRight: inferSpeechRight(sections),
+    hasSluglines: body.rows.some((row) => isSlugline(row.text)),
   };
 }

@@ -14,7 +14,8 @@ interface SpeechContext {
 }
 
 // A row of action must exceed the width of the speeches by this much to be told from them.
-const MIN_ACTION_OVERHANG_EM = 3;
+const MIN_ACTION_OVERHANG_EM = 2;
+const PAGE_NUMBER = /^\d{1,3}[A-Z]?\.$/;
 
 /** Returns whether the speech has an indent of its own, which directions at the margin do not share. */
 function isSpeechIndented({ section, body }: SpeechContext): boolean {
@@ -41,37 +42,48 @@ function isWrappedAt(previousRow: TextRow, row: TextRow, rightEdge: number): boo
   return previousRow.right + (firstWordLength + 2) * characterWidth > rightEdge;
 }
 
+/** In a screenplay that lost its indents, action is wider than the speeches, or follows a row that ended early. */
+function isUnindentedAction(
+  previousRow: TextRow,
+  row: TextRow,
+  { section, body, conventions }: SpeechContext,
+): boolean {
+  const { speechRight, hasSluglines, characters } = conventions;
+  if (speechRight === undefined) return false;
+  if (row.right > speechRight + MIN_ACTION_OVERHANG_EM * row.fontSize) return true;
+  if (!hasSluglines || !endsSentence(previousRow.text) || body.bracketedRows.has(previousRow)) return false;
+  return (
+    !isWrappedAt(previousRow, row, speechRight - MIN_ACTION_OVERHANG_EM * row.fontSize) ||
+    isNarration(row.text, characters) ||
+    PAGE_NUMBER.test(row.text) ||
+    (switchesToCapitals(row, section) && !/[!?]$/.test(row.text))
+  );
+}
+
 /** Decides on a row directly below a row of the speech. */
 function continuesParagraph(previousRow: TextRow, row: TextRow, context: SpeechContext): boolean {
   const { section, body, conventions } = context;
   const { label, speechLeft } = section;
+  const { leftMargin, rightMargin, lineSpacing } = body.typography;
   const isAtSpeechIndent = isAligned(row.left, speechLeft, row.fontSize);
-  if (isScreenplaySpeech(context))
-    return (
-      row.left > (speechLeft + body.typography.leftMargin) / 2 || isAtSpeechIndent || label.row.role === 'dualLabel'
-    );
+  if (label.row.role === 'dualLabel') return true;
+  if (isScreenplaySpeech(context)) return isAtSpeechIndent || row.left > (speechLeft + leftMargin) / 2;
   if (continuesSentence(previousRow, row)) return true;
   if (isProductionCue(row.text)) return false;
 
-  const { lineSpacing, rightMargin } = body.typography;
+  const isSentenceOpen = !endsSentence(previousRow.text);
   const isWrapped = isWrappedAt(previousRow, row, conventions.speechRight ?? rightMargin);
-  if (isWrapped && !endsSentence(previousRow.text)) return true;
-  if (switchesToItalics(row, section)) return false;
-  if (row.right > (conventions.speechRight ?? Infinity) + MIN_ACTION_OVERHANG_EM * row.fontSize) return false;
-  if (
-    isAtSpeechIndent &&
-    (isSpeechIndented(context) || isIndentedLabel(label) || (isWrapped && lineSpacing !== undefined))
-  )
-    return true;
+  if (isWrapped && isSentenceOpen) return true;
+  if (switchesToItalics(row, section) || isUnindentedAction(previousRow, row, context)) return false;
+
+  const hasWrappedRows = lineSpacing !== undefined;
+  const isSetLikeSpeech = isSpeechIndented(context) || isIndentedLabel(label) || (isWrapped && hasWrappedRows);
+  if (isAtSpeechIndent && isSetLikeSpeech) return true;
   if (isNarration(row.text, conventions.characters)) return false;
+  if (isSentenceOpen) return true;
   // Where every speech fits on its label's row, a further row is a direction.
-  if (label.isInline && lineSpacing === undefined)
-    return isWrapped || !endsSentence(previousRow.text) || body.bracketedRows.has(previousRow) || !isAtSpeechIndent;
-  return (
-    isAtSpeechIndent ||
-    !endsSentence(previousRow.text) ||
-    isAligned(getCenterX(row), getCenterX(label.speechRow), row.fontSize)
-  );
+  if (label.isInline && !hasWrappedRows) return isWrapped || body.bracketedRows.has(previousRow) || !isAtSpeechIndent;
+  return isAtSpeechIndent || isAligned(getCenterX(row), getCenterX(label.speechRow), row.fontSize);
 }
 
 /** Decides on a row after a paragraph gap, a page break or a direction. */
@@ -102,7 +114,9 @@ export function findSpeechRows(section: Section, body: ScriptBody, conventions: 
   for (const row of rows.slice(openingRowCount)) {
     const isAfterSpeech = speechRows.has(previousRow);
     const isInParagraph = isAdjacent(previousRow, row, body.typography);
-    if (isSceneBoundary(row.text) && !(isAfterSpeech && isInParagraph && isScreenplaySpeech(context))) break;
+    const isSpoken =
+      isAfterSpeech && isInParagraph && isScreenplaySpeech(context) && isAligned(row.left, speechLeft, row.fontSize);
+    if (!isSpoken && isSceneBoundary(row.text)) break;
 
     if (body.bracketedRows.has(row)) {
       if (isAfterSpeech && isInParagraph) speechRows.add(row);

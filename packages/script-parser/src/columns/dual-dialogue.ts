@@ -3,9 +3,11 @@ import { findQuantile, groupAdjacent } from '../statistics';
 import { parseStandaloneLabel } from '../syntax/speaker-label';
 import { listCellLefts, splitColumns } from './gutter';
 
+const MAX_LABEL_ROW_SPAN_COUNT = 8;
+
 /** Returns the x coordinate halfway between the starts of two speaker labels that fill `row`. */
 export function findDualLabelBoundary(row: TextRow): number | undefined {
-  if (!row.text.includes('\t')) return undefined;
+  if (!row.text.includes('\t') || row.spans.length > MAX_LABEL_ROW_SPAN_COUNT) return undefined;
   const secondLabelSpan = row.spans.slice(1).find(({ left }) => {
     const sides = [filterRowSpans(row, (span) => span.left < left), filterRowSpans(row, (span) => span.left >= left)];
     return sides.flat().every((side) => parseStandaloneLabel(side.text)?.isUpperCase);

@@ -32,6 +32,11 @@ export function isConversation(labels: readonly LabelCandidate[]): boolean {
   );
 }
 
+/** The sections of a notice have no question, exclamation or personal pronoun. */
+function soundsSpoken({ speechRow }: LabelCandidate): boolean {
+  return /[?!？！]|\b(?:I|me|my|you|it['’]s)\b/i.test(speechRow.text);
+}
+
 /** Returns whether `labels`, which are not a conversation, are a short scene, a monologue or unpunctuated dialogue. */
 export function isShortScene(
   labels: readonly LabelCandidate[],
@@ -45,5 +50,7 @@ export function isShortScene(
   if (hasRecurringCharacter || hasScriptElements || labels.every(isIndentedLabel))
     return isPunctuated || fieldCount === 0;
   if (fieldCount >= labels.length || labels.length > MAX_SHORT_EXCHANGE_LABEL_COUNT) return false;
-  return isPunctuated ? fieldCount <= 1 : fieldCount === 0 && labels.length > 1 && labels[0]?.rowIndex === 0;
+  const opensDocument = labels[0]?.rowIndex === 0;
+  if (!isPunctuated) return fieldCount === 0 && labels.length > 1 && opensDocument;
+  return fieldCount <= 1 && (opensDocument || labels.length === 1 || labels.some(soundsSpoken));
 }

@@ -22,7 +22,7 @@ function findBestHypothesis(
   allowShortScene: boolean,
 ): Hypothesis | undefined {
   const hypotheses = [...groupBy(candidates, (candidate) => candidate.format).values()].flatMap((formatCandidates) => {
-    const speakerCandidates = removeFields(formatCandidates);
+    const speakerCandidates = removeFields(formatCandidates, body.rows);
     const fieldCount = formatCandidates.length - speakerCandidates.length;
     const layout = inferLabelLayout(speakerCandidates);
     const labels = trimFrontAndBackMatter(speakerCandidates.filter((candidate) => matchesLayout(candidate, layout)));

@@ -9,6 +9,7 @@ import { isIndentedLabel } from './label-layout';
 const CAST_LIST_HEADING =
   /^(?:(?:the |cast of |list of )?characters|cast(?: list)?|roles|dramatis person(?:ae|æ))[:.]?$/i;
 const MAX_CAST_ENTRY_ROW_COUNT = 4;
+const MIN_TITLE_SIZE_RATIO = 1.3;
 
 /** Removes the entries under a heading such as CHARACTERS. The list ends where a name recurs or a scene starts. */
 export function removeCastList(
@@ -30,12 +31,29 @@ export function removeCastList(
   return candidates.filter(({ rowIndex }) => rowIndex < firstEntry.rowIndex || rowIndex > lastRowIndex);
 }
 
-/** Removes the labels of form fields. A field name is a character if it has a screenplay speech or several speeches. */
-export function removeFields(labels: readonly LabelCandidate[]): LabelCandidate[] {
+/**
+ * Removes the labels of form fields. A field name such as CLIENT is a character if it has several speeches,
+ * a screenplay speech, or a speech in reply to another character.
+ */
+export function removeFields(labels: readonly LabelCandidate[], rows: readonly TextRow[]): LabelCandidate[] {
+  const speakerLabels = new Set(filterRecurring(labels).filter((label) => !isFieldName(label.character)));
+  const replies = new Set(
+    labels.filter((label, index) => {
+      const previousLabel = labels[index - 1];
+      const nextLabel = labels[index + 1];
+      if (!previousLabel || !nextLabel || !speakerLabels.has(previousLabel) || !speakerLabels.has(nextLabel))
+        return false;
+      return (
+        !speakerLabels.has(label) &&
+        !rows.slice(previousLabel.rowIndex, label.rowIndex).some((row) => isSceneBoundary(row.text))
+      );
+    }),
+  );
   const fieldNames = new Set<string>();
   for (const [character, group] of groupBy(labels, (label) => label.character)) {
     const speeches = group.filter((label) => label.isPunctuated);
-    if (isFieldName(character) && speeches.length < 2 && !speeches.some(isIndentedLabel)) fieldNames.add(character);
+    const speaks = speeches.length > 1 || speeches.some((label) => isIndentedLabel(label) || replies.has(label));
+    if (!speaks && isFieldName(character)) fieldNames.add(character);
   }
   return labels.filter(
     (label) => !fieldNames.has(label.character) && (label.isPunctuated || !label.speechRow.text.includes('___')),
@@ -46,11 +64,15 @@ export function areMostlyPunctuated(labels: readonly LabelCandidate[]): boolean 
   return getFraction(labels, (label) => label.isPunctuated) >= 0.5;
 }
 
-/** Removes titles and signatures: unpunctuated text under a name that occurs once, before or after the dialogue. */
+function isTitleSized({ row, speechRow }: LabelCandidate): boolean {
+  return row.fontSize >= MIN_TITLE_SIZE_RATIO * speechRow.fontSize;
+}
+
+/** Removes titles and signatures: names that occur once, before or after the dialogue, in large type or above no sentence. */
 export function trimFrontAndBackMatter(labels: readonly LabelCandidate[]): readonly LabelCandidate[] {
   const recurringLabels = new Set(filterRecurring(labels));
   const isDialogue = (label: LabelCandidate): boolean =>
-    label.isPunctuated || recurringLabels.has(label) || isIndentedLabel(label);
+    recurringLabels.has(label) || (!isTitleSized(label) && (label.isPunctuated || isIndentedLabel(label)));
   const trimmedLabels = labels.slice(labels.findIndex(isDialogue), labels.findLastIndex(isDialogue) + 1);
   return collectCharacters(trimmedLabels).size > 1 && areMostlyPunctuated(trimmedLabels) ? trimmedLabels : labels;
 }

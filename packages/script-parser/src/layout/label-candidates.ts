@@ -3,7 +3,7 @@ import { groupBy } from '../statistics';
 import { parseSpeakerLabels, type SpeakerLabel } from '../syntax/speaker-label';
 import { endsSentence, isSceneBoundary } from '../syntax/text-patterns';
 import type { ScriptBody } from './script-body';
-import { isAdjacent } from './typography';
+import { continuesSentence, isAdjacent } from './typography';
 
 /** A row whose text can be read as a speaker label, with its surroundings. */
 export interface LabelCandidate extends SpeakerLabel {
@@ -26,6 +26,8 @@ export interface LabelCandidate extends SpeakerLabel {
 
 const MIN_WRAPPED_ROW_LENGTH = 28;
 const MAX_LOOKAHEAD_ROW_COUNT = 14;
+const NAME_INITIAL = /^\p{Lu}(?:['’]\p{Lu})?$/u;
+const FIELD_LABEL = /^[^:]{1,30}:/;
 const SPEECH_END = /[.!?…。！？–—-]["'”’»“]?(?:$| [([])/;
 
 /** Returns whether ordinary prose often has this format, as "Fine. Go home." does. */
@@ -66,7 +68,7 @@ function isLabelSetApart({ isInline, endOffset }: SpeakerLabel, row: TextRow, sp
 
 /** Small capitals are often capitals in a smaller size, after a full-size initial. */
 function hasSmallCapitals({ spans: [initial, rest] }: TextRow): boolean {
-  return initial.text.length === 1 && rest !== undefined && rest.style.fontSize < initial.style.fontSize;
+  return rest !== undefined && rest.style.fontSize < initial.style.fontSize && NAME_INITIAL.test(initial.text);
 }
 
 function findSpeechRowIndex({ rows, bracketedRows }: ScriptBody, labelIndex: number): number | undefined {
@@ -78,7 +80,11 @@ function findSpeechRowIndex({ rows, bracketedRows }: ScriptBody, labelIndex: num
 function isSpeechPunctuated({ rows, typography }: ScriptBody, speechRowIndex: number): boolean {
   let previousRow: TextRow | undefined;
   for (const row of rows.slice(speechRowIndex, speechRowIndex + MAX_LOOKAHEAD_ROW_COUNT)) {
-    if (previousRow && (!isAdjacent(previousRow, row, typography) || /^[^:]{1,30}:/.test(row.text))) return false;
+    const isSameParagraph =
+      !previousRow ||
+      continuesSentence(previousRow, row) ||
+      (isAdjacent(previousRow, row, typography) && !FIELD_LABEL.test(row.text));
+    if (!isSameParagraph) return false;
     if (SPEECH_END.test(row.text)) return true;
     previousRow = row;
   }
@@ -87,7 +93,7 @@ function isSpeechPunctuated({ rows, typography }: ScriptBody, speechRowIndex: nu
 
 /** Returns the text of `row`, with a tab after a bold opening phrase, since style alone can mark a label. */
 function getSeparatedText({ text, spans: [firstSpan, secondSpan] }: TextRow): string {
-  if (!secondSpan || !firstSpan.style.isBold || secondSpan.style.isBold || /^[([:.–—-]/.test(secondSpan.text))
+  if (!secondSpan || !firstSpan.style.isBold || secondSpan.style.isBold || /^[:.–—-]/.test(secondSpan.text))
     return text;
   const name = firstSpan.text.trimEnd();
   return /[\p{L}\p{N}]$/u.test(name) && text[name.length] === ' ' ? `${name}\t${text.slice(name.length + 1)}` : text;
@@ -106,6 +112,8 @@ export function findLabelCandidates(body: ScriptBody): LabelCandidate[] {
       const nextRow = rows[rowIndex + 1];
       const startsParagraph =
         !previousRow || !isAdjacent(previousRow, row, typography) || isSceneBoundary(previousRow.text);
+      // Typed dialogue can lack its final punctuation, and in text where no row wraps, nothing continues a sentence.
+      const canBeWrapped = typography.lineSpacing !== undefined || label.separator !== 'colon';
       const isSetApart = isLabelSetApart(label, row, speechRow);
       candidates.push({
         row,
@@ -117,7 +125,10 @@ export function findLabelCandidates(body: ScriptBody): LabelCandidate[] {
         gapBelow: nextRow && getRowGap(row, nextRow),
         startsParagraph,
         followsOpenSentence:
-          !startsParagraph && previousRow.text.length >= MIN_WRAPPED_ROW_LENGTH && !endsSentence(previousRow.text),
+          canBeWrapped &&
+          !startsParagraph &&
+          previousRow.text.length >= MIN_WRAPPED_ROW_LENGTH &&
+          !endsSentence(previousRow.text),
         isPunctuated: isSpeechPunctuated(body, speechRowIndex),
         ...label,
       });

@@ -1,5 +1,6 @@
 import { getCenterX } from '../positioned-text';
 import { findMedian, findMode, getFraction } from '../statistics';
+import { startsInLowerCase } from '../syntax/text-patterns';
 import { collectCharacters, filterRecurring, hasWeakFormat, type LabelCandidate } from './label-candidates';
 import { isAligned } from './typography';
 
@@ -82,6 +83,13 @@ function matchesStandaloneLayout(candidate: LabelCandidate, layout: LabelLayout)
   const isLabelAligned = isCentered || isAligned(row.left, labelLeft, row.fontSize);
   const isSpeechAligned = isAligned(speechRow.left, speechLeft, row.fontSize);
   if (!layout.isIndented) {
+    // "ON THE DOOR" above "which swings open" is one sentence of action.
+    if (
+      startsInLowerCase(speechRow.text) &&
+      candidate.separator === 'none' &&
+      !layout.recurringCharacters.has(candidate.character)
+    )
+      return false;
     const startsTurn = layout.startsParagraph ? candidate.startsParagraph : !candidate.followsOpenSentence;
     return (
       isLabelAligned &&

@@ -9,8 +9,6 @@ const MIN_INTERSECTED_ROW_COUNT = 2;
 const MIN_SINGLE_ROW_STROKE_WIDTH = 100;
 // In points. A short row beside the stroke is crossed out with its neighbors; another column is not.
 const HORIZONTAL_TOLERANCE = 72;
-// A page with more slanted strokes holds artwork.
-const MAX_STROKE_COUNT = 2000;
 
 function findRowsUnderStroke({ start, end }: Stroke, pageRows: readonly TextRow[]): TextRow[] {
   const left = Math.min(start.x, end.x);
@@ -39,7 +37,6 @@ export function findCrossedOutRows(rows: readonly TextRow[], pages: readonly Pos
   return new Set(
     pages.flatMap((page, pageIndex) => {
       const strokes = page.strokes.filter((stroke) => !isHorizontal(stroke));
-      if (strokes.length > MAX_STROKE_COUNT) return [];
       return strokes.flatMap((stroke) => findRowsUnderStroke(stroke, rowsByPageIndex.get(pageIndex) ?? []));
     }),
   );

@@ -20,7 +20,7 @@ const KEYWORDS: Record<MarkType, string[]> = {
     'not (?:needed|required)',
     '^context$',
     'not to be (?:read|taped|prepared|performed|recorded)',
-    'not (?:for|part of|in)(?: the| your)? (?:audition|(?:self-)?tap(?:e|ing))',
+    'not (?:for|part of|in)(?: the| your)? (?:audition|scene|(?:self-)?tap(?:e|ing))',
     '(?:skip|omit|ignore)(?= (?:this )?page)',
   ],
 };
@@ -35,7 +35,7 @@ const FILLER_WORDS = new Set(
 const SCENE_IDENTIFIER = /^(?:(?:sc)?\d+[a-z]{0,2}|[a-d])$/;
 const LETTER_SPACED_WORD = /^\p{L}(?: \p{L})+ ?$/u;
 const SCRIPT_STRUCTURE = /\b(?:the end|act|play|episode|pilot|teaser|open|tag|flashback|montage|song|dates?|time)\b/i;
-const DECORATION = /[<>←-⇿➔-➾▶►◀◄]|^[*=#[]|^--.*--$/;
+const DECORATION = /[<>←-⇿➔-➾▶►◀◄]|^[*=#[]|^--.*--$|^\(.* here\)$/;
 
 function createKeywordPattern(keywords: readonly string[]): RegExp {
   return new RegExp(String.raw`\b(?:${keywords.join('|')})\b`, 'i');

@@ -21,10 +21,13 @@ function findRowNeighbors(span: TextSpan, pageSpans: readonly TextSpan[]): TextS
 
 /** Returns whether `span` is a separate phrase, not an emphasized word inside a sentence. */
 export function isIsolated(span: TextSpan, pageSpans: readonly TextSpan[]): boolean {
+  const { style } = span;
+  if (style.isRotated) return true;
   return findRowNeighbors(span, pageSpans).every((other) => {
+    const { fontFamily, fontSize, color } = other.style;
+    if (fontFamily !== style.fontFamily && color !== style.color) return true;
     const gap = Math.max(other.left - span.right, span.left - other.right);
-    const minGapEm = isSameStyle(span.style, other.style) ? MIN_TAB_WIDTH_EM : MAX_SPACE_WIDTH_EM;
-    return Math.abs(gap) >= minGapEm * other.style.fontSize;
+    return Math.abs(gap) >= (isSameStyle(style, other.style) ? MIN_TAB_WIDTH_EM : MAX_SPACE_WIDTH_EM) * fontSize;
   });
 }
 

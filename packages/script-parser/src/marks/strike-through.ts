@@ -6,8 +6,6 @@ const MAX_RISE = 6;
 // Height above the baseline. An underline is below this band, and the previous row's underline is above it.
 const MIN_HEIGHT_EM = 0.1;
 const MAX_HEIGHT_EM = 0.55;
-// A page with more horizontal strokes holds artwork or a ruled form.
-const MAX_STROKE_COUNT = 2000;
 
 export function isHorizontal({ start, end }: Stroke): boolean {
   return Math.abs(end.y - start.y) < Math.min(MAX_RISE, MAX_SLOPE * Math.abs(end.x - start.x));
@@ -22,7 +20,7 @@ function strikesSpan({ start, end }: Stroke, span: TextSpan): boolean {
 /** Sets `isStruck` on each span that has a horizontal stroke through its center. */
 export function markStruckSpans(spans: readonly TextSpan[], strokes: readonly Stroke[]): readonly TextSpan[] {
   const horizontalStrokes = strokes.filter(isHorizontal);
-  if (horizontalStrokes.length === 0 || horizontalStrokes.length > MAX_STROKE_COUNT) return spans;
+  if (horizontalStrokes.length === 0) return spans;
   return spans.map((span) =>
     horizontalStrokes.some((stroke) => strikesSpan(stroke, span)) ? { ...span, isStruck: true } : span,
   );

@@ -1,7 +1,7 @@
 import { DEFAULT_TEXT_STYLE, getMiddleY, type Point, type TextSpan } from '../positioned-text';
 import { transformPoint, type Matrix } from './matrix';
 import { MAX_POINT_COUNT, readFloat, readPoint, readPoints, readString } from './output-parameters';
-import { MAX_PEN_WIDTH } from './page-objects';
+import { MAX_PEN_WIDTH } from './paths';
 import { OUTPUT_BYTE_COUNT, type Pdfium } from './pdfium-instance';
 import { getDistance, getMidpoint } from './strokes';
 

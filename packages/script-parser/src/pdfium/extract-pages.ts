@@ -1,51 +1,73 @@
-import { assertWithinLimit, ImportError } from '../import-error';
+import { ImportError } from '../import-error';
+import {
+  assertWithinLimit,
+  MAX_CHAR_COUNT,
+  MAX_OBJECT_COUNT,
+  MAX_PAGE_CHAR_COUNT,
+  MAX_PAGE_PHRASE_COUNT,
+  MAX_PHRASE_COUNT,
+} from '../limits';
 import type { PositionedPage } from '../positioned-text';
+import { mergePhrases } from '../spans/phrases';
 import { readAnnotationNotes, readAnnotationPolylines } from './annotations';
 import { readDocument, readPage, type PdfFile } from './document';
 import { getViewport, transformPoint } from './matrix';
-import { listPageObjects, measureImageArea, readPathPolylines } from './page-objects';
+import { listPageObjects, measureImageArea, type PageObject } from './page-objects';
 import { detectQuarterTurnCount, readSpans } from './page-text';
+import { readPathPolylines } from './paths';
 import type { Pdfium } from './pdfium-instance';
-import { convertToStrokes } from './strokes';
+import { convertToStrokes, getDistance } from './strokes';
 
-// 300 pages of dense type. It bounds the memory that a small file with highly compressed text can claim.
-const MAX_CHAR_COUNT = 1_500_000;
+// A page with more strokes holds artwork or a ruled form, not casting's marks.
+const MAX_STROKE_COUNT = 1000;
+// In points. A shorter stroke is part of a letter or of a dotted line.
+const MIN_STROKE_LENGTH = 4;
 
-function extractPage(pdfium: Pdfium, page: number, textPage: number): PositionedPage {
+function extractPage(pdfium: Pdfium, page: number, textPage: number, objects: readonly PageObject[]): PositionedPage {
   const quarterTurnCount = detectQuarterTurnCount(pdfium, textPage) ?? pdfium.api.FPDFPage_GetRotation(page);
   const { width, height, matrix } = getViewport(pdfium, page, quarterTurnCount);
-  const objects = listPageObjects(pdfium, page);
-  const polylines = [...readPathPolylines(pdfium, objects), ...readAnnotationPolylines(pdfium, page)];
+  const strokes = [...readPathPolylines(pdfium, objects), ...readAnnotationPolylines(pdfium, page)]
+    .flatMap((points) => convertToStrokes(points.map((point) => transformPoint(matrix, point))))
+    .filter(({ start, end }) => getDistance(start, end) >= MIN_STROKE_LENGTH);
   return {
     height,
     spans: readSpans(pdfium, page, textPage, quarterTurnCount),
     notes: readAnnotationNotes(pdfium, page, matrix),
-    strokes: polylines.flatMap((points) => convertToStrokes(points.map((point) => transformPoint(matrix, point)))),
+    strokes: strokes.length <= MAX_STROKE_COUNT ? strokes : [],
     imageCoverage: measureImageArea(pdfium, objects) / (width * height),
   };
 }
 
-/** Extracts each page and passes it to `transformPage` at once, so that only one page's words are in memory. */
-export function extractPages(
-  file: PdfFile,
-  maxPageCount: number,
-  transformPage: (page: PositionedPage) => PositionedPage,
-): Promise<PositionedPage[]> {
+/** Returns the phrases, notes and strokes of each page. Only one page's single words are in memory at a time. */
+export function extractPages(file: PdfFile, maxPageCount: number): Promise<PositionedPage[]> {
   return readDocument(file, (pdfium, document) => {
     const { api } = pdfium;
     const pageCount = api.FPDF_GetPageCount(document);
     if (pageCount === 0) throw new ImportError('invalid_pdf', 'pageCount is 0');
     assertWithinLimit('pageCount', pageCount, maxPageCount);
 
+    let objectCount = 0;
     let charCount = 0;
+    let phraseCount = 0;
     return Array.from({ length: pageCount }, (_, pageIndex) =>
       readPage(pdfium, document, pageIndex, (page) => {
+        const objects = listPageObjects(pdfium, page);
+        objectCount += objects.length;
+        assertWithinLimit('objectCount', objectCount, MAX_OBJECT_COUNT);
+
         const textPage = api.FPDFText_LoadPage(page);
-        charCount += api.FPDFText_CountChars(textPage);
+        const pageCharCount = api.FPDFText_CountChars(textPage);
+        charCount += pageCharCount;
+        assertWithinLimit('pageCharCount', pageCharCount, MAX_PAGE_CHAR_COUNT);
         assertWithinLimit('charCount', charCount, MAX_CHAR_COUNT);
-        const positionedPage = extractPage(pdfium, page, textPage);
+
+        const positionedPage = mergePhrases(extractPage(pdfium, page, textPage, objects));
         api.FPDFText_ClosePage(textPage);
-        return transformPage(positionedPage);
+        const pagePhraseCount = positionedPage.spans.length + positionedPage.notes.length;
+        phraseCount += pagePhraseCount;
+        assertWithinLimit('pagePhraseCount', pagePhraseCount, MAX_PAGE_PHRASE_COUNT);
+        assertWithinLimit('phraseCount', phraseCount, MAX_PHRASE_COUNT);
+        return positionedPage;
       }),
     );
   });

@@ -7,7 +7,8 @@ import {
   type PdfiumRuntimeMethods,
   type WrappedPdfiumModule,
 } from '@embedpdf/pdfium';
-import { assertWithinLimit, ImportError } from '../import-error';
+import { ImportError } from '../import-error';
+import { assertWithinLimit } from '../limits';
 
 type WasmInstance = Parameters<Parameters<PdfiumModule['instantiateWasm']>[1]>[0];
 

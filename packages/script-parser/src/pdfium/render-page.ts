@@ -1,5 +1,6 @@
 import { readDocument, readPage, type PdfFile } from './document';
-import { getObjectMatrix, isStrokedPath, listPageObjects, OBJECT_TYPES, type PageObject } from './page-objects';
+import { getObjectMatrix, listPageObjects, OBJECT_TYPES, type PageObject } from './page-objects';
+import { isStrokedPath } from './paths';
 import type { Pdfium } from './pdfium-instance';
 import { getColor, isDiagonal } from './text-style';
 

@@ -55,7 +55,7 @@ function findRepeatedRows(marginRows: ReadonlySet<TextRow>, rowsByPage: readonly
       (row) => copies.filter((copy) => Math.abs(copy.baseline - row.baseline) < row.fontSize).length >= minCopyCount,
     );
     const [firstCopy] = alignedCopies;
-    if (!firstCopy) return [];
+    if (!firstCopy || !/\p{L}/u.test(key)) return alignedCopies;
     // A speaker label can open several pages, but it also occurs inside them.
     const isBodyCopy = (row: TextRow): boolean =>
       row.left === firstCopy.left && !marginRows.has(row) && getRepetitionKey(row) === key;

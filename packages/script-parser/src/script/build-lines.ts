@@ -22,7 +22,7 @@ export function buildLines(blocks: readonly MarkedBlock[], isJustified: boolean)
 
       for (const part of parts) {
         const character = label && !part.isParenthetical ? label.character : null;
-        for (const text of splitLongText(part.text.replace(/\s{2,}|\t/g, ' ').trim(), MAX_LINE_TEXT_LENGTH)) {
+        for (const text of splitLongText(part.text.replace(/[ \t]{2,}|\t/g, ' ').trim(), MAX_LINE_TEXT_LENGTH)) {
           lines.push({ order: lines.length + 1, character, text, isExcluded, rangeIndex });
         }
       }

@@ -9,7 +9,7 @@ export const MAX_SPACE_WIDTH_EM = 0.75;
 export const MIN_TAB_WIDTH_EM = 1.35;
 const MAX_OVERLAP_EM = 0.5;
 const MAX_BASELINE_SHIFT_EM = 0.2;
-const NEEDS_NORMALIZATION = /[^ -~]| {2}/;
+const NEEDS_NORMALIZATION = /[^ -~‘’“”–—…]| {2}/;
 const LIGATURE = /[\uFB00-\uFB06]/g;
 const INVISIBLE_CHARACTER = /[\p{Cc}\p{Cs}\u200B\u200E\u200F\u202A-\u202E\u2060]|\u00AD(?!$)/gu;
 

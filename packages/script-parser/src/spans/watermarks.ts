@@ -35,6 +35,7 @@ function isStamp(
   const isRunning = isLong && isOnEveryPage && copies.length === 1;
   const hasBodyFont = span.style.fontFamily === bodyStyle.fontFamily && fontSize === bodyStyle.fontSize;
 
+  if (isOversized && isRunning) return true;
   // Gray text that is none of these is context that casting dimmed, and belongs to the script.
   if (isFaint && (isOversized || isRunning || (isTiled && (isRepeatedOnRow || !hasBodyFont)))) return true;
   return (isFaint || isOversized || isTiled || isRunning) && copies.some((copy) => overlapsOtherText(copy, page.spans));

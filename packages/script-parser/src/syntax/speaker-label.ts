@@ -19,14 +19,18 @@ export interface SpeakerLabel {
 const MAX_LABEL_LENGTH = 160;
 const MAX_MIXED_CASE_WORD_COUNT = 4;
 
+const BULLET = String.raw`(?:[•-]\s)?`;
+const DASH = String.raw`\.\s?[-–—]\s?|\s?[-–]{1,2}\s|\s?—\s?`;
 const CUE_NUMBER = String.raw`(?:\d{1,4}[.):]?\s+(?:[-–]\s+)?)?`;
 const ABBREVIATION = String.raw`(?:M[RrSsXx]|M[Rr][Ss]|D[Rr]|S[TtRr]|S[Rr][Aa]|J[Rr]|L[Tt]|F[Rr]|N[Oo](?=\. ?\d)|SGT|Sgt|CAPT|Capt|DET|Det|PROF|Prof|REV|Rev|COL|Col|GEN|Gen|MME|Mme)`;
-const NAME_WORD = String.raw`(?:${ABBREVIATION}\.|(?:\p{Lu}\.){1,3}|[\p{L}\p{N}#][\p{L}\p{M}\p{N}'’/#-]*,?|[&/+])`;
+const NAME_WORD = String.raw`(?:${ABBREVIATION}\.|(?:\p{Lu}\.){1,3}|[\p{L}\p{N}#][\p{L}\p{M}\p{N}'’/#-]*(?<!-)(?:,(?! \p{Ll}))?|[&/+])`;
 const NAME = String.raw`(?<name>${NAME_WORD}(?: ${NAME_WORD}){0,5}?)(?<!(?:^| )${ABBREVIATION}(?=\.))`;
 const UPPER_CASE_WORD = String.raw`(?:${ABBREVIATION}\. )?\p{Lu}[\p{Lu}'’-]+`;
 const PARENTHETICALS = String.raw`(?:,?\s?[(\[][^()\[\]]*[)\]])*`;
 const BARE_EXTENSION = String.raw` (?:V\.O\.?|V\/?O|O\.[SC]\.?|CONT['’]D\.?|[Vv]oice[- ]?[Oo]ver[^:]*|VOICE[- ]?OVER)`;
-const QUALIFIER = String.raw`(?<qualifier>(?:${BARE_EXTENSION})?${PARENTHETICALS})`;
+/** "MARA, softly:" */
+const BARE_DIRECTION = String.raw`(?<=\p{Lu}), \p{Ll}[\p{L} ]{0,40}(?=:)`;
+const QUALIFIER = String.raw`(?<qualifier>(?:${BARE_EXTENSION}|${BARE_DIRECTION})?${PARENTHETICALS})`;
 const LABEL_END = String.raw`${QUALIFIER}\s?(?<separator>[.:：]?)(?<suffix>${PARENTHETICALS})(?: \*)?$`;
 
 const STANDALONE_LABEL = new RegExp(`^${CUE_NUMBER}${NAME}${LABEL_END}`, 'u');
@@ -36,7 +40,7 @@ const LONG_STANDALONE_LABEL = new RegExp(
   'u',
 );
 const INLINE_LABEL = new RegExp(
-  String.raw`^${CUE_NUMBER}${NAME}${QUALIFIER}(?<separator>\s?[:：](?!\d\d|\/)\s?|\.\s?[-–—]\s?|\s[-–—]{1,2}\s|\.\s|\t| (?=[(\[][^)\]]*$))(?=\S)`,
+  String.raw`^${BULLET}${CUE_NUMBER}${NAME}${QUALIFIER}(?<separator>\s?[:：](?!\d\d|\/)\s?|${DASH}|[.;]\s|\t| (?=[(\[][^)\]]*$))(?=\S)`,
   'u',
 );
 /** "MARA Where were you?" */
@@ -57,7 +61,8 @@ const PROSE_OPENING = /^(?:[A-Z][A-Za-z'’,]* )?(?!(?:and|of|the|de|van|von) )[
 function classifySeparator(separator: string): SpeakerLabel['separator'] {
   if (/[:：]/.test(separator)) return 'colon';
   if (/[-–—]/.test(separator)) return 'dash';
-  if (separator.includes('.')) return 'period';
+  // A semicolon is a mistyped colon, but prose has it as often as a period.
+  if (/[.;]/.test(separator)) return 'period';
   return separator === '\t' ? 'tab' : 'none';
 }
 
@@ -72,7 +77,7 @@ function createLabel(match: RegExpExecArray | null, isInline: boolean): SpeakerL
   const character = name.toUpperCase().replaceAll('’', "'");
   if (
     !/\p{L}/u.test(name) ||
-    /[,-]$/.test(name) ||
+    name.endsWith(',') ||
     character.length > MAX_CHARACTER_NAME_LENGTH ||
     isReservedName(character)
   )
