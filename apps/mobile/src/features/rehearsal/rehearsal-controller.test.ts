@@ -82,6 +82,25 @@ test('stays silent when it is stopped while the microphone opens', async () => {
   expect(run.speechSynthesizer.utterances).toEqual([]);
 });
 
+test.each([
+  ['tap', 2],
+  ['listening', 3],
+])('with cueMode %s, moves from the start of a turn of two lines to line index %d', async (cueMode, expectedIndex) => {
+  const { lines, myCharacterIds } = createTestScript({
+    lines: [
+      ['MARA', 'I kept it.'],
+      [null, '(beat)'],
+      ['MARA', 'All winter.'],
+      ['DEV', 'I know.'],
+    ],
+  });
+  const run = await startRun({ lines, myCharacterIds, configuration: { cueMode } });
+
+  run.controller.moveForward();
+
+  expect(run.getView().currentLineIndex).toBe(expectedIndex);
+});
+
 describe('audioMode rehearsal', () => {
   test('stays silent until the microphone is open', async () => {
     const run = createRun();

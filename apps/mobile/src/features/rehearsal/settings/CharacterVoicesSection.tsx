@@ -1,6 +1,7 @@
 import { createSpeakableText, splitDisplayWords } from '@rehearsal-reader/rehearsal-engine';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useSaveGuard } from '../../../app/use-save-guard';
+import { Button } from '../../../ui/Button';
 import { Section } from '../../../ui/Section';
 import type { Script, ScriptLine } from '../../scripts/script';
 import { useScriptStore } from '../../scripts/script-store';
@@ -12,6 +13,8 @@ import { VoiceRow } from './VoiceRow';
 // A first line can be a single word, which is too short to judge a voice by.
 const SAMPLE_LINE_COUNT = 2;
 const MAX_SAMPLE_WORD_COUNT = 25;
+// A feature film has dozens of characters, whose rows would push the later sections out of reach.
+const COLLAPSED_ROW_COUNT = 5;
 
 interface CharacterVoicesSectionProps {
   script: Script;
@@ -38,6 +41,8 @@ export function CharacterVoicesSection({
   const saveScript = useScriptStore((state) => state.saveScript);
   const guardSave = useSaveGuard();
   const readerCharacters = listReaderCharacters({ ...script, lines });
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleCharacters = isExpanded ? readerCharacters : readerCharacters.slice(0, COLLAPSED_ROW_COUNT);
 
   function saveVoice(characterId: string, voiceId: string | null): void {
     const characters = script.characters.map((character) =>
@@ -49,7 +54,7 @@ export function CharacterVoicesSection({
   if (readerCharacters.length === 0) return null;
   return (
     <Section title="Reader voice">
-      {readerCharacters.map(({ id, name, voiceId }) => (
+      {visibleCharacters.map(({ id, name, voiceId }) => (
         <VoiceRow
           key={id}
           label={name}
@@ -60,6 +65,13 @@ export function CharacterVoicesSection({
           onChange={(selectedVoiceId) => saveVoice(id, selectedVoiceId)}
         />
       ))}
+      {visibleCharacters.length < readerCharacters.length && (
+        <Button
+          label={`Show all ${readerCharacters.length} characters`}
+          variant="plain"
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
     </Section>
   );
 }

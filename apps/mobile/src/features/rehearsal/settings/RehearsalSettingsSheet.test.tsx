@@ -23,13 +23,13 @@ const SCRIPT = createTestScript({
   ],
 });
 
-function launchSubscriberApp() {
-  return launchSignedInApp({ isSubscriber: true, scripts: [SCRIPT] });
+function launchSubscriberApp(script = SCRIPT) {
+  return launchSignedInApp({ isSubscriber: true, scripts: [script] });
 }
 
-async function openSettingsSheet() {
-  const phone = await launchSubscriberApp();
-  await openRehearsal(SCRIPT.title);
+async function openSettingsSheet(script = SCRIPT) {
+  const phone = await launchSubscriberApp(script);
+  await openRehearsal(script.title);
   await pressButton('Rehearsal settings');
   return phone;
 }
@@ -99,6 +99,15 @@ test('the reader continues in the selected voice', async () => {
   await resumeRehearsal();
 
   expect(getLastUtterance(phone)).toMatchObject({ text: 'Have you seen Niamh?', voiceId: 'en-gb-tenor' });
+});
+
+test('a large cast lists its smallest parts on request', async () => {
+  const lines = ['A', 'B', 'C', 'D', 'E', 'F', 'MARA'].map((name) => [name, 'Present.']);
+  await openSettingsSheet(createTestScript({ lines }));
+
+  await pressButton('Show all 6 characters');
+
+  expect(screen.getByRole('button', { name: /^F, / })).toBeOnTheScreen();
 });
 
 test('the selected scene starts when the sheet closes', async () => {
