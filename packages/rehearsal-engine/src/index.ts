@@ -1,4 +1,5 @@
 export type { RehearsalCommand } from './run/commands';
+export { estimateTurnDurationMs } from './run/durations';
 export type { RehearsalEvent } from './run/events';
 export { DEFAULT_REHEARSAL_SETTINGS } from './run/options';
 export type { CueMode, ReaderMode, RehearsalLine, RehearsalOptions, RehearsalSettings } from './run/options';

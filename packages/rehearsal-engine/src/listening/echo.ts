@@ -1,19 +1,26 @@
 import { encodePhonemes } from '../text/phonemes';
-import { extendAlignment } from './alignment';
+import { createFirstRow, extendAlignment, MATCH_SCORE } from './alignment';
+import { LINE_PHONEMES } from './line-call';
 import type { RecognizedWord } from './transcript';
 
 // The recognizer delivers the loudspeaker's words at most this long after they were played.
 const MAX_ECHO_DELAY_MS = 1500;
 // About two seconds of speech: the part of one utterance whose echo can arrive after a short next utterance.
 const CARRIED_PHONEME_COUNT = 25;
-// About six seconds of speech. The echo of anything earlier has arrived before the utterance ends.
-const MAX_SOURCE_PHONEME_COUNT = 80;
+// Characters in about six seconds of speech. The echo of earlier text has arrived before the utterance ends.
+const MAX_SOURCE_TEXT_LENGTH = 100;
+// The most that an actor can say while an echo is still possible.
+const MAX_ACTOR_PHONEME_COUNT = 40;
+// Words that arrive before any voice activity are the actor's only if two of their phonemes match.
+const MIN_UNVOICED_ACTOR_SCORE = 2 * MATCH_SCORE;
+// About one misrecognized word.
+const MAX_SCORE_DROP = 12;
 
 /** The reader's latest speech, which the recognizer may still transcribe. */
 export interface EchoSource {
   readonly phonemes: string;
   readonly endTimeMs: number;
-  /** False if the microphone does not receive the reader, as with earphones. */
+  /** True if the recognizer has transcribed the reader. With earphones it never does. */
   readonly isAudible: boolean;
 }
 
@@ -29,8 +36,8 @@ interface EchoContext {
   readonly echoSource: EchoSource | null;
   /** What the actor is expected to say after the reader. */
   readonly actorPhonemes: string;
-  /** The first voice activity after the reader, if any. */
-  readonly voiceStartTimeMs: number | null;
+  /** The first voice activity after the reader, or `Infinity` if there is none. */
+  readonly voiceStartTimeMs: number;
 }
 
 export function createEchoSource(previousSource: EchoSource | null, utterance: EndedUtterance): EchoSource {
@@ -39,9 +46,9 @@ export function createEchoSource(previousSource: EchoSource | null, utterance: E
   const carriedPhonemes = isPreviousPending ? previousSource.phonemes.slice(-CARRIED_PHONEME_COUNT) : '';
   const wasEchoDue = endTimeMs - startTimeMs > MAX_ECHO_DELAY_MS;
   return {
-    phonemes: (carriedPhonemes + encodePhonemes(text)).slice(-MAX_SOURCE_PHONEME_COUNT),
+    phonemes: carriedPhonemes + encodePhonemes(text.slice(-MAX_SOURCE_TEXT_LENGTH)),
     endTimeMs,
-    isAudible: wasTranscribed || (!wasEchoDue && (previousSource?.isAudible ?? true)),
+    isAudible: wasTranscribed || (!wasEchoDue && (previousSource?.isAudible ?? false)),
   };
 }
 
@@ -50,47 +57,47 @@ export function hasEchoExpired({ endTimeMs }: EchoSource, timeMs: number): boole
   return timeMs - endTimeMs > MAX_ECHO_DELAY_MS;
 }
 
-/**
- * Splits `words` where the first part best matches the reader and the rest best matches the actor, and returns the
- * rest. Words that match both equally are echo.
- */
+/** Splits `words` where the first part best matches the reader and the rest the actor, and returns the rest. */
 export function removeEcho(
   words: readonly RecognizedWord[],
   { echoSource, actorPhonemes, voiceStartTimeMs }: EchoContext,
 ): readonly RecognizedWord[] {
   if (!echoSource?.phonemes) return words;
-  const latestEchoTimeMs = Math.min(
-    echoSource.endTimeMs + MAX_ECHO_DELAY_MS,
-    echoSource.isAudible ? Infinity : (voiceStartTimeMs ?? Infinity),
-  );
-  const candidates = words.filter((word) => word.timeMs <= latestEchoTimeMs).map((word) => encodePhonemes(word.text));
-  const echoScores = scorePrefixes(candidates, echoSource.phonemes);
-  const actorScores = scoreSuffixes(candidates, actorPhonemes.slice(0, 2 * candidates.join('').length));
-  const splitScores = echoScores.map((echoScore, index) => echoScore + (actorScores[index] ?? 0));
-  return words.slice(splitScores.lastIndexOf(Math.max(...splitScores)));
+  const candidates = words.filter((word) => !hasEchoExpired(echoSource, word.timeMs));
+  const unvoicedCount = candidates.filter((word) => word.timeMs <= voiceStartTimeMs).length;
+  const encodedWords = candidates.map((word) => encodePhonemes(word.text));
+  const splitScores = scoreEchoPrefixes(encodedWords, echoSource.phonemes).map((echoScore, index) => {
+    const actorScore = scoreActorStart(encodedWords.slice(index), actorPhonemes.slice(0, MAX_ACTOR_PHONEME_COUNT));
+    const isMisrecognizedEcho = index < unvoicedCount && actorScore < MIN_UNVOICED_ACTOR_SCORE;
+    return isMisrecognizedEcho ? -Infinity : echoScore + actorScore;
+  });
+
+  // Words that match both equally are echo, unless no echo has been heard and they follow the actor's voice.
+  const bestScore = Math.max(...splitScores);
+  const voicedSplitIndex = echoSource.isAudible ? -1 : splitScores.indexOf(bestScore, unvoicedCount);
+  return words.slice(voicedSplitIndex === -1 ? splitScores.lastIndexOf(bestScore) : voicedSplitIndex);
 }
 
-/** Element `index` scores the words before `index` against any part of `expectedPhonemes`. */
-function scorePrefixes(encodedWords: readonly string[], expectedPhonemes: string): number[] {
-  return alignWords(encodedWords, expectedPhonemes).map((row) => Math.max(...row));
-}
-
-/** Element `index` scores the words from `index` on against the start of `expectedPhonemes`, in one reversed pass. */
-function scoreSuffixes(encodedWords: readonly string[], expectedPhonemes: string): number[] {
-  const rows = alignWords(encodedWords.map(reverseText).reverse(), reverseText(expectedPhonemes));
-  return rows.map((row) => row.at(-1) ?? 0).reverse();
-}
-
-function alignWords(encodedWords: readonly string[], expectedPhonemes: string): (readonly number[])[] {
-  let row: readonly number[] = new Array<number>(expectedPhonemes.length + 1).fill(0);
-  const rows = [row];
+/** Element `index` scores the words before `index` against any part of `readerPhonemes`. */
+function scoreEchoPrefixes(encodedWords: readonly string[], readerPhonemes: string): number[] {
+  let row: readonly number[] = new Array<number>(readerPhonemes.length + 1).fill(0);
+  const scores = [0];
   for (const phonemes of encodedWords) {
-    row = extendAlignment(row, expectedPhonemes, phonemes);
-    rows.push(row);
+    row = extendAlignment(row, readerPhonemes, phonemes);
+    scores.push(Math.max(...row));
   }
-  return rows;
+  return scores;
 }
 
-function reverseText(text: string): string {
-  return text.split('').reverse().join('');
+/** Returns the best score of any first words against the start of `actorPhonemes`, by X-drop extension. */
+function scoreActorStart(encodedWords: readonly string[], actorPhonemes: string): number {
+  let row: readonly number[] = createFirstRow(actorPhonemes);
+  let bestScore = encodedWords[0] === LINE_PHONEMES ? MATCH_SCORE * LINE_PHONEMES.length : 0;
+  for (const phonemes of encodedWords) {
+    row = extendAlignment(row, actorPhonemes, phonemes);
+    const score = Math.max(...row);
+    if (score < bestScore - MAX_SCORE_DROP) break;
+    bestScore = Math.max(bestScore, score);
+  }
+  return bestScore;
 }

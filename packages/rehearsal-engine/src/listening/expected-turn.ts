@@ -26,6 +26,8 @@ export interface ExpectedTurn {
   readonly sentenceStartPositions: readonly number[];
   /** True if the turn ends in a dash: the next speaker interrupts it. */
   readonly isCutOff: boolean;
+  /** Applied to `phonemes`, and so to the transcript, which can spell a name as the script does. */
+  readonly pronunciations: Pronunciations;
 }
 
 export function createExpectedTurn(lines: readonly TurnLine[], pronunciations: Pronunciations): ExpectedTurn {
@@ -46,6 +48,7 @@ export function createExpectedTurn(lines: readonly TurnLine[], pronunciations: P
     phonemes,
     wordIndexByPosition,
     sentenceStartPositions,
+    pronunciations,
     isCutOff: CUT_OFF_ENDING.test(maskDirections(lines.at(-1)?.text ?? '')),
   };
 }

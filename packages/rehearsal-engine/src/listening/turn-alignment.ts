@@ -45,18 +45,20 @@ export interface TurnAlignment {
   readonly globalScores: readonly number[] | null;
 }
 
-const START_MATCH: BestMatch = { score: 0, position: 0, endingMargin: -Infinity };
-
-export const INITIAL_TURN_ALIGNMENT: TurnAlignment = {
-  bandStartPosition: 0,
-  scores: [],
-  latestMatch: START_MATCH,
-  anchor: START_MATCH,
-  unmatchedPhonemeCount: 0,
-  seedPhonemes: '',
-  hasReachedEnd: false,
-  globalScores: null,
-};
+/** Returns the alignment before any speech, for an actor who is at `position`. */
+export function createTurnAlignment(position: number): TurnAlignment {
+  const anchor = { score: MATCH_SCORE * position, position, endingMargin: -Infinity };
+  return {
+    bandStartPosition: position,
+    scores: [anchor.score],
+    latestMatch: anchor,
+    anchor,
+    unmatchedPhonemeCount: 0,
+    seedPhonemes: '',
+    hasReachedEnd: false,
+    globalScores: null,
+  };
+}
 
 /** Returns `alignment` after one more recognized word. */
 export function alignWord(alignment: TurnAlignment, turn: ExpectedTurn, wordPhonemes: string): TurnAlignment {

@@ -1,7 +1,8 @@
 import { encodePhonemes } from '../text/phonemes';
+import { applyPronunciations } from '../text/speakable-text';
 import type { ExpectedTurn } from './expected-turn';
 import type { RecognizedWord } from './transcript';
-import { alignWord, INITIAL_TURN_ALIGNMENT, type TurnAlignment } from './turn-alignment';
+import { alignWord, createTurnAlignment, type TurnAlignment } from './turn-alignment';
 
 interface AlignedWord extends RecognizedWord {
   /** The alignment after this word, kept so that a revision realigns only the words that it changes. */
@@ -23,7 +24,7 @@ export function createTurnProgress(expectedTurn: ExpectedTurn): TurnProgress {
   return {
     expectedTurn,
     windowStartTimeMs: 0,
-    windowStartAlignment: INITIAL_TURN_ALIGNMENT,
+    windowStartAlignment: createTurnAlignment(0),
     words: [],
     changeTimeMs: 0,
   };
@@ -51,7 +52,8 @@ export function updateTurnProgress(
   const words = progress.words.slice(0, changedIndex === -1 ? undefined : changedIndex);
   for (const word of actorWords.slice(words.length)) {
     const previousAlignment = words.at(-1)?.alignment ?? progress.windowStartAlignment;
-    words.push({ ...word, alignment: alignWord(previousAlignment, expectedTurn, encodePhonemes(word.text)) });
+    const phonemes = encodePhonemes(applyPronunciations(word.text, expectedTurn.pronunciations));
+    words.push({ ...word, alignment: alignWord(previousAlignment, expectedTurn, phonemes) });
   }
   return { ...progress, words, changeTimeMs: timeMs };
 }
@@ -60,6 +62,16 @@ export function countSpokenWords(progress: TurnProgress): number {
   const { wordIndexByPosition, words, phonemes } = progress.expectedTurn;
   if (phonemes === '' && progress.words.length === 0) return 0;
   return wordIndexByPosition.get(getAlignment(progress).anchor.position) ?? words.length;
+}
+
+/** Returns `progress` at the start of the turn's next line, or null on its last line. */
+export function skipToNextLine(progress: TurnProgress): TurnProgress | null {
+  const { words, wordIndexByPosition } = progress.expectedTurn;
+  const lineIndex = words[countSpokenWords(progress)]?.lineIndex ?? Infinity;
+  const [position] = [...wordIndexByPosition].find(([, index]) => (words[index]?.lineIndex ?? 0) > lineIndex) ?? [];
+  return position === undefined
+    ? null
+    : { ...progress, windowStartAlignment: createTurnAlignment(position), words: [] };
 }
 
 export function getUnspokenPhonemes(progress: TurnProgress): string {

@@ -2,17 +2,21 @@ import { hasEchoExpired, removeEcho } from '../listening/echo';
 import { createExpectedTurn } from '../listening/expected-turn';
 import { clearWords, keepWordsSince, updateTranscript, type RecognizedWord } from '../listening/transcript';
 import {
+  countSpokenWords,
   createTurnProgress,
   getUnspokenPhonemes,
   openListeningWindow,
   updateTurnProgress,
 } from '../listening/turn-progress';
 import { addLevel, clearBursts } from '../listening/voice-activity';
+import type { CueMode } from './options';
 import type { ActorTurn, RehearsalState } from './state';
 import { collectActorSteps } from './steps';
 
 // The actor may start over the reader's last word, so words from this long before the reader's end can count.
 const MAX_OVERLAP_MS = 1000;
+// Levels still measure the loudspeaker for this long after an utterance.
+const LOUDSPEAKER_DECAY_MS = 250;
 
 /** Creates the turn that starts at `state.stepIndex`. */
 export function createActorTurn({ steps, stepIndex, settings }: RehearsalState): ActorTurn {
@@ -45,10 +49,12 @@ function getActiveTurn(state: RehearsalState): ActorTurn | null {
 function followTranscript(state: RehearsalState): RehearsalState {
   const actorTurn = getActiveTurn(state);
   if (!actorTurn) return state;
+  const { bursts, startTimeMs } = state.voiceActivity;
+  const voiceBurst = bursts.find((burst) => burst.endTimeMs > startTimeMs + LOUDSPEAKER_DECAY_MS);
   const actorWords = removeEcho(state.transcript.words, {
     echoSource: state.echoSource,
     actorPhonemes: getUnspokenPhonemes(actorTurn.progress),
-    voiceStartTimeMs: state.voiceActivity.bursts[0]?.startTimeMs ?? null,
+    voiceStartTimeMs: voiceBurst?.startTimeMs ?? Infinity,
   });
   const progress = updateTurnProgress(actorTurn.progress, actorWords, state.timeMs);
   return { ...discardExpiredEcho(state, actorWords), actorTurn: { ...actorTurn, progress, isLineHintVisible: false } };
@@ -70,6 +76,15 @@ export function receiveTranscript(state: RehearsalState, text: string): Rehearsa
 export function receiveLevel(state: RehearsalState, levelDb: number): RehearsalState {
   if (!getActiveTurn(state)) return state;
   return { ...state, voiceActivity: addLevel(state.voiceActivity, { levelDb, timeMs: state.timeMs }) };
+}
+
+/** Timed cues that take over a partly spoken turn time its remainder from now. */
+export function changeCueMode(previousState: RehearsalState, cueMode: CueMode): RehearsalState {
+  const state = { ...previousState, cueMode };
+  const actorTurn = getActiveTurn(state);
+  const becomesTimed = cueMode === 'timed' && previousState.cueMode !== 'timed';
+  if (!actorTurn || !becomesTimed || countSpokenWords(actorTurn.progress) === 0) return state;
+  return startListening({ ...state, transcript: clearWords(state.transcript) }, actorTurn);
 }
 
 export function recordTurnDuration(state: RehearsalState, endTimeMs: number): RehearsalState {

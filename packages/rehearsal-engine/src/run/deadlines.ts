@@ -3,6 +3,7 @@ import { findLineCall } from '../listening/line-call';
 import { measureSpeech } from '../listening/speech-timing';
 import {
   BEAT_DURATION_MS,
+  calculateTimedRemainderMs,
   calculateTimedTurnDurationMs,
   calculateUtteranceTimeoutMs,
   estimateReaderDurationMs,
@@ -47,7 +48,7 @@ function listActorDeadlines(state: RehearsalState, actorTurn: ActorTurn): Deadli
     case 'listening':
       return listListeningDeadlines(state, actorTurn);
     case 'timed': {
-      const timeMs = actorTurn.progress.windowStartTimeMs + calculateTimedTurnDurationMs(state, actorTurn);
+      const timeMs = actorTurn.progress.windowStartTimeMs + calculateTimedRemainderMs(state, actorTurn);
       return [{ kind: 'stepTimeout', timeMs }];
     }
     case 'tap':

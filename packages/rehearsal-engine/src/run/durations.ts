@@ -1,4 +1,5 @@
 import { splitSpokenWords } from '../text/words';
+import { DEFAULT_REHEARSAL_SETTINGS, type RehearsalLine, type RehearsalOptions } from './options';
 import type { ActorTurn, RehearsalState } from './state';
 
 /** The length of "(beat)", and of a line with no words. */
@@ -13,6 +14,8 @@ const MIN_WORD_DURATION_MS = 150;
 const UTTERANCE_TIMEOUT_BASE_MS = 3000;
 const UTTERANCE_TIMEOUT_PER_WORD_MS = 800;
 
+type TurnTiming = Pick<RehearsalOptions, 'previousTurnDurationsMs' | 'settings'>;
+
 function estimateSpeechDurationMs(wordCount: number): number {
   return SPEECH_ONSET_MS + wordCount * WORD_DURATION_MS;
 }
@@ -25,11 +28,32 @@ export function calculateUtteranceTimeoutMs(text: string, readerSpeed: number): 
   return UTTERANCE_TIMEOUT_BASE_MS + (splitSpokenWords(text).length * UTTERANCE_TIMEOUT_PER_WORD_MS) / readerSpeed;
 }
 
+/** Returns the time that `timed` cues give the actor's turn whose dialogue lines are `turnLines`. */
+export function estimateTurnDurationMs(
+  turnLines: readonly Pick<RehearsalLine, 'id' | 'text'>[],
+  timing: TurnTiming,
+): number {
+  const wordCount = turnLines.flatMap(({ text }) => splitSpokenWords(text)).length;
+  return wordCount === 0 ? BEAT_DURATION_MS : calculateTurnDurationMs(turnLines[0]?.id, wordCount, timing);
+}
+
+/** Returns the time that `timed` cues give the current turn. */
 export function calculateTimedTurnDurationMs(state: RehearsalState, { progress }: ActorTurn): number {
-  const firstStep = state.steps[state.stepIndex];
-  const previousDurationMs = firstStep && state.previousTurnDurationsMs[firstStep.lineId];
-  const durationMs = previousDurationMs ?? estimateSpeechDurationMs(progress.expectedTurn.words.length);
-  return durationMs * state.settings.timedDurationFactor;
+  return calculateTurnDurationMs(state.steps[state.stepIndex]?.lineId, progress.expectedTurn.words.length, state);
+}
+
+/** Returns the share of the turn's timed duration that was unspoken when the listening window opened. */
+export function calculateTimedRemainderMs(state: RehearsalState, actorTurn: ActorTurn): number {
+  const { windowStartAlignment, expectedTurn } = actorTurn.progress;
+  const durationMs = calculateTimedTurnDurationMs(state, actorTurn);
+  const { position } = windowStartAlignment.anchor;
+  return position === 0 ? durationMs : SPEECH_ONSET_MS + durationMs * (1 - position / expectedTurn.phonemes.length);
+}
+
+function calculateTurnDurationMs(firstLineId: string | undefined, wordCount: number, timing: TurnTiming): number {
+  const previousDurationMs = firstLineId === undefined ? undefined : timing.previousTurnDurationsMs?.[firstLineId];
+  const factor = timing.settings?.timedDurationFactor ?? DEFAULT_REHEARSAL_SETTINGS.timedDurationFactor;
+  return (previousDurationMs ?? estimateSpeechDurationMs(wordCount)) * factor;
 }
 
 /** True if the actor's current turn has lasted long enough for its words to be spoken. */

@@ -15,7 +15,7 @@ export type RehearsalEvent = { readonly timeMs: number } & (
   | { readonly type: 'timerElapsed' }
   /** Prompts the next five words, or the whole line when repeated with no progress. */
   | { readonly type: 'linePressed' }
-  /** Ends the actor's turn or the reader's line. This is also the tap of tap-to-advance. */
+  /** Ends the actor's turn or the reader's line. With `tap` cues, it ends one line of the actor's turn. */
   | { readonly type: 'nextPressed' }
   /** Moves to the previous dialogue line. Like `nextPressed`, it leaves a paused run paused. */
   | { readonly type: 'backPressed' }

@@ -1,5 +1,7 @@
 import { clearWords } from '../listening/transcript';
-import { createActorTurn, startListening } from './actor-turn';
+import { skipToNextLine } from '../listening/turn-progress';
+import { createActorTurn, recordTurnDuration, startListening } from './actor-turn';
+import { hasPlausibleTurnDuration } from './durations';
 import { selectPosition } from './selectors';
 import type { RehearsalState } from './state';
 import { findStepIndex } from './steps';
@@ -33,8 +35,18 @@ function moveToLine(state: RehearsalState, lineIndex: number): RehearsalState {
   return staysPaused ? moveToStep(state, stepIndex) : playFromLine(state, lineIndex);
 }
 
-/** Moves past the actor's whole turn, or past the reader's current line. */
-export function moveForward(state: RehearsalState): RehearsalState {
+/** Moves past the reader's current line or the actor's whole turn. With `tap` cues, it moves one line of the turn. */
+export function moveForward(previousState: RehearsalState): RehearsalState {
+  const { actorTurn, cueMode, status } = previousState;
+  const progress = actorTurn && cueMode === 'tap' && status === 'running' ? skipToNextLine(actorTurn.progress) : null;
+  if (actorTurn && progress) {
+    const transcript = clearWords(previousState.transcript);
+    return { ...endUtterance(previousState), transcript, actorTurn: { ...actorTurn, progress } };
+  }
+
+  const state = hasPlausibleTurnDuration(previousState)
+    ? recordTurnDuration(previousState, previousState.timeMs)
+    : previousState;
   const lastStep = state.steps[state.actorTurn ? state.actorTurn.endStepIndex - 1 : state.stepIndex];
   return lastStep ? moveToLine(state, lastStep.lineIndex + 1) : state;
 }

@@ -12,7 +12,7 @@ export interface RehearsalLine {
 /**
  * What ends an actor's turn. `nextPressed` ends it in every mode.
  * - `listening`: the cue rule, from transcripts and levels.
- * - `tap`: nothing else.
+ * - `tap`: nothing else. Each of the turn's lines takes one `nextPressed`.
  * - `timed`: the turn's previous duration, else an estimate from its word count, times `timedDurationFactor`.
  */
 export type CueMode = 'listening' | 'tap' | 'timed';

@@ -1,8 +1,7 @@
 import { restartTranscript } from '../listening/transcript';
-import { receiveLevel, receiveTranscript, recordTurnDuration, startListening } from './actor-turn';
+import { changeCueMode, receiveLevel, receiveTranscript, recordTurnDuration, startListening } from './actor-turn';
 import { createSpeechCommands, type RehearsalCommand } from './commands';
 import { findNextDeadline, type Deadline } from './deadlines';
-import { hasPlausibleTurnDuration } from './durations';
 import type { RehearsalEvent } from './events';
 import { answerLineCall, promptLine } from './line-prompt';
 import { moveBack, moveForward, pauseRun, playFromLine, playStep, restartRun, resumeRun } from './navigation';
@@ -52,7 +51,7 @@ function applyEvent(state: RehearsalState, event: RehearsalEvent): RehearsalStat
     case 'linePressed':
       return promptLine(state);
     case 'nextPressed':
-      return moveForward(hasPlausibleTurnDuration(state) ? recordTurnDuration(state, event.timeMs) : state);
+      return moveForward(state);
     case 'backPressed':
       return moveBack(state);
     case 'restartPressed':
@@ -66,7 +65,7 @@ function applyEvent(state: RehearsalState, event: RehearsalEvent): RehearsalStat
     case 'settingsChanged':
       return { ...state, settings: { ...state.settings, ...event.settings } };
     case 'cueModeChanged':
-      return { ...state, cueMode: event.cueMode };
+      return changeCueMode(state, event.cueMode);
     case 'readerModeChanged':
       return { ...state, readerMode: event.readerMode };
   }
