@@ -19,6 +19,11 @@ export async function restartApp(phone) {
   await launchApp(phone);
 }
 
+export async function resumeApp(phone) {
+  await act(async () => phone.appLifecycle.emitResume());
+  await waitForRequests(phone);
+}
+
 /** Takes the options of `createSignedInPhone`, and resolves to the phone, with Scripts open. */
 export async function launchSignedInApp(options) {
   const phone = await createSignedInPhone(options);

@@ -1,11 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { AppText } from '../../ui/AppText';
+import { Button } from '../../ui/Button';
 import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { PRIVACY_SECTIONS, PRIVACY_SUMMARY } from './privacy-note';
 
 export function PrivacyScreen(): ReactElement {
+  const navigation = useNavigation();
+
   return (
     <Screen>
       <AppText variant="title">{PRIVACY_SUMMARY}</AppText>
@@ -16,6 +20,7 @@ export function PrivacyScreen(): ReactElement {
           ))}
         </Section>
       ))}
+      <Button label="Done" variant="secondary" onPress={() => navigation.goBack()} />
     </Screen>
   );
 }

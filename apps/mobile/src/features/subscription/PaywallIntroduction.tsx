@@ -10,23 +10,23 @@ import { ICON_SIZE, SPACING, useTheme } from '../../ui/theme';
 
 const TEXT_BY_PLACEMENT: Record<PaywallPlacement, { title: string; reason: string }> = {
   import_limit: {
-    title: 'Keep the sides coming',
+    title: 'Got more sides?',
     reason: `You've used your ${FREE_IMPORT_LIMIT} free imports. Subscribe to import more.`,
   },
   rehearse_locked: {
-    title: 'Your reader is ready',
+    title: 'Ready to run it?',
     reason: 'Subscribe to rehearse and self-tape your own scripts.',
   },
   settings: {
-    title: 'A reader at any hour',
-    reason: 'The demo scene and your audition log are free. Subscribe to work on your own scripts.',
+    title: 'A reader on call',
+    reason: 'Subscribe to work on your own scripts. Your audition log stays free.',
   },
 };
 
 const BENEFITS = [
   { icon: AudioLines, text: 'Rehearse with a reader who waits for you and feeds you a line' },
   { icon: Video, text: 'Film a self-tape on your own' },
-  { icon: FileText, text: 'Import as many scripts as you like' },
+  { icon: FileText, text: 'Import unlimited scripts' },
 ];
 
 export function PaywallIntroduction({ placement }: { placement: PaywallPlacement }): ReactElement {
