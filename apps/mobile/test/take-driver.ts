@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { getSelfTapeSettingsStore } from '../src/features/self-tape/self-tape-settings';
 import { getTakeStore } from '../src/features/takes/take-store';
 import { advanceTime, launchApp, pressButton } from './app-driver';
+import { finishUtterance } from './rehearsal-driver';
 import { createSignedInPhone, createUserScope } from './test-phone';
 import { createTestScript } from './test-scripts';
 
@@ -52,4 +53,17 @@ export async function launchSelfTape(existingPhone) {
 
 export function listStoredTakes(phone) {
   return getTakeStore(createUserScope(phone)).getState().takes;
+}
+
+/** Resolves to the phone, on which a take has just started. `options` go to `createSelfTapePhone`. */
+export async function launchTake(options) {
+  const phone = await launchSelfTape(await createSelfTapePhone(options));
+  await startTake(phone);
+  return phone;
+}
+
+/** The reader's line lasts 1 s. That also covers the delay before a take's first line. */
+export async function finishReaderLine(phone) {
+  await advanceTime(phone, 1000);
+  await finishUtterance(phone);
 }

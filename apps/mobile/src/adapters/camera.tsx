@@ -1,4 +1,4 @@
-import { memo, useEffect, useMemo, type ReactElement } from 'react';
+import { memo, useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet, type Platform } from 'react-native';
 import type * as VisionCamera from 'react-native-vision-camera';
 import { BIT_RATE_BY_RESOLUTION, type Camera, type CameraViewProps, type LensEdge } from '../services/camera';
@@ -29,8 +29,14 @@ const CameraSession = memo(function CameraSession(props: CameraSessionProps): Re
     fileType: 'mov',
   });
   const recorder = useMemo(() => createVideoRecorder(videoOutput, clock), [videoOutput, clock]);
+  const isInterruptedRef = useRef(false);
 
   useEffect(() => () => onRecorderChange(null), [onRecorderChange]);
+
+  function setInterrupted(isInterrupted: boolean): void {
+    isInterruptedRef.current = isInterrupted;
+    onRecorderChange(isInterrupted ? null : recorder);
+  }
 
   return (
     <cameraModule.Camera
@@ -46,10 +52,11 @@ const CameraSession = memo(function CameraSession(props: CameraSessionProps): Re
       mirrorMode="off"
       resizeMode="contain"
       style={StyleSheet.absoluteFill}
-      onStarted={() => onRecorderChange(recorder)}
+      // A session that starts while a call holds the microphone would record no audio.
+      onStarted={() => onRecorderChange(isInterruptedRef.current ? null : recorder)}
       onStopped={() => onRecorderChange(null)}
-      onInterruptionStarted={() => onRecorderChange(null)}
-      onInterruptionEnded={() => onRecorderChange(recorder)}
+      onInterruptionStarted={() => setInterrupted(true)}
+      onInterruptionEnded={() => setInterrupted(false)}
       onError={() => onError()}
     />
   );

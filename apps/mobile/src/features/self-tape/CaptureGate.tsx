@@ -37,8 +37,9 @@ async function readPermissionStatus({ hasPermission }: Permissions): Promise<Per
 }
 
 async function requestCapturePermissions(permissions: Permissions): Promise<void> {
-  const hasCamera = (await permissions.hasPermission('camera')) || (await permissions.requestPermission('camera'));
-  if (hasCamera) await requestSpeechPermissions(permissions);
+  if (!(await permissions.hasPermission('camera'))) await permissions.requestPermission('camera');
+  // Requested also after a refusal, because the iOS settings list only the permissions that the app has requested.
+  await requestSpeechPermissions(permissions);
 }
 
 /** Returns null while the system dialogs are open. Reads the status again on each return from the system settings. */

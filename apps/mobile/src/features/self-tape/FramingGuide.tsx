@@ -27,8 +27,7 @@ export function FramingGuide(): ReactElement {
           </G>
         </G>
         <Text
-          x={3}
-          y={EYE_LINE_Y - 1.5 * unitSize}
+          transform={`translate(3 ${EYE_LINE_Y - 1.5 * unitSize})`}
           fontSize={3.2 * unitSize}
           fontFamily="sans-serif"
           fill={colors.text}

@@ -10,6 +10,7 @@ import { Banner } from '../../ui/Banner';
 import { IconButton } from '../../ui/IconButton';
 import { ICON_SIZE, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { VOICE_SETTINGS_PATH } from '../rehearsal/voice-instructions';
 import { useIsLandscape } from '../takes/use-is-landscape';
 import { overlayStyles } from './overlay-styles';
 import type { RecordingController } from './recording-controller';
@@ -81,7 +82,7 @@ export function SetupOverlay({ controller, plan, startLine, onOpenSheet }: Setup
       {isReaderOn && !voiceAssignment && (
         <Banner
           tone="error"
-          message="The reader will be silent: no voice is installed for your language. Add one in your phone's speech settings."
+          message={`The reader will be silent: no offline voice is installed. Add one in ${VOICE_SETTINGS_PATH}.`}
         />
       )}
       {!isLandscape && (

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '../../ui/AppText';
+import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { useReaderConfiguration } from '../rehearsal/reader-configuration';
@@ -19,19 +20,33 @@ import { SoundCheckReview, type SoundCheckCallbacks } from './SoundCheckReview';
 import { useRecordingController } from './use-recording-controller';
 import { useSoundCheckRecording } from './use-sound-check-recording';
 
+const TIMED_CUE_CAUSE_BY_STATUS = {
+  permissionDenied: 'Speech recognition is off in Settings',
+  downloadable: 'Your language needs a download, which Rehearse offers',
+  unavailable: "This phone can't recognize your language offline",
+};
+
 interface SoundCheckProps extends SoundCheckCallbacks {
   script: Script;
   capabilities: SpeechCapabilities;
   onSkip: () => void;
 }
 
-function Introduction({ onStart, onSkip }: { onStart: () => void; onSkip: () => void }): ReactElement {
+interface IntroductionProps extends Pick<SpeechCapabilities, 'recognitionStatus'> {
+  onStart: () => void;
+  onSkip: () => void;
+}
+
+function Introduction({ recognitionStatus, onStart, onSkip }: IntroductionProps): ReactElement {
   return (
     <ScrollView bounces={false} style={overlayStyles.fill} contentContainerStyle={overlayStyles.content}>
       <View style={overlayStyles.row}>
         <CloseButton />
       </View>
       <View style={overlayStyles.fill} />
+      {recognitionStatus !== 'available' && (
+        <Banner message={`${TIMED_CUE_CAUSE_BY_STATUS[recognitionStatus]}. The reader will use timed cues.`} />
+      )}
       <View style={overlayStyles.panel}>
         <AppText variant="title" role="heading">
           Sound check
@@ -91,7 +106,11 @@ export function SoundCheck({ script, capabilities, onSkip, ...callbacks }: Sound
           <ControlBar controller={controller} onRecord={null} />
         </>
       ) : (
-        <Introduction onStart={() => void recordVideo()} onSkip={onSkip} />
+        <Introduction
+          recognitionStatus={capabilities.recognitionStatus}
+          onStart={() => void recordVideo()}
+          onSkip={onSkip}
+        />
       )}
     </CameraStage>
   );

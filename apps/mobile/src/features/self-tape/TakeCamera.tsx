@@ -47,8 +47,10 @@ export function TakeCamera({ script, sceneId, capabilities, onSoundCheck }: Take
   const [openSheetName, setOpenSheetName] = useState<'settings' | 'startLine' | null>(null);
   const closeSheet = (): void => setOpenSheetName(null);
 
-  useRetakeRequest(({ startLineOrder, shouldStartCountdown }) => {
-    const retakeLine = startLines.find(({ lineOrder }) => lineOrder === startLineOrder) ?? startLines.at(0);
+  useRetakeRequest(({ take, shouldStartCountdown }) => {
+    // A request stays pending if the actor closed Self-tape before reaching the camera.
+    if (take.scriptId !== script.id || take.sceneId !== sceneId) return;
+    const retakeLine = startLines.find(({ lineOrder }) => lineOrder === take.startLineOrder) ?? startLines.at(0);
     setStartLine(retakeLine);
     if (retakeLine && shouldStartCountdown) void recordTake(retakeLine);
   });

@@ -32,6 +32,7 @@ export async function recordWithReader(
     const getElapsedSec = (): number => (clock.getTimeMs() - startTimeMs) / 1000;
 
     function speakFirstLine(): void {
+      if (reader.viewStore.getState().phase !== 'ready') return;
       lineTimes.firstLineStartSec = getElapsedSec();
       reader.startRun();
     }

@@ -1,10 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { memoizePerScope, useUserScope, type UserScope } from '../../app/user-scope';
+import type { Take } from './take';
 
 /** What "Record again" asks of the Self-tape screen that gains focus next. */
 interface RetakeRequest {
-  startLineOrder: number;
+  take: Take;
   /** False when the take was opened later, because the phone is then no longer set up. */
   shouldStartCountdown: boolean;
 }

@@ -47,7 +47,7 @@ export function useTakeActions(take: Take): TakeActions {
       if (isConfirmed && guardSave(() => deleteTake(take.id))) navigation.goBack();
     },
     async recordAgain() {
-      const { scriptId, sceneId, startLineOrder } = take;
+      const { scriptId, sceneId } = take;
       const isSelfTapeOpen = navigation.getState().routes.some(({ name }) => name === 'SelfTape');
       const hasAccess =
         isSelfTapeOpen ||
@@ -55,7 +55,7 @@ export function useTakeActions(take: Take): TakeActions {
         (await entitlementService.getStatus()).isSubscriber ||
         (await entitlementService.showPaywall('rehearse_locked'));
       if (!hasAccess) return;
-      enqueueRetakeRequest(scope, { startLineOrder, shouldStartCountdown: isSelfTapeOpen });
+      enqueueRetakeRequest(scope, { take, shouldStartCountdown: isSelfTapeOpen });
       // If Self-tape is not in the stack, it replaces this screen.
       navigation.popTo('SelfTape', { scriptId, sceneId });
     },
