@@ -62,6 +62,16 @@ test('continues after an utterance that has no callback', async () => {
   expect(run.getView().phase).toBe('actorTurn');
 });
 
+test('keeps the progress when the transcript resets in mid-speech', async () => {
+  const run = await startRun({ startLineIndex: 1 });
+  speakWords(run, 'I came back because you kept');
+
+  run.speechRecognizer.resetTranscript();
+  speakWords(run, 'the key');
+
+  expect(run.getView()).toMatchObject({ currentLineIndex: 1, spokenWordCount: 8 });
+});
+
 test("continues after the phone's clock is set back", async () => {
   const run = await startRun({ startLineIndex: 3 });
   const { getTimeMs } = run.clock;

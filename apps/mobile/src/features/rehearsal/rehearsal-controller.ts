@@ -12,7 +12,6 @@ import { shallow } from 'zustand/shallow';
 import type { AppServices } from '../../services/app-services';
 import type { RecognitionOptions } from '../../services/speech-recognizer';
 import { createEngineRunner, type EngineRunner, type UntimedEvent } from './engine-runner';
-import { findNextTurnLineIndex } from './next-turn-line';
 import type { ReaderConfiguration } from './reader-configuration';
 import { createRecognitionSupervisor, type RecognitionSupervisor } from './recognition-supervisor';
 
@@ -38,7 +37,6 @@ export class RehearsalController {
 
   private readonly audioSession: ControllerServices['audioSession'];
   private readonly audioMode: ControllerOptions['audioMode'];
-  private readonly runOptions: RehearsalOptions;
   private readonly runner: EngineRunner;
   private readonly supervisor: RecognitionSupervisor;
   private configuration: ReaderConfiguration;
@@ -52,7 +50,6 @@ export class RehearsalController {
     const fallbackCueMode = audioMode === 'recording' ? 'timed' : 'tap';
     this.audioSession = services.audioSession;
     this.audioMode = audioMode;
-    this.runOptions = runOptions;
     this.configuration = configuration;
     this.viewStore = createStore(() => selectRehearsalView(initialState));
     this.runner = createEngineRunner(services, {
@@ -104,12 +101,8 @@ export class RehearsalController {
     this.releaseMicrophone();
   }
 
-  /** Ends the current turn. With `tap` cues nothing else follows the actor, so it moves one line at a time. */
   moveForward(): void {
-    const { phase, cueMode, currentLineIndex } = this.viewStore.getState();
-    const isTapTurn = cueMode === 'tap' && (phase === 'actorTurn' || phase === 'prompting');
-    const lineIndex = isTapTurn ? findNextTurnLineIndex(this.runOptions, currentLineIndex) : null;
-    this.runner.dispatchEvent(lineIndex === null ? { type: 'nextPressed' } : { type: 'lineSelected', lineIndex });
+    this.runner.dispatchEvent({ type: 'nextPressed' });
   }
 
   moveBack(): void {

@@ -71,7 +71,7 @@ export function DialogueRow({
   return (
     <Touchable
       label={isCurrent ? `Current line, ${description}` : description}
-      accessibilityHint={advancesOnPress ? 'Ends your turn' : 'Starts from this line'}
+      accessibilityHint={advancesOnPress ? 'Moves to the next line' : 'Starts from this line'}
       onPress={() => (advancesOnPress ? controller.moveForward() : controller.playFromLine(lineIndex))}
       style={[styles.row, isCurrent && currentStyle]}
     >
