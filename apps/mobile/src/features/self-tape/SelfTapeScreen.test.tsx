@@ -150,7 +150,7 @@ describe('reader', () => {
   test('speaks only the countdown when it is switched off', async () => {
     const phone = await launchSelfTape();
     await pressButton('Self-tape settings');
-    fireEvent(screen.getByRole('switch', { name: 'Reader' }), 'valueChange', false);
+    fireEvent(screen.getByLabelText('Reader'), 'valueChange', false);
     await pressButton('Done');
 
     await startTake(phone);
