@@ -1,4 +1,4 @@
-import { act, cleanup, screen } from '@testing-library/react-native';
+import { act, cleanupAsync, screen } from '@testing-library/react-native';
 import { requestAccountDeletion, signOut } from '../../../test/account-driver';
 import {
   findDialog,
@@ -23,7 +23,7 @@ describe('for a free user with a script', () => {
   });
 
   // The automatic cleanup first yields to the event loop, where the UI libraries' timers would fire outside `act`.
-  afterEach(cleanup);
+  afterEach(cleanupAsync);
 
   describe('Settings', () => {
     beforeEach(() => openTab('Settings'));
