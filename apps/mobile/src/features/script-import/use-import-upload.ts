@@ -54,24 +54,26 @@ export function useImportUpload(pendingImport: PendingImport): ImportUpload {
       guardSave(() => getPendingImportStore(scope).getState().deletePendingImport(pendingImport.id));
     }
     if (code === 'import_limit') {
-      guardSave(() => updateUser({ id: scope.userId, freeImportsUsed: FREE_IMPORT_LIMIT, isSubscriber: false }));
+      updateUser({ id: scope.userId, freeImportsUsed: FREE_IMPORT_LIMIT, isSubscriber: false });
       void offerSubscription();
     }
   }
 
-  const startUpload = useEffectEvent(async (uploadOptions: ImportOptions, signal: AbortSignal) => {
-    try {
-      const freeImportsUsed = await runImport(scope, pendingImport, uploadOptions, signal);
-      guardSave(() => updateUser({ id: scope.userId, freeImportsUsed }));
-      if (!signal.aborted) navigation.replace('ScriptReview', { scriptId: pendingImport.id });
-    } catch (error) {
-      if (!signal.aborted) handleError(error);
-    }
+  const startUpload = useEffectEvent((uploadOptions: ImportOptions, signal: AbortSignal) => {
+    runImport(scope, pendingImport, uploadOptions, signal).then(
+      (freeImportsUsed) => {
+        updateUser({ id: scope.userId, freeImportsUsed });
+        if (!signal.aborted) navigation.replace('ScriptReview', { scriptId: pendingImport.id });
+      },
+      (error: unknown) => {
+        if (!signal.aborted) handleError(error);
+      },
+    );
   });
 
   useEffect(() => {
     const abortController = new AbortController();
-    void startUpload(options, abortController.signal);
+    startUpload(options, abortController.signal);
     return () => abortController.abort();
   }, [options]);
 

@@ -4,13 +4,14 @@ import {
   findDialog,
   launchApp,
   launchSignedInApp,
+  navigateBack,
   openTab,
   pressButton,
   restartApp,
   signInByEmail,
   typeText,
 } from '../../../test/app-driver';
-import { createFixtureFile, findSpeakerNames, listUploads } from '../../../test/import-driver';
+import { createFixtureFile, findSpeakerNames, listUploads, waitForReview } from '../../../test/import-driver';
 import { createPhone, createSignedInPhone } from '../../../test/test-phone';
 import { createEmailAddress } from '../../../test/test-server';
 
@@ -25,6 +26,19 @@ test('imports the file that launched the app', async () => {
   await launchApp(phone);
 
   expect(await findSpeakerNames()).toContain('MARA');
+});
+
+test('imports the last of several files, and lists the others as pending', async () => {
+  const phone = await createSignedInPhone({ isSubscriber: true });
+  phone.incomingFiles.sendFile(createFixtureFile(phone, 'scanned.pdf'));
+  await sendScreenplay(phone);
+
+  await launchApp(phone);
+  await waitForReview();
+  await navigateBack();
+
+  expect(screen.getByRole('button', { name: 'screenplay' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Finish importing scanned' })).toBeOnTheScreen();
 });
 
 test('imports a file that arrives while another tab is open', async () => {
