@@ -13,9 +13,11 @@ import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
 import { createElement } from 'react';
 import { Alert, AppState, Linking, Platform } from 'react-native';
 import * as Mmkv from 'react-native-mmkv';
-import { VisionCamera } from 'react-native-vision-camera';
+import Video from 'react-native-video';
+import * as CameraModule from 'react-native-vision-camera';
 import { createAppLifecycle } from './src/adapters/app-lifecycle';
 import { createAudioSession } from './src/adapters/audio-session';
+import { createCamera } from './src/adapters/camera';
 import { systemClock } from './src/adapters/clock';
 import { createDatePicker } from './src/adapters/date-picker';
 import { getDeviceLocale } from './src/adapters/device-locale';
@@ -32,6 +34,7 @@ import { createSpeechRecognizer } from './src/adapters/speech-recognizer';
 import { createSpeechSynthesizer } from './src/adapters/speech-synthesizer';
 import { createTokenStore } from './src/adapters/token-store';
 import { createUrlOpener } from './src/adapters/url-opener';
+import { createVideoPlayer } from './src/adapters/video-player';
 import { createWakeLock } from './src/adapters/wake-lock';
 import { App } from './src/app/App';
 import type { AppServices } from './src/services/app-services';
@@ -51,6 +54,7 @@ const services: AppServices = {
   openUrl: createUrlOpener(Linking, dialogs),
   appLifecycle: createAppLifecycle(AppState),
   audioSession: createAudioSession(ExpoSpeechRecognitionModule, DeviceSupport, Platform.OS),
+  camera: createCamera(CameraModule, Platform, systemClock),
   clock: systemClock,
   datePicker: createDatePicker(DateTimePicker, Platform.OS),
   dialogs,
@@ -65,11 +69,12 @@ const services: AppServices = {
   }),
   keyValueStores: createKeyValueStores(Mmkv),
   networkMonitor: createNetworkMonitor(Network),
-  permissions: createPermissions(ExpoSpeechRecognitionModule, VisionCamera, Linking),
+  permissions: createPermissions(ExpoSpeechRecognitionModule, CameraModule.VisionCamera, Linking),
   shareSheet: createShareSheet(Sharing, DocumentPicker),
   speechRecognizer: createSpeechRecognizer(ExpoSpeechRecognitionModule, Platform, systemClock),
   speechSynthesizer: createSpeechSynthesizer(Speech, Platform.OS),
   tokenStore: createTokenStore(SecureStore),
+  videoPlayer: createVideoPlayer(Video),
   wakeLock: createWakeLock(KeepAwake),
 };
 

@@ -48,3 +48,9 @@ describe('the installed expo-speech on Android', () => {
     expect(source).not.toContain('OnActivityDestroys');
   });
 });
+
+test('the installed react-native-video does not activate an iOS audio session that it does not manage', () => {
+  const source = readText(NODE_MODULES_DIRECTORY, 'react-native-video/ios/Video/AudioSessionManager.swift');
+
+  expect(source).toContain('if isAudioSessionActive || isAudioSessionManagementDisabled {');
+});
