@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '../../ui/AppText';
 import { RADIUS } from '../../ui/theme';
-import { formatDuration } from '../takes/take-text';
+import { formatDuration } from '../../ui/format-duration';
 import { overlayStyles } from './overlay-styles';
 import type { RecordingController } from './recording-controller';
 import { useElapsedTimeMs } from './use-elapsed-time';

@@ -1,6 +1,6 @@
 import type { AppServices } from '../../services/app-services';
 import { BIT_RATE_BY_RESOLUTION, type VideoResolution } from '../../services/camera';
-import { formatDuration } from '../takes/take-text';
+import { formatDuration } from '../../ui/format-duration';
 
 const LOW_STORAGE_BYTE_COUNT = 500_000_000;
 // A recording leaves this much free, so that its file can be closed and its record written.

@@ -1,12 +1,7 @@
+import { formatDuration } from '../../ui/format-duration';
 import type { Take } from './take';
 
 const BYTES_PER_MEGABYTE = 1_000_000;
-
-/** Formats 65 as "1:05". */
-export function formatDuration(durationSec: number): string {
-  const roundedSec = Math.round(durationSec);
-  return `${Math.floor(roundedSec / 60)}:${String(roundedSec % 60).padStart(2, '0')}`;
-}
 
 /** Rounds up, so that a file is never larger than it appears beside an upload limit. */
 export function formatMegabytes(byteCount: number): string {

@@ -7,7 +7,7 @@ import { AppText } from '../../../ui/AppText';
 import { Button } from '../../../ui/Button';
 import { ButtonRow } from '../../../ui/ButtonRow';
 import { formatCount } from '../../../ui/format-count';
-import { formatDuration } from '../../takes/take-text';
+import { formatDuration } from '../../../ui/format-duration';
 
 interface RunSummaryProps {
   summary: RehearsalSummary;
