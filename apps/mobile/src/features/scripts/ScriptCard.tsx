@@ -8,6 +8,7 @@ import { formatCount } from '../../ui/format-count';
 import { SwipeToDelete } from '../../ui/SwipeToDelete';
 import { ICON_SIZE, RADIUS, SPACING, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { ScriptDueLabel } from '../auditions/ScriptDueLabel';
 import type { ScriptSummary } from './script-summary';
 
 const DELETE_ACTIONS = [{ name: 'delete', label: 'Delete' }];
@@ -47,7 +48,7 @@ export function ScriptCard({ summary, onOpen, onDelete }: ScriptCardProps): Reac
           <View style={styles.demoLabel}>
             <Pin size={14} color={colors.accentText} />
             <AppText variant="overline" color="accentText">
-              Demo scene · Always free
+              Free demo scene
             </AppText>
           </View>
         )}
@@ -59,6 +60,7 @@ export function ScriptCard({ summary, onOpen, onDelete }: ScriptCardProps): Reac
             {detail}
           </AppText>
         ))}
+        <ScriptDueLabel scriptId={summary.id} />
       </View>
       <ChevronRight size={ICON_SIZE} color={colors.mutedText} />
     </Touchable>
