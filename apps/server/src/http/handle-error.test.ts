@@ -16,3 +16,11 @@ test.each([
 
   expect(getOutcome(response)).toBe(expectedOutcome);
 });
+
+test('keeps the connection open for the rest of a refused body', async () => {
+  const client = createClient(await createTestServer());
+
+  const response = await sendRequest(client, 'POST /auth/email/request', { email: ' '.repeat(200_000) });
+
+  expect(response.headers.connection).not.toBe('close');
+});

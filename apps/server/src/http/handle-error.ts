@@ -22,6 +22,8 @@ export function handleError(error: RequestError, request: FastifyRequest, reply:
   if (status >= 500) request.log.error({ ...logFields, err: apiError }, 'Request failed');
   else request.log.info(logFields, 'Request refused');
 
+  // Fastify closes the connection after refusing a body. A proxy that is still sending it would then answer 502.
+  reply.removeHeader('connection');
   if (retryAfterSec !== undefined) reply.header('retry-after', retryAfterSec);
   reply.status(status).send({ error: { code, message } });
 }
