@@ -18,6 +18,17 @@ describe('transcripts', () => {
     expect(measureCueDelayMs(run)).toBe(500);
   });
 
+  test.each([
+    ['you kept', 'the', 3],
+    ['you kept the spare key all this time', 'and', 9],
+  ])('keeps %j when the next result is only %j', (firstWords, nextResult, expectedCount) => {
+    const run = startActorTurn(TEXT);
+    run.speakWords(firstWords);
+    run.emitSound(300);
+    run.replaceTranscript(nextResult);
+    expect(run.getView().spokenWordCount).toBe(expectedCount);
+  });
+
   test('withdraws an ending that the recognizer revises away', () => {
     const run = startActorTurn('I love you.');
     run.speakWords('I love you');

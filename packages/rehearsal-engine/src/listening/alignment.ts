@@ -5,7 +5,7 @@ const GAP_SCORE = -3;
 
 // Phonemes that recognizers confuse with each other.
 const SIMILAR_PHONEME_GROUPS = ['aeiouI', 'pb', 'td', 'kg', 'fvT', 'sSj', 'mn', 'lw'];
-const GROUP_BY_PHONEME = new Map(
+const GROUP_BY_PHONEME = Object.fromEntries(
   SIMILAR_PHONEME_GROUPS.flatMap((group) => group.split('').map((phoneme) => [phoneme, group])),
 );
 
@@ -19,10 +19,10 @@ export function extendAlignment(
   recognizedPhonemes: string,
 ): readonly number[] {
   const phonemes = expectedPhonemes.split('');
-  const groups = phonemes.map(getPhonemeGroup);
+  const groups = phonemes.map((phoneme) => GROUP_BY_PHONEME[phoneme]);
   const row = [...scores];
   for (const phoneme of recognizedPhonemes.split('')) {
-    const group = getPhonemeGroup(phoneme);
+    const group = GROUP_BY_PHONEME[phoneme] ?? phoneme;
     let diagonalScore = row[0] ?? 0;
     let leftScore = diagonalScore + GAP_SCORE;
     row[0] = leftScore;
@@ -57,8 +57,4 @@ export function addEntryPoint(row: number[], startIndex: number, startScore: num
     row[index] = score;
     score += GAP_SCORE;
   }
-}
-
-function getPhonemeGroup(phoneme: string): string {
-  return GROUP_BY_PHONEME.get(phoneme) ?? phoneme;
 }

@@ -19,7 +19,7 @@ const EMBEDDED_CALL_SILENCE_MS = 1000;
 interface LineCall {
   /** When to prompt, if the actor stays silent. */
   readonly timeMs: number;
-  /** The index of the call in `progress.words`. */
+  /** The index in `progress.words` from which the speech is the call and not the script. */
   readonly callIndex: number;
 }
 

@@ -7,7 +7,7 @@ const MAX_REVISION_LENGTH = 120;
 const LOCATOR_LENGTH = 30;
 // The first result after a reset is at most this many characters.
 const MAX_RESET_RESULT_LENGTH = 2000;
-// A revision can merge a few words. A result that loses more of them is a reset.
+// A revision that keeps part of the text can merge a few words. A result that loses more of them is a reset.
 const MAX_MERGED_WORD_COUNT = 2;
 // A recognizer rewrites a phrase soon after it is spoken. Different words that replace it later are new speech.
 const MAX_REWRITE_DELAY_MS = 1000;
@@ -21,6 +21,7 @@ export interface RecognizedWord {
 export interface Transcript {
   /** The recognizer's latest cumulative text. */
   readonly text: string;
+  /** When `text` arrived, or `-Infinity` after an empty result, which no rewrite follows. */
   readonly changeTimeMs: number;
   /** The words since `clearWords`, including those that the recognizer dropped in a reset. */
   readonly words: readonly RecognizedWord[];
@@ -47,9 +48,9 @@ export function restartTranscript(transcript: Transcript): Transcript {
 
 export function updateTranscript(transcript: Transcript, text: string, timeMs: number): Transcript {
   // An empty result can be followed by the previous text, so the next result decides whether this is a reset.
-  if (text === '') return transcript;
+  if (text === '') return { ...transcript, changeTimeMs: -Infinity };
   const diff = diffEndings(transcript.text, text);
-  const words = isReset(diff, timeMs - transcript.changeTimeMs)
+  const words = isReset(diff, transcript, timeMs)
     ? applyDiff(transcript.words, diffAfterReset(transcript.text, text), timeMs)
     : applyDiff(transcript.words, diff, timeMs);
   return { text, changeTimeMs: timeMs, words };
@@ -83,10 +84,15 @@ function diffWords(previousText: string, text: string): WordDiff {
 }
 
 /** A reset drops the recognizer's latest segment, or all of its text, and continues with new speech. */
-function isReset({ removedWords, addedWords }: WordDiff, elapsedMs: number): boolean {
+function isReset({ removedWords, addedWords }: WordDiff, transcript: Transcript, timeMs: number): boolean {
   const lostWordCount = removedWords.filter((word) => !addedWords.includes(word)).length;
   if (lostWordCount <= removedWords.length / 2) return false;
-  return removedWords.length - addedWords.length > MAX_MERGED_WORD_COUNT || elapsedMs > MAX_REWRITE_DELAY_MS;
+  const isEveryWordLost = lostWordCount === splitRecognizedWords(transcript.text.slice(-MAX_REVISION_LENGTH)).length;
+  const maxMergedWordCount = isEveryWordLost ? 0 : MAX_MERGED_WORD_COUNT;
+  return (
+    removedWords.length - addedWords.length > maxMergedWordCount ||
+    timeMs - transcript.changeTimeMs > MAX_REWRITE_DELAY_MS
+  );
 }
 
 function diffAfterReset(previousText: string, text: string): WordDiff {

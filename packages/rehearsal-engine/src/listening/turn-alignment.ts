@@ -127,9 +127,10 @@ function createEntryRow(alignment: TurnAlignment, turn: ExpectedTurn, startPosit
 /** Compares word boundaries only, because an actor does not pause inside a word. A tie goes to the earlier one. */
 function findBestMatch(scores: readonly number[], startPosition: number, turn: ExpectedTurn): BestMatch {
   const endPosition = turn.phonemes.length;
+  const bandEndPosition = startPosition + scores.length;
   let bestScore = -Infinity;
   let bestPosition = startPosition;
-  for (let position = startPosition; position < Math.min(endPosition, startPosition + scores.length); position++) {
+  for (let position = startPosition; position < bandEndPosition; position++) {
     const score = scores[position - startPosition] ?? -Infinity;
     if (score > bestScore && turn.wordIndexByPosition.has(position)) {
       bestScore = score;
