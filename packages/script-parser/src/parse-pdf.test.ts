@@ -23,6 +23,7 @@ const createTruncatedPdf = async () => (await createScreenplayPdf(SCENE_ELEMENTS
 test.each([
   ['is stored sideways', () => createScreenplayPdf(SCENE_ELEMENTS, { isSideways: true })],
   ['is drawn from bottom to top', () => createPdf([{ texts: SCENE_TEXTS.toReversed() }])],
+  ['is very tall', () => createScreenplayPdf(SCENE_ELEMENTS, { pageSize: [612, 5000] })],
   ['is printed twice', () => createPdf([{ texts: [...SCENE_TEXTS, ...SCENE_TEXTS] }])],
 ])('reads a page that %s', async (_, createFile) => {
   expect(formatLines(await parsePdf(await createFile()))).toEqual(SCENE_SPEECHES);

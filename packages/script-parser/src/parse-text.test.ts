@@ -83,6 +83,12 @@ test('separates action from speeches in a screenplay that lost its indents', () 
   ]);
 });
 
+test('starts a scene at each numbered side', () => {
+  const { scenes } = parseText('SIDE 1\nANA: Ready?\nBO: Nearly.\n\nSIDE 2: Ana and Bo\nANA: Now?\nBO: Now.');
+
+  expect(scenes.map((scene) => scene.title)).toEqual(['SIDE 1', 'SIDE 2: Ana and Bo']);
+});
+
 test('reads typed START and END marks', () => {
   const script = parseText('BO: Before.\n(Start here)\nANA: Ready?\nBO: Stop!\n(End here)\nANA: After.');
 
@@ -111,6 +117,7 @@ test.each([
   ['prose', 'no_dialogue', 'I never locked it. Dad said: never lock a door.\nFine. I did not.'],
   ['a notice', 'no_dialogue', 'SELF-TAPE GUIDE\n\nLIGHTING\nUse a window.\n\nBACKGROUND\nFind a plain wall.'],
   ['a breakdown', 'no_dialogue', 'CASTING CALL\n\nMARA (30s)\nA tired nurse.\n\nDEV (40s)\nHer brother.'],
+  ['a schedule', 'no_dialogue', `REHEARSAL SCHEDULE\n\n${'MONDAY: Full cast.\nTUESDAY: Music only.\n'.repeat(3)}`],
   ['a monologue', 'too_few_characters', 'MARA\nI never locked it. Not once.'],
   ['too many bytes', 'too_large', 'é'.repeat(MAX_TEXT_BYTE_COUNT / 2 + 1)],
   ['too many rows', 'too_large', 'A\n'.repeat(MAX_PHRASE_COUNT + 1)],

@@ -46,6 +46,8 @@ export interface PositionedPage {
 }
 
 const PAGE_MARGIN_FRACTION = 0.08;
+// In points. A phone saves a whole email as one tall page.
+const MAX_PAGE_MARGIN = 70;
 
 export const DEFAULT_TEXT_STYLE: TextStyle = {
   fontFamily: '',
@@ -68,5 +70,5 @@ export function getCenterX({ left, right }: { left: number; right: number }): nu
 
 /** Returns whether `span` is where a header or a footer is printed. */
 export function isInPageMargin({ baseline }: TextSpan, { height }: PositionedPage): boolean {
-  return Math.min(baseline, height - baseline) < PAGE_MARGIN_FRACTION * height;
+  return Math.min(baseline, height - baseline) < Math.min(MAX_PAGE_MARGIN, PAGE_MARGIN_FRACTION * height);
 }

@@ -38,24 +38,21 @@ function isSameParagraph(previousRow: TextRow, row: TextRow, { typography }: Scr
 
 /** Moves each aside that interrupts a sentence of a speech to the end of that sentence. */
 function deferAsides(rows: readonly TextRow[], labelsByRow: ReadonlyMap<TextRow, BlockLabel>): TextRow[] {
+  const isSameSentence = (previousRow: TextRow | undefined, row: TextRow): boolean =>
+    previousRow !== undefined &&
+    labelsByRow.has(row) &&
+    labelsByRow.get(row) === labelsByRow.get(previousRow) &&
+    !endsSentence(previousRow.text);
+
   const orderedRows: TextRow[] = [];
-  let pendingAsides: TextRow[] = [];
+  const pendingAsides: TextRow[] = [];
   for (const row of rows) {
     if (row.role === 'aside') {
       pendingAsides.push(row);
       continue;
     }
-    const previousRow = orderedRows.at(-1);
-    if (pendingAsides.length > 0) {
-      const isInSentence =
-        previousRow &&
-        labelsByRow.has(row) &&
-        labelsByRow.get(row) === labelsByRow.get(previousRow) &&
-        !endsSentence(previousRow.text);
-      if (!isInSentence) {
-        for (const aside of pendingAsides) orderedRows.push(aside);
-        pendingAsides = [];
-      }
+    if (pendingAsides.length > 0 && !isSameSentence(orderedRows.at(-1), row)) {
+      for (const aside of pendingAsides.splice(0)) orderedRows.push(aside);
     }
     orderedRows.push(row);
   }

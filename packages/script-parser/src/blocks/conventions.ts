@@ -16,6 +16,8 @@ export interface Conventions {
   hasSluglines: boolean;
 }
 
+// `isNarration` recognizes only some directions, so a small share of matches is enough.
+const MIN_NARRATION_FRACTION = 0.25;
 const STAGE_ACTION =
   /^(?:(?:Enter|Exit|Exeunt|Re-enter|Lights)\b|(?:A |Long |A long )?(?:[Bb]eat|[Pp]ause|[Ss]ilence)(?:\.(?!\.)|$))/;
 /** A subject and a verb in the present tense: "Mara opens", "She slowly turns". */
@@ -54,7 +56,7 @@ function inferPlainParagraphType(
     }
   }
   if (plainRows.length === 0) return undefined;
-  const hasNarration = getFraction(plainRows, (row) => isNarration(row.text, characters)) >= 0.25;
+  const hasNarration = getFraction(plainRows, (row) => isNarration(row.text, characters)) >= MIN_NARRATION_FRACTION;
   return markedCount >= plainRows.length && !hasNarration ? 'speech' : 'direction';
 }
 

@@ -27,6 +27,10 @@ function isScreenplaySpeech(context: SpeechContext): boolean {
   return label.row.role === 'dualLabel' || (isIndentedLabel(label) && isSpeechIndented(context));
 }
 
+function isCenteredOnSpeech(row: TextRow, { label }: Section): boolean {
+  return isAligned(getCenterX(row), getCenterX(label.speechRow), row.fontSize);
+}
+
 function switchesToItalics(row: TextRow, { label }: Section): boolean {
   return row.isItalic && !label.speechRow.spans.at(-1)?.style.isItalic;
 }
@@ -83,7 +87,7 @@ function continuesParagraph(previousRow: TextRow, row: TextRow, context: SpeechC
   if (isSentenceOpen) return true;
   // Where every speech fits on its label's row, a further row is a direction.
   if (label.isInline && !hasWrappedRows) return isWrapped || body.bracketedRows.has(previousRow) || !isAtSpeechIndent;
-  return isAtSpeechIndent || isAligned(getCenterX(row), getCenterX(label.speechRow), row.fontSize);
+  return isAtSpeechIndent || isCenteredOnSpeech(row, section);
 }
 
 /** Decides on a row after a paragraph gap, a page break or a direction. */
@@ -92,9 +96,9 @@ function resumesSpeech(previousRow: TextRow, row: TextRow, isAfterSpeech: boolea
   const isAtSpeechIndent = isAligned(row.left, section.speechLeft, row.fontSize);
   const isAfterPageBreak = isAfterSpeech && getRowGap(previousRow, row) === undefined;
   if (isProductionCue(row.text) || section.label.row.role === 'dualLabel') return false;
-  // Facing pages have different margins, and centered rows have no common indent.
+  // Facing pages have different margins.
   if (isAfterSpeech && continuesSentence(previousRow, row)) return isAtSpeechIndent || isAfterPageBreak;
-  if (!isAtSpeechIndent) return false;
+  if (!isAtSpeechIndent) return isAfterPageBreak && !endsSentence(previousRow.text) && isCenteredOnSpeech(row, section);
 
   if (switchesToCapitals(row, section)) return false;
   if (isScreenplaySpeech(context)) return true;

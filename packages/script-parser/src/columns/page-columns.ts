@@ -2,15 +2,26 @@ import type { TextRow } from '../rows/text-row';
 import { findMaxBy, findQuantile, getFraction, groupAdjacent } from '../statistics';
 import { parseSpeakerLabels, parseStandaloneLabel } from '../syntax/speaker-label';
 import { isUpperCase } from '../syntax/text-patterns';
-import { orderTableRows } from './audio-video-table';
 import { findDualLabelBoundary } from './dual-dialogue';
 import { crossesGutter, findGutter, listTabStops, splitColumns } from './gutter';
 
+/** The part of a page that has two columns and no headings that name them. */
+interface PageColumns {
+  gutter: number;
+  /** The index of `rows[0]` among the rows of the page. */
+  startIndex: number;
+  rows: readonly TextRow[];
+  hasDialogueOnLeft: boolean;
+}
+
 const MIN_SHARED_ROW_COUNT = 3;
+const MIN_COLUMN_LABEL_COUNT = 2;
 // The rest of the page can be a title or a footer that spans both columns.
 const MIN_COLUMN_ROW_FRACTION = 0.6;
 // A left column that consists of labels is not a text column: its speeches are to its right.
 const MAX_LABEL_ROW_FRACTION = 0.6;
+// Labels that mostly stand side by side are dual dialogue.
+const MAX_DUAL_LABEL_FRACTION = 0.75;
 
 function countLabels(rows: readonly TextRow[]): number {
   const hasLabel = (row: TextRow): boolean =>
@@ -23,27 +34,21 @@ function findLeftEdge(rows: readonly TextRow[]): number {
   return findQuantile(rows, 0, (row) => row.left) ?? 0;
 }
 
-function orderColumns(rows: readonly TextRow[], gutter: number): TextRow[] | undefined {
-  const [leftRows, rightRows] = splitColumns(rows, gutter);
+/** Returns whether the right column has dialogue of its own, as opposed to the speeches of labels on the left. */
+function hasDialogueOnRight(rows: readonly TextRow[], gutter: number): boolean {
+  const rightLabelCount = countLabels(splitColumns(rows, gutter)[1]);
   const sharedRows = rows.filter((row) => row.left < gutter && row.right > gutter);
-  const startsWithLabelCell = (row: TextRow): boolean => {
-    const label = parseStandaloneLabel(splitColumns([row], gutter)[0][0]?.text ?? '');
-    return label !== undefined;
-  };
-  const rightLabelCount = countLabels(rightRows);
   const dualLabelCount = sharedRows.filter((row) => findDualLabelBoundary(row) !== undefined).length;
-  if (rightLabelCount < 2 || dualLabelCount > 0.75 * rightLabelCount) return undefined;
-  if (getFraction(sharedRows, startsWithLabelCell) > MAX_LABEL_ROW_FRACTION && rightLabelCount < sharedRows.length / 2)
-    return undefined;
-  if (countLabels(leftRows) < 2) return orderTableRows(rows, { left: gutter, right: Infinity });
+  if (rightLabelCount < MIN_COLUMN_LABEL_COUNT || dualLabelCount > MAX_DUAL_LABEL_FRACTION * rightLabelCount)
+    return false;
 
-  // Both columns get the same indents, as if the right one were the next page.
-  const offset = findLeftEdge(rightRows) - findLeftEdge(leftRows);
-  return [...leftRows, ...rightRows.map((row) => ({ ...row, left: row.left - offset, right: row.right - offset }))];
+  const [leftCells] = splitColumns(sharedRows, gutter);
+  const labelCellFraction = getFraction(leftCells, (cell) => parseStandaloneLabel(cell.text) !== undefined);
+  return labelCellFraction <= MAX_LABEL_ROW_FRACTION || rightLabelCount >= sharedRows.length / 2;
 }
 
-/** Returns the rows of a two-column page in reading order, or undefined if the page has one column. */
-export function orderPageColumns(rows: readonly TextRow[]): TextRow[] | undefined {
+/** Returns undefined if the page has one column. */
+export function findPageColumns(rows: readonly TextRow[]): PageColumns | undefined {
   const tabStops = rows.filter((row) => row.spans.length > 1).flatMap(listTabStops);
   if (tabStops.length < MIN_SHARED_ROW_COUNT) return undefined;
   // The right column starts at its most common indent or, if it has several, at its smallest.
@@ -51,11 +56,23 @@ export function orderPageColumns(rows: readonly TextRow[]): TextRow[] | undefine
   const gutters = [findGutter(tabStops), findGutter([firstTabStop])].filter((x) => x !== undefined);
   const gutter = findMaxBy(gutters, (x) => getFraction(rows, (row) => !crossesGutter(row, x))) ?? 0;
 
-  const sections = groupAdjacent(
+  const runs = groupAdjacent(
     rows,
     (previousRow, row) => !crossesGutter(previousRow, gutter) && !crossesGutter(row, gutter),
   );
-  const columnSection = sections.find((section) => section.length >= MIN_COLUMN_ROW_FRACTION * rows.length);
-  const orderedRows = columnSection && orderColumns(columnSection, gutter);
-  return orderedRows && sections.flatMap((section) => (section === columnSection ? orderedRows : section));
+  const columnRows = runs.find((run) => run.length >= MIN_COLUMN_ROW_FRACTION * rows.length);
+  if (!columnRows || !hasDialogueOnRight(columnRows, gutter)) return undefined;
+  return {
+    gutter,
+    startIndex: rows.indexOf(columnRows[0]),
+    rows: columnRows,
+    hasDialogueOnLeft: countLabels(splitColumns(columnRows, gutter)[0]) >= MIN_COLUMN_LABEL_COUNT,
+  };
+}
+
+/** Returns the left column and then the right one, with the same indents, as if it were the next page. */
+export function orderTextColumns({ rows, gutter }: PageColumns): TextRow[] {
+  const [leftRows, rightRows] = splitColumns(rows, gutter);
+  const offset = findLeftEdge(rightRows) - findLeftEdge(leftRows);
+  return [...leftRows, ...rightRows.map((row) => ({ ...row, left: row.left - offset, right: row.right - offset }))];
 }

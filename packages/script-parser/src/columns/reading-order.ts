@@ -1,7 +1,7 @@
 import { convertToAside, type TextRow } from '../rows/text-row';
 import { continuesTable, findAudioColumn, isTableHeader, orderTableRows, type AudioColumn } from './audio-video-table';
 import { orderDualDialogue } from './dual-dialogue';
-import { orderPageColumns } from './page-columns';
+import { findPageColumns, orderTextColumns } from './page-columns';
 
 /** Splits the rows that span several columns, and puts each page's rows in reading order. */
 export function applyReadingOrder(rowsByPage: readonly (readonly TextRow[])[]): TextRow[][] {
@@ -14,7 +14,14 @@ export function applyReadingOrder(rowsByPage: readonly (readonly TextRow[])[]): 
       return [...rows.slice(0, bodyIndex).map(convertToAside), ...orderTableRows(rows.slice(bodyIndex), audioColumn)];
     }
     if (audioColumn && continuesTable(rows, audioColumn)) return orderTableRows(rows, audioColumn);
-    audioColumn = undefined;
-    return orderPageColumns(rows) ?? orderDualDialogue(rows);
+
+    const columns = findPageColumns(rows);
+    audioColumn = columns && !columns.hasDialogueOnLeft ? { left: columns.gutter, right: Infinity } : undefined;
+    if (!columns) return orderDualDialogue(rows);
+    return [
+      ...rows.slice(0, columns.startIndex),
+      ...(audioColumn ? orderTableRows(columns.rows, audioColumn) : orderTextColumns(columns)),
+      ...rows.slice(columns.startIndex + columns.rows.length),
+    ];
   });
 }

@@ -6,6 +6,7 @@ import { collectCharacters, filterRecurring, hasWeakFormat, type LabelCandidate 
 import { isIndentedLabel } from './label-layout';
 
 const MIN_RECURRING_FRACTION = 0.4;
+const MIN_SPEECH_FRACTION = 0.25;
 // A longer list of names that never recur is a cast list or a set of section headings.
 const MAX_SHORT_EXCHANGE_LABEL_COUNT = 4;
 const WEIGHTS = { strongFormat: 3, indentOrColon: 2, recurrence: 4 };
@@ -28,7 +29,7 @@ function countRecurringCharacters(labels: readonly LabelCandidate[]): number {
 export function isConversation(labels: readonly LabelCandidate[]): boolean {
   return (
     countRecurringCharacters(labels) >= 2 &&
-    getFraction(labels, (label) => label.isPunctuated || isIndentedLabel(label)) >= 0.25
+    getFraction(labels, (label) => label.isPunctuated || isIndentedLabel(label)) >= MIN_SPEECH_FRACTION
   );
 }
 

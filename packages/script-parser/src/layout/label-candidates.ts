@@ -2,6 +2,7 @@ import { getRowGap, type TextRow } from '../rows/text-row';
 import { groupBy } from '../statistics';
 import { parseSpeakerLabels, type SpeakerLabel } from '../syntax/speaker-label';
 import { endsSentence, isSceneBoundary } from '../syntax/text-patterns';
+import { getSeparatedText, isLabelSetApart } from './label-style';
 import type { ScriptBody } from './script-body';
 import { continuesSentence, isAdjacent } from './typography';
 
@@ -26,7 +27,6 @@ export interface LabelCandidate extends SpeakerLabel {
 
 const MIN_WRAPPED_ROW_LENGTH = 28;
 const MAX_LOOKAHEAD_ROW_COUNT = 14;
-const NAME_INITIAL = /^\p{Lu}(?:['’]\p{Lu})?$/u;
 const FIELD_LABEL = /^[^:]{1,30}:/;
 const SPEECH_END = /[.!?…。！？–—-]["'”’»“]?(?:$| [([])/;
 
@@ -54,23 +54,6 @@ function getFormat({ separator, isInline, isUpperCase }: SpeakerLabel, ignoresCa
   return `inline ${separator === 'none' ? 'tab' : separator} ${letterCase}`;
 }
 
-function isLabelSetApart({ isInline, endOffset }: SpeakerLabel, row: TextRow, speechRow: TextRow): boolean {
-  if (isInline && row.text[endOffset - 1] === '\t') return true;
-  const labelStyle = row.spans[0].style;
-  const speechStyle = speechRow.spans.at(-1)?.style ?? labelStyle;
-  // An italic row above upright text is a direction.
-  return (
-    (labelStyle.isBold && !speechStyle.isBold) ||
-    (isInline && labelStyle.isItalic && !speechStyle.isItalic) ||
-    hasSmallCapitals(row)
-  );
-}
-
-/** Small capitals are often capitals in a smaller size, after a full-size initial. */
-function hasSmallCapitals({ spans: [initial, rest] }: TextRow): boolean {
-  return rest !== undefined && rest.style.fontSize < initial.style.fontSize && NAME_INITIAL.test(initial.text);
-}
-
 function findSpeechRowIndex({ rows, bracketedRows }: ScriptBody, labelIndex: number): number | undefined {
   const followingRows = rows.slice(labelIndex + 1, labelIndex + MAX_LOOKAHEAD_ROW_COUNT);
   const offset = followingRows.findIndex((row) => !bracketedRows.has(row));
@@ -89,14 +72,6 @@ function isSpeechPunctuated({ rows, typography }: ScriptBody, speechRowIndex: nu
     previousRow = row;
   }
   return previousRow !== rows.at(-1);
-}
-
-/** Returns the text of `row`, with a tab after a bold opening phrase, since style alone can mark a label. */
-function getSeparatedText({ text, spans: [firstSpan, secondSpan] }: TextRow): string {
-  if (!secondSpan || !firstSpan.style.isBold || secondSpan.style.isBold || /^[:.–—-]/.test(secondSpan.text))
-    return text;
-  const name = firstSpan.text.trimEnd();
-  return /[\p{L}\p{N}]$/u.test(name) && text[name.length] === ' ' ? `${name}\t${text.slice(name.length + 1)}` : text;
 }
 
 export function findLabelCandidates(body: ScriptBody): LabelCandidate[] {

@@ -1,4 +1,5 @@
 import { getCenterX } from '../positioned-text';
+import type { TextRow } from '../rows/text-row';
 import { findMedian, findMode, getFraction } from '../statistics';
 import { startsInLowerCase } from '../syntax/text-patterns';
 import { collectCharacters, filterRecurring, hasWeakFormat, type LabelCandidate } from './label-candidates';
@@ -15,6 +16,7 @@ export interface LabelLayout {
   isUpperCase: boolean;
   hasWeakFormat: boolean;
   hasInlineLabels: boolean;
+  capitalizesSpeeches: boolean;
   separator: LabelCandidate['separator'] | undefined;
   startsParagraph: boolean;
   recurringCharacters: ReadonlySet<string>;
@@ -23,6 +25,7 @@ export interface LabelLayout {
 const POSITION_WINDOW_WIDTH = 6;
 // A property belongs to the layout if this fraction of the labels has it.
 const MIN_CONVENTION_FRACTION = 0.8;
+const MIN_CONVENTION_LABEL_COUNT = 3;
 // Capitalized action rows can outnumber the labels of a screenplay, but they are never indented.
 const MIN_INDENTED_FRACTION = 0.3;
 const MAX_GAP_RATIO = 1.4;
@@ -39,6 +42,8 @@ export function inferLabelLayout(candidates: readonly LabelCandidate[]): LabelLa
   const sample = isIndented ? reliableCandidates.filter(isIndentedLabel) : reliableCandidates;
   const findPosition = (getX: (candidate: LabelCandidate) => number): number | undefined =>
     findMode(sample.map(getX), POSITION_WINDOW_WIDTH);
+  const isConvention = (predicate: (candidate: LabelCandidate) => boolean): boolean =>
+    sample.length >= MIN_CONVENTION_LABEL_COUNT && getFraction(sample, predicate) >= MIN_CONVENTION_FRACTION;
   return {
     labelLeft: findPosition(({ row }) => row.left),
     labelCenter: findPosition(({ row }) => getCenterX(row)),
@@ -47,10 +52,10 @@ export function inferLabelLayout(candidates: readonly LabelCandidate[]): LabelLa
     isIndented,
     hasWeakFormat: sample.every(hasWeakFormat),
     hasInlineLabels: sample.some((label) => label.isInline),
+    capitalizesSpeeches: isConvention(({ speechRow }) => !startsInLowerCase(speechRow.text)),
     separator: sample[0]?.separator,
-    isUpperCase: sample.length > 2 && getFraction(sample, (label) => label.isUpperCase) >= MIN_CONVENTION_FRACTION,
-    startsParagraph:
-      sample.length > 2 && getFraction(sample, (label) => label.startsParagraph) >= MIN_CONVENTION_FRACTION,
+    isUpperCase: isConvention((label) => label.isUpperCase),
+    startsParagraph: isConvention((label) => label.startsParagraph),
     recurringCharacters: collectCharacters(recurringCandidates),
   };
 }
@@ -75,36 +80,32 @@ function matchesInlineLayout(candidate: LabelCandidate, layout: LabelLayout): bo
   return layout.startsParagraph ? startsParagraph : !followsOpenSentence || layout.recurringCharacters.has(character);
 }
 
-function matchesStandaloneLayout(candidate: LabelCandidate, layout: LabelLayout): boolean {
-  const { row, speechRow } = candidate;
-  if (layout.isUpperCase && hasWeakFormat(candidate)) return false;
-  const { labelLeft = 0, speechLeft = 0 } = layout;
-  const isCentered = isAligned(getCenterX(row), layout.labelCenter, row.fontSize);
-  const isLabelAligned = isCentered || isAligned(row.left, labelLeft, row.fontSize);
-  const isSpeechAligned = isAligned(speechRow.left, speechLeft, row.fontSize);
-  if (!layout.isIndented) {
-    // "ON THE DOOR" above "which swings open" is one sentence of action.
-    if (
-      startsInLowerCase(speechRow.text) &&
-      candidate.separator === 'none' &&
-      !layout.recurringCharacters.has(candidate.character)
-    )
-      return false;
-    const startsTurn = layout.startsParagraph ? candidate.startsParagraph : !candidate.followsOpenSentence;
-    return (
-      isLabelAligned &&
-      startsTurn &&
-      hasUsualGap(candidate, layout) &&
-      (isSpeechAligned || candidate.separator === 'colon')
-    );
-  }
-  if (isSpeechAligned && isIndentedLabel(candidate)) return hasUsualGap(candidate, layout);
+function isCentered(row: TextRow, { labelCenter }: LabelLayout): boolean {
+  return isAligned(getCenterX(row), labelCenter, row.fontSize);
+}
+
+function matchesIndentedLayout(candidate: LabelCandidate, layout: LabelLayout): boolean {
+  const { row, speechRow, isPunctuated } = candidate;
+  if (isIndentedLabel(candidate) && isAligned(speechRow.left, layout.speechLeft, row.fontSize)) return true;
   // Some plays center their speeches too.
-  const isSpeechCentered = isCentered && isAligned(getCenterX(speechRow), layout.labelCenter, row.fontSize);
-  return (isShifted(candidate, layout) || isSpeechCentered) && candidate.isPunctuated && hasUsualGap(candidate, layout);
+  return isPunctuated && (isShifted(candidate, layout) || (isCentered(row, layout) && isCentered(speechRow, layout)));
+}
+
+function matchesUnindentedLayout(candidate: LabelCandidate, layout: LabelLayout): boolean {
+  const { row, speechRow, separator, character } = candidate;
+  // "A SHOVEL" above "stands in the dirt" is one sentence of action.
+  const startsSentence = separator === 'none' && layout.capitalizesSpeeches && startsInLowerCase(speechRow.text);
+  if (startsSentence && !layout.recurringCharacters.has(character)) return false;
+
+  const startsTurn = layout.startsParagraph ? candidate.startsParagraph : !candidate.followsOpenSentence;
+  const isLabelAligned = isCentered(row, layout) || isAligned(row.left, layout.labelLeft, row.fontSize);
+  const isSpeechAligned = separator === 'colon' || isAligned(speechRow.left, layout.speechLeft, row.fontSize);
+  return startsTurn && isLabelAligned && isSpeechAligned;
 }
 
 /** Returns whether `candidate`, which has the layout's format, is positioned like its labels. */
 export function matchesLayout(candidate: LabelCandidate, layout: LabelLayout): boolean {
-  return candidate.isInline ? matchesInlineLayout(candidate, layout) : matchesStandaloneLayout(candidate, layout);
+  if (candidate.isInline) return matchesInlineLayout(candidate, layout);
+  if (!hasUsualGap(candidate, layout) || (layout.isUpperCase && hasWeakFormat(candidate))) return false;
+  return layout.isIndented ? matchesIndentedLayout(candidate, layout) : matchesUnindentedLayout(candidate, layout);
 }

@@ -49,6 +49,12 @@ test('reads a speech in capitals as dialogue', async () => {
   expect(formatSpeeches(script).at(-1)).toBe('DEV > GET DOWN RIGHT NOW');
 });
 
+test('reads a label that has a double space', async () => {
+  const script = await parseRows([...SCENE_ROWS, '                    GUARD  4', '          Who goes there?']);
+
+  expect(formatSpeeches(script).at(-1)).toBe('GUARD 4 > Who goes there?');
+});
+
 test('reads dual dialogue from left to right', async () => {
   const script = await parseRows([
     ...SCENE_ROWS,

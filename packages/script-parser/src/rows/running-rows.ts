@@ -42,7 +42,8 @@ function listEdges(rows: readonly TextRow[], pageHeight: number): PageEdge[] {
 
 /** Returns whether two neighboring rows, in either order, can belong to one speech. */
 function areAttached(row: TextRow, innerRow: TextRow | undefined): boolean {
-  if (!innerRow || row.left > innerRow.right || row.text.includes('\t')) return false;
+  const hasNumberCell = row.text.includes('\t') && /\d/.test(row.text);
+  if (!innerRow || row.left > innerRow.right || hasNumberCell) return false;
   return isSingleSpaced(row, innerRow) || isSingleSpaced(innerRow, row);
 }
 

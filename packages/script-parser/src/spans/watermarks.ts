@@ -49,7 +49,9 @@ export function removeWatermarks(pages: readonly PositionedPage[]): PositionedPa
     style.color !== bodyStyle.color ||
     style.fontFamily !== bodyStyle.fontFamily ||
     style.fontSize >= MIN_OVERSIZE_RATIO * bodyStyle.fontSize;
-  const candidatesByPage = pages.map((page) => groupBy(page.spans.filter(differsFromBody), (span) => span.text.trim()));
+  const candidatesByPage = pages.map((page) =>
+    groupBy([...page.spans.filter(differsFromBody), ...page.notes], (span) => span.text.trim()),
+  );
 
   return pages.map((page, pageIndex) => {
     const stampSpans = new Set(
@@ -58,6 +60,10 @@ export function removeWatermarks(pages: readonly PositionedPage[]): PositionedPa
         return isStamp(copies, page, bodyStyle, isOnEveryPage) ? copies : [];
       }),
     );
-    return { ...page, spans: page.spans.filter((span) => !span.style.isRotated && !stampSpans.has(span)) };
+    return {
+      ...page,
+      spans: page.spans.filter((span) => !span.style.isRotated && !stampSpans.has(span)),
+      notes: page.notes.filter((note) => !stampSpans.has(note)),
+    };
   });
 }

@@ -2,11 +2,16 @@ const SENTENCE_END = /(?:[.!?…:。！？–—)\]]|--|\s-)["'”’»“*_]*$/
 const SLUGLINE =
   /^(?:\w{0,2}\d{1,4}\w{0,2}[.)-]?\s+)?(?:(?:INT|EXT|I\/E|INTERIOR|EXTERIOR)[\s./:-]|(?:[Ii]nt|[Ee]xt)\.\s)/;
 const ACT_OR_SCENE_HEADING =
-  /^\.?(?:act|scene|akt|szene|acte|scène|acto|escena|scena|cena):?\s+#?(?:\d+[a-z]?|[ivx]+|[a-z]|one|two|three|four|five|six|seven|eight|nine|ten)(?:$|\s?[.,:–—(-]|\s+(?:of \d|scene\b))/i;
+  /^\.?(?:act|scene|side|akt|szene|acte|scène|acto|escena|scena|cena):?\s+#?(?:\d+[a-z]?|[ivx]+|[a-z]|one|two|three|four|five|six|seven|eight|nine|ten)(?:$|\s?[.,:–—(-]|\s+(?:of \d|scene\b))/i;
 const TRANSITION =
   /^(?:[A-Z ]{2,20} TO(?::| BLACK[.:]?)|FADE (?:IN|OUT|UP)[.:]?|BLACK ?OUT\.?|CURTAIN\.?|THE END\.?|END OF [A-Z\d ]{1,20}\.?)$/;
-const PRODUCTION_CUE =
-  /^(?:\d{1,4}\.?\s+)?(?:[SV]?FX|F\/X|GFX|LX|sound(?: effects?| cue)?|music(?: cue)?|grams|atmos|super|title card|chyron|caption|graphics?|legal|logo|(?:on[- ]screen )?text|on[- ]screen|lights?|lighting|camera|video|visuals?|(?:\w+ )?shot|wide|[EM]?CU|close[- ]?up|end (?:card|frame)|setting|at rise)\s?:/i;
+const PRODUCTION_CUE_NAMES = [
+  '[SV]?FX|F/X|sound(?: effects?| cue)?|music(?: cue)?|grams|atmos',
+  'GFX|graphics?|super|chyron|caption|legal|logo|(?:title|art|end) (?:card|frame)|on[- ]screen(?: text)?|text|alt',
+  String.raw`camera|video|visuals?|(?:\w+ )?shot|wide|[EM]?CU|close[- ]?up`,
+  'LX|lights?|lighting|setting|at rise',
+];
+const PRODUCTION_CUE = new RegExp(String.raw`^(?:\d{1,4}\.?\s+)?(?:${PRODUCTION_CUE_NAMES.join('|')})\s?:`, 'i');
 const MAX_HEADING_LENGTH = 160;
 // Only the end of a row matters, and the slice keeps matching time independent of the row's length.
 const SENTENCE_END_LENGTH = 6;
