@@ -23,7 +23,8 @@ export type RootParamList = {
   ScriptReview: { scriptId: string };
   ScriptDetail: { scriptId: string };
   Rehearse: SceneParams;
-  SelfTape: SceneParams;
+  /** Starts at the scene's first line unless `startLineOrder` names another. */
+  SelfTape: SceneParams & { startLineOrder?: number; shouldStartCountdown?: boolean };
   TakeReview: { takeId: string };
   Paywall: { placement: PaywallPlacement };
   /** Edits `auditionId`, or starts a new audition that is filled in from `scriptId`, or an empty one. */

@@ -1,5 +1,5 @@
 import { useReducer, useState, type ReactElement } from 'react';
-import type { RootScreenProps } from '../../app/routes';
+import type { RootParamList, RootScreenProps } from '../../app/routes';
 import { useServices } from '../../app/services-context';
 import { useSpeechCapabilities } from '../rehearsal/use-speech-capabilities';
 import type { Script } from '../scripts/script';
@@ -10,7 +10,7 @@ import { useSelfTapeSettings, useSoundCheckOutcome, type SoundCheckOutcome } fro
 import { SoundCheck } from './SoundCheck';
 import { TakeCamera } from './TakeCamera';
 
-function SelfTape({ script, sceneId }: { script: Script; sceneId: string | null }): ReactElement | null {
+function SelfTape({ script, params }: { script: Script; params: RootParamList['SelfTape'] }): ReactElement | null {
   const { osVersion } = useServices().camera;
   const { capabilities } = useSpeechCapabilities();
   const [, updateSettings] = useSelfTapeSettings();
@@ -41,7 +41,7 @@ function SelfTape({ script, sceneId }: { script: Script; sceneId: string | null 
   ) : (
     <TakeCamera
       script={script}
-      sceneId={sceneId}
+      params={params}
       capabilities={capabilities}
       onSoundCheck={() => setIsSoundCheckOpen(true)}
     />
@@ -54,7 +54,7 @@ export function SelfTapeScreen({ route }: RootScreenProps<'SelfTape'>): ReactEle
   if (!script) return <ScriptUnavailableScreen />;
   return (
     <CaptureGate>
-      <SelfTape script={script} sceneId={route.params.sceneId} />
+      <SelfTape script={script} params={route.params} />
     </CaptureGate>
   );
 }

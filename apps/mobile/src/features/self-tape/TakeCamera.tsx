@@ -1,10 +1,10 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import SwitchCamera from 'lucide-react-native/icons/switch-camera';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState, type ReactElement } from 'react';
+import { useRootNavigation, type RootParamList } from '../../app/routes';
 import { IconButton } from '../../ui/IconButton';
 import type { SpeechCapabilities } from '../rehearsal/speech-capabilities';
 import type { Script } from '../scripts/script';
-import { useRetakeRequest } from '../takes/retake-request';
 import { CameraStage } from './CameraStage';
 import { ControlBar } from './ControlBar';
 import { useSelfTapeSettings } from './self-tape-settings';
@@ -19,7 +19,7 @@ import { useTakeRecording } from './use-take-recording';
 
 interface TakeCameraProps {
   script: Script;
-  sceneId: string | null;
+  params: RootParamList['SelfTape'];
   capabilities: SpeechCapabilities;
   onSoundCheck: () => void;
 }
@@ -37,23 +37,25 @@ function SwitchCameraButton(): ReactElement {
   );
 }
 
-export function TakeCamera({ script, sceneId, capabilities, onSoundCheck }: TakeCameraProps): ReactElement {
+export function TakeCamera({ script, params, capabilities, onSoundCheck }: TakeCameraProps): ReactElement {
+  const { sceneId, startLineOrder, shouldStartCountdown } = params;
+  const navigation = useRootNavigation();
   const controller = useRecordingController();
   const [{ isGuideVisible }] = useSelfTapeSettings();
   const plan = useTakePlan(script, sceneId, capabilities);
   const { activeReader, recordTake } = useTakeRecording(controller, { scriptId: script.id, sceneId }, plan);
   const startLines = useMemo(() => listStartLines(script, sceneId), [script, sceneId]);
-  const [startLine, setStartLine] = useState(startLines.at(0));
+  const startLine = startLines.find(({ lineOrder }) => lineOrder === startLineOrder) ?? startLines.at(0);
   const [openSheetName, setOpenSheetName] = useState<'settings' | 'startLine' | null>(null);
   const closeSheet = (): void => setOpenSheetName(null);
 
-  useRetakeRequest(({ take, shouldStartCountdown }) => {
-    // A request stays pending if the actor closed Self-tape before reaching the camera.
-    if (take.scriptId !== script.id || take.sceneId !== sceneId) return;
-    const retakeLine = startLines.find(({ lineOrder }) => lineOrder === take.startLineOrder) ?? startLines.at(0);
-    setStartLine(retakeLine);
-    if (retakeLine && shouldStartCountdown) void recordTake(retakeLine);
+  const startCountdown = useEffectEvent(() => {
+    navigation.setParams({ shouldStartCountdown: false });
+    if (startLine) void recordTake(startLine);
   });
+  useEffect(() => {
+    if (shouldStartCountdown) startCountdown();
+  }, [shouldStartCountdown]);
 
   return (
     <CameraStage controller={controller} isGuideVisible={isGuideVisible}>
@@ -76,7 +78,12 @@ export function TakeCamera({ script, sceneId, capabilities, onSoundCheck }: Take
       />
       {openSheetName === 'settings' && <SelfTapeSettingsSheet onSoundCheck={onSoundCheck} onClose={closeSheet} />}
       {openSheetName === 'startLine' && (
-        <StartLineSheet startLines={startLines} selectedLine={startLine} onSelect={setStartLine} onClose={closeSheet} />
+        <StartLineSheet
+          startLines={startLines}
+          selectedLine={startLine}
+          onSelect={({ lineOrder }) => navigation.setParams({ startLineOrder: lineOrder })}
+          onClose={closeSheet}
+        />
       )}
     </CameraStage>
   );

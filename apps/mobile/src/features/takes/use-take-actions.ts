@@ -4,7 +4,6 @@ import { useUserScope } from '../../app/user-scope';
 import type { SharedFile } from '../../services/share-sheet';
 import { DEMO_SCRIPT_ID } from '../scripts/demo-script';
 import { useEntitlementService } from '../subscription/use-entitlement';
-import { enqueueRetakeRequest } from './retake-request';
 import type { Take } from './take';
 import { getTakeStore } from './take-store';
 
@@ -47,7 +46,7 @@ export function useTakeActions(take: Take): TakeActions {
       if (isConfirmed && guardSave(() => deleteTake(take.id))) navigation.goBack();
     },
     async recordAgain() {
-      const { scriptId, sceneId } = take;
+      const { scriptId, sceneId, startLineOrder } = take;
       const isSelfTapeOpen = navigation.getState().routes.some(({ name }) => name === 'SelfTape');
       const hasAccess =
         isSelfTapeOpen ||
@@ -55,9 +54,8 @@ export function useTakeActions(take: Take): TakeActions {
         (await entitlementService.getStatus()).isSubscriber ||
         (await entitlementService.showPaywall('rehearse_locked'));
       if (!hasAccess) return;
-      enqueueRetakeRequest(scope, { take, shouldStartCountdown: isSelfTapeOpen });
-      // If Self-tape is not in the stack, it replaces this screen.
-      navigation.popTo('SelfTape', { scriptId, sceneId });
+      // If Self-tape is not in the stack, it replaces this screen, and the phone is not set up for a countdown.
+      navigation.popTo('SelfTape', { scriptId, sceneId, startLineOrder, shouldStartCountdown: isSelfTapeOpen });
     },
   };
 }
