@@ -160,6 +160,16 @@ describe('reader', () => {
   });
 });
 
+test("a take stores a time just before the actor's opening line", async () => {
+  const phone = await launchTake({ script: ACTOR_FIRST_SCRIPT });
+  await advanceTime(phone, 5200);
+  await speakTurn(phone, ACTOR_TEXT);
+
+  await pressButton('Stop');
+
+  expect(listStoredTakes(phone)).toMatchObject([{ firstLineStartSec: 4 }]);
+});
+
 describe('automatic stop', () => {
   test("follows the reader's last word by 4 s", async () => {
     const phone = await launchTake({ script: ACTOR_FIRST_SCRIPT });

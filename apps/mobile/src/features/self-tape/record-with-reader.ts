@@ -3,6 +3,7 @@ import type { Clock } from '../../services/clock';
 import type { RehearsalController } from '../rehearsal/rehearsal-controller';
 import type { Take } from '../takes/take';
 import type { RecordingController, RecordingJob } from './recording-controller';
+import { collectOnsetEvidence, findSpeechOnsetSec } from './speech-onset';
 
 // The audio track can start after the first frame, so the reader's first word waits.
 const READER_START_DELAY_MS = 1000;
@@ -14,7 +15,7 @@ type LineTimes = Pick<Take, 'firstLineStartSec' | 'lastLineEndSec'>;
 interface ReaderJob extends Omit<RecordingJob, 'prepareAudio' | 'onStarted'> {
   /** A new controller in the `recording` audio mode. It is stopped when the job ends. */
   reader: RehearsalController;
-  /** The start of an actor's line is not known, because the recognizer can miss its first words. */
+  /** If false, the start of the first line is estimated from the microphone. */
   isReaderFirst: boolean;
 }
 
@@ -37,6 +38,16 @@ export async function recordWithReader(
       reader.startRun();
     }
 
+    function listenForFirstLine(): void {
+      reader.startRun();
+      const evidence = collectOnsetEvidence(reader, getElapsedSec);
+      cleanupCallbacks.push(
+        controller.store.subscribe(({ phase }) => {
+          if (phase === 'saving') lineTimes.firstLineStartSec = findSpeechOnsetSec(evidence);
+        }),
+      );
+    }
+
     function scheduleStopAtKnownEnd(): void {
       if (lineTimes.lastLineEndSec !== null || !reader.getSummary().isEndKnown) return;
       lineTimes.lastLineEndSec = getElapsedSec();
@@ -50,7 +61,7 @@ export async function recordWithReader(
       }),
     );
     if (isReaderFirst) cleanupCallbacks.push(clock.startTimer(READER_START_DELAY_MS, speakFirstLine));
-    else reader.startRun();
+    else listenForFirstLine();
   }
 
   try {
