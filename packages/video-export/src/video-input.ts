@@ -80,3 +80,8 @@ export async function readVideoFormat(fileAccess: FileAccess, path: string): Pro
   close();
   return format;
 }
+
+export async function readVideoDurationSec(fileAccess: FileAccess, path: string): Promise<number> {
+  const { video, close } = await openVideoInput(fileAccess, path);
+  return video.track.computeDuration().finally(close);
+}
