@@ -6,7 +6,7 @@ describe('acceptance check 1: a new account has no data', () => {
 
   test('Scripts shows only the demo card and three imports', () => {
     expect(screen.getAllByRole('button', { name: /\d+ characters? · / })).toHaveLength(1);
-    expect(screen.getByRole('button', { name: /Demo scene/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /demo scene/i })).toBeOnTheScreen();
     expect(screen.getByText('Imports left: 3 of 3')).toBeOnTheScreen();
   });
 

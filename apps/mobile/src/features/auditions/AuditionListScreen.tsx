@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { SectionList, StyleSheet } from 'react-native';
 import { useRootNavigation } from '../../app/routes';
 import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
@@ -10,13 +9,16 @@ import { useAuditionStore } from './audition-store';
 import { useCurrentTime } from './deadlines/use-current-time';
 import { HistoryLauncher } from './history/HistoryLauncher';
 import { EMPTY_FILTER, filterAuditions } from './list/audition-filter';
+import { groupAuditions } from './list/audition-groups';
 import { AuditionListHeader } from './list/AuditionListHeader';
 import { AuditionRow } from './list/AuditionRow';
 import { EmptyAuditionList } from './list/EmptyAuditionList';
 import { GroupHeading } from './list/GroupHeading';
-import { createListItems, type ListItem } from './list/list-items';
 import { StatusSheet } from './list/StatusSheet';
 import { useSyncStore } from './sync/sync-store';
+
+// Each keystroke of a search renders every mounted row. The default mounts 21 screens of them.
+const RENDERED_SCREEN_COUNT = 7;
 
 /** Only a sync that the user requests shows the refresh indicator. */
 function useManualSync(): { isRefreshing: boolean; refreshList: () => void } {
@@ -38,7 +40,7 @@ export function AuditionListScreen(): ReactElement {
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const [statusAuditionId, setStatusAuditionId] = useState<string | null>(null);
   const timeMs = useCurrentTime();
-  const items = useMemo(() => createListItems(filterAuditions(auditions, filter), timeMs), [auditions, filter, timeMs]);
+  const groups = useMemo(() => groupAuditions(filterAuditions(auditions, filter), timeMs), [auditions, filter, timeMs]);
   const clearFilter = (): void => setFilter(EMPTY_FILTER);
 
   function addAudition(): void {
@@ -47,23 +49,27 @@ export function AuditionListScreen(): ReactElement {
     navigation.navigate('AuditionEdit', {});
   }
 
-  function renderItem({ item }: { item: ListItem }): ReactElement {
-    if (item.type === 'heading') return <GroupHeading groupKey={item.key} />;
-    return <AuditionRow item={item} timeMs={timeMs} onStatusPress={() => setStatusAuditionId(item.audition.id)} />;
-  }
-
   return (
     <Screen isScrollable={false} footer={<Button label="Add audition" icon={Plus} onPress={addAudition} />}>
-      <FlashList
-        data={items}
-        renderItem={renderItem}
-        keyExtractor={({ key }) => key}
-        getItemType={({ type }) => type}
+      {/* FlashList 2.0.2 can throw "index out of bounds" when a search shortens its data. */}
+      <SectionList
+        sections={groups}
+        renderSectionHeader={({ section }) => <GroupHeading groupKey={section.key} />}
+        renderItem={({ item: audition, index, section }) => (
+          <AuditionRow
+            audition={audition}
+            isFirstInGroup={index === 0}
+            isLastInGroup={index === section.data.length - 1}
+            timeMs={timeMs}
+            onStatusPress={() => setStatusAuditionId(audition.id)}
+          />
+        )}
+        stickySectionHeadersEnabled={false}
+        windowSize={RENDERED_SCREEN_COUNT}
         refreshing={isRefreshing}
         onRefresh={refreshList}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <AuditionListHeader auditions={auditions} filter={filter} onFilterChange={setFilter} onRetry={refreshList} />

@@ -29,9 +29,9 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
+    rowGap: SPACING.md,
+    paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.md,
   },
-  statistic: { flexGrow: 1, minWidth: 64 },
+  statistic: { flexGrow: 1, minWidth: '33%', paddingLeft: SPACING.sm },
 });

@@ -16,6 +16,7 @@ import {
   saveOnOtherPhone,
 } from '../../../../test/audition-driver';
 import { createTestAudition } from '../../../../test/test-auditions';
+import { createTestScript } from '../../../../test/test-scripts';
 import { sendServerRequest } from '../../../../test/test-server';
 
 const HOUR_MS = 3_600_000;
@@ -26,7 +27,7 @@ let phone;
 const listReminders = () => phone.reminderScheduler.listScheduledReminders();
 
 function setDeadlineSwitch(isOn) {
-  return act(async () => fireEvent(screen.getByRole('switch', { name: 'Deadline' }), 'valueChange', isOn));
+  return act(async () => fireEvent(screen.getByLabelText('Deadline'), 'valueChange', isOn));
 }
 
 describe('the list', () => {
@@ -42,12 +43,23 @@ describe('the list', () => {
     expect(listVisibleProjects()).toEqual(['Due first', 'Due later', 'Newest']);
   });
 
-  test('stops marking an audition as due when its due time has passed', async () => {
+  test('returns an audition to date order when its due time has passed', async () => {
     await advanceTime(phone, 2 * HOUR_MS);
     await resumeApp(phone);
 
-    expect(screen.getAllByText(/^Due .*:\d\d/)).toHaveLength(1);
+    expect(listVisibleProjects()).toEqual(['Due later', 'Newest', 'Due first']);
   });
+});
+
+test("shows the due time on the linked script's card after an offline restart", async () => {
+  const script = createTestScript();
+  const audition = { ...PILOT, scriptId: script.id, dueAt: getInstantAfter(5) };
+  phone = await launchAuditionList([audition], { scripts: [script] });
+  phone.networkMonitor.setOnline(false);
+
+  await restartApp(phone);
+
+  expect(screen.getByRole('button', { name: script.title })).toHaveTextContent(/Due (today|tomorrow)/);
 });
 
 describe('the reminder of an audition that is due at 15:00', () => {

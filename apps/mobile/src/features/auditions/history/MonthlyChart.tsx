@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Svg, { G, Line, Rect, Text } from 'react-native-svg';
 import { useServices } from '../../../app/services-context';
 import { AppText } from '../../../ui/AppText';
@@ -10,13 +10,17 @@ import type { MonthlyCounts } from './monthly-counts';
 
 // In the units of the view box.
 const COLUMN_WIDTH = 26;
-const BAR_WIDTH = 16;
+const BAR_WIDTH = 18;
 const MAX_BAR_HEIGHT = 120;
 const LABEL_HEIGHT = 20;
 const LABEL_GAP = 4;
 const CHART_WIDTH = 12 * COLUMN_WIDTH;
 const AXIS_Y = LABEL_HEIGHT + MAX_BAR_HEIGHT;
 const CHART_HEIGHT = AXIS_Y + LABEL_HEIGHT;
+
+// Centers a bar on its column, and makes its height extend upwards from the axis.
+const BAR_TRANSFORM = `translate(${-BAR_WIDTH / 2} 0) scale(1 -1)`;
+const LABEL_FONT = { fontSize: 12, fontFamily: Platform.select({ ios: 'System', default: 'sans-serif' }) };
 
 interface MonthColumnProps {
   counts: MonthlyCounts;
@@ -29,20 +33,20 @@ function MonthColumn({ counts, monthIndex, heightPerAudition }: MonthColumnProps
   const { deviceLocale } = useServices();
   const centerX = (monthIndex + 0.5) * COLUMN_WIDTH;
   const totalHeight = counts.totalCount * heightPerAudition;
-  const bookedHeight = counts.bookedCount * heightPerAudition;
-  const barProps = { x: centerX - BAR_WIDTH / 2, width: BAR_WIDTH, rx: 2 };
-  const labelProps = { x: centerX, fontSize: 12, textAnchor: 'middle', fill: colors.mutedText } as const;
+  // The stroke separates the two bars for a user who cannot distinguish their colors.
+  const barProps = { transform: BAR_TRANSFORM, width: BAR_WIDTH, rx: 2, stroke: colors.surface };
+  const labelProps = { ...LABEL_FONT, textAnchor: 'middle', fill: colors.mutedText } as const;
 
   return (
-    <G>
-      <Rect {...barProps} y={AXIS_Y - totalHeight} height={totalHeight} fill={colors.accent} />
-      <Rect {...barProps} y={AXIS_Y - bookedHeight} height={bookedHeight} fill={colors.success} />
+    <G transform={`translate(${centerX} ${AXIS_Y})`}>
+      <Rect {...barProps} height={totalHeight} fill={colors.accent} />
+      <Rect {...barProps} height={counts.bookedCount * heightPerAudition} fill={colors.success} />
       {counts.totalCount > 0 && (
-        <Text {...labelProps} y={AXIS_Y - totalHeight - LABEL_GAP}>
+        <Text {...labelProps} transform={`translate(0 ${-totalHeight - LABEL_GAP})`}>
           {counts.totalCount}
         </Text>
       )}
-      <Text {...labelProps} y={CHART_HEIGHT - LABEL_GAP}>
+      <Text {...labelProps} transform={`translate(0 ${LABEL_HEIGHT - LABEL_GAP})`}>
         {formatCalendarDate(counts.startDate, deviceLocale, { month: 'narrow' })}
       </Text>
     </G>
@@ -70,7 +74,6 @@ export function MonthlyChart({ months }: { months: readonly MonthlyCounts[] }): 
       <SectionContent>
         <View style={styles.chart}>
           <Svg width="100%" height="100%" viewBox={`0 0 ${CHART_WIDTH} ${CHART_HEIGHT}`}>
-            <Line x1={0} x2={CHART_WIDTH} y1={AXIS_Y} y2={AXIS_Y} stroke={colors.separator} />
             {months.map((counts, monthIndex) => (
               <MonthColumn
                 key={monthIndex}
@@ -79,6 +82,7 @@ export function MonthlyChart({ months }: { months: readonly MonthlyCounts[] }): 
                 heightPerAudition={heightPerAudition}
               />
             ))}
+            <Line x1={0} x2={CHART_WIDTH} y1={AXIS_Y} y2={AXIS_Y} stroke={colors.separator} />
           </Svg>
         </View>
         <View style={styles.legend}>

@@ -18,7 +18,6 @@ import { formatCalendarDate } from '../calendar-date';
 import { Chip, type ChipTone } from '../Chip';
 import { describeDueTime, isDue } from '../deadlines/due-auditions';
 import { IconCaption, type IconCaptionProps } from '../IconCaption';
-import type { RowItem } from './list-items';
 
 /** At the default text size. The status chip wraps to its own line when it would leave less. */
 const MIN_TEXT_WIDTH = 130;
@@ -81,13 +80,15 @@ function AuditionLink({ audition, timeMs }: { audition: Audition; timeMs: number
 }
 
 interface AuditionRowProps {
-  item: RowItem;
+  audition: Audition;
+  isFirstInGroup: boolean;
+  isLastInGroup: boolean;
   timeMs: number;
   onStatusPress: () => void;
 }
 
-export function AuditionRow({ item, timeMs, onStatusPress }: AuditionRowProps): ReactElement {
-  const { audition, isFirstInGroup, isLastInGroup } = item;
+export function AuditionRow(props: AuditionRowProps): ReactElement {
+  const { audition, isFirstInGroup, isLastInGroup, timeMs, onStatusPress } = props;
   const { colors } = useTheme();
   const statusLabel = STATUS_LABELS[audition.status];
 

@@ -4,7 +4,7 @@ import { useServices } from '../../../app/services-context';
 import { AppText } from '../../../ui/AppText';
 import { SPACING } from '../../../ui/theme';
 import { formatCalendarDate } from '../calendar-date';
-import { DUE_GROUP_KEY } from './list-items';
+import { DUE_GROUP_KEY } from './audition-groups';
 
 export function GroupHeading({ groupKey }: { groupKey: string }): ReactElement {
   const { deviceLocale } = useServices();
