@@ -8,5 +8,6 @@ export { createRehearsalState } from './run/state';
 export type { RehearsalState } from './run/state';
 export { selectRehearsalSummary, selectRehearsalView } from './run/selectors';
 export type { RehearsalPhase, RehearsalSummary, RehearsalView } from './run/selectors';
+export { extractLastSentence } from './text/last-sentence';
 export { createSpeakableText } from './text/speakable-text';
 export { splitDisplayWords } from './text/words';

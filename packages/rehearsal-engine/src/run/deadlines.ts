@@ -15,12 +15,14 @@ const LINE_HINT_SILENCE_MS = 8000;
 const HANDS_FREE_SILENCE_MS = 6000;
 // Background speech prevents silence, so a hands-free turn is also limited to this multiple of its timed duration.
 const HANDS_FREE_DURATION_FACTOR = 3;
+// Longer than a beat, so that the first line does not sound like a reply to the last.
+const LOOP_RESTART_DELAY_MS = 2000;
 
 /** A transition that occurs at `timeMs` unless an event changes the state first. */
 export type Deadline = { readonly timeMs: number } & (
   | { readonly kind: 'cue'; readonly isEndingRecognized: boolean; readonly turnEndTimeMs: number }
   | { readonly kind: 'lineCall'; readonly callIndex: number }
-  | { readonly kind: 'stepTimeout' | 'utteranceTimeout' | 'lineHint' }
+  | { readonly kind: 'stepTimeout' | 'utteranceTimeout' | 'lineHint' | 'loopRestart' }
 );
 
 /** Returns the earliest deadline, or null if only an event can change the state. */
@@ -31,7 +33,8 @@ export function findNextDeadline(state: RehearsalState): Deadline | null {
 function listDeadlines(state: RehearsalState): Deadline[] {
   const { utterance, actorTurn, settings } = state;
   const step = state.steps[state.stepIndex];
-  if (state.status !== 'running' || !step) return [];
+  if (state.status !== 'running') return [];
+  if (!step) return [{ kind: 'loopRestart', timeMs: state.stepStartTimeMs + LOOP_RESTART_DELAY_MS }];
   if (utterance) {
     const timeoutMs = calculateUtteranceTimeoutMs(utterance.text, settings.readerSpeed);
     return [{ kind: 'utteranceTimeout', timeMs: utterance.startTimeMs + timeoutMs }];

@@ -15,12 +15,16 @@ export type RehearsalEvent = { readonly timeMs: number } & (
   | { readonly type: 'timerElapsed' }
   /** Prompts the next five words, or the whole line when repeated with no progress. */
   | { readonly type: 'linePressed' }
+  /** The actor read the hidden text of `lineIndex`. It counts as a line prompt if that line is due. */
+  | { readonly type: 'lineRevealed'; readonly lineIndex: number }
   /** Ends the actor's turn or the reader's line. With `tap` cues, it ends one line of the actor's turn. */
   | { readonly type: 'nextPressed' }
   /** Moves to the previous dialogue line. Like `nextPressed`, it leaves a paused run paused. */
   | { readonly type: 'backPressed' }
   /** Starts a new run at line 0. */
   | { readonly type: 'restartPressed' }
+  /** Finishes the run at once, also if it loops. */
+  | { readonly type: 'finishPressed' }
   | { readonly type: 'paused' }
   | { readonly type: 'resumed' }
   /** Plays from the first dialogue line at or after `lineIndex`, in any phase. */

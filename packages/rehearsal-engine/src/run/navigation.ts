@@ -2,7 +2,7 @@ import { clearWords } from '../listening/transcript';
 import { skipToNextLine } from '../listening/turn-progress';
 import { createActorTurn, recordTurnDuration, startListening } from './actor-turn';
 import { hasPlausibleTurnDuration } from './durations';
-import { selectPosition } from './selectors';
+import { isLoopRestarting, selectPosition } from './selectors';
 import type { RehearsalState } from './state';
 import { findStepIndex } from './steps';
 import { endUtterance, startUtterance } from './utterances';
@@ -11,11 +11,11 @@ function moveToStep(state: RehearsalState, stepIndex: number): RehearsalState {
   return { ...endUtterance(state), stepIndex, stepStartTimeMs: state.timeMs, actorTurn: null };
 }
 
-/** Plays the step at `stepIndex`, or finishes the run if there is none. */
+/** Plays the step at `stepIndex`, or, if there is none, finishes the run or waits for the loop's restart. */
 export function playStep(previousState: RehearsalState, stepIndex: number): RehearsalState {
   const state: RehearsalState = { ...moveToStep(previousState, stepIndex), status: 'running' };
   const step = state.steps[stepIndex];
-  if (!step) return { ...state, status: 'finished' };
+  if (!step) return state.isLooping ? state : finishRun(state);
   if (step.kind === 'actorLine') return startListening(state, createActorTurn(state));
   if (step.kind === 'readerSpeech' && state.readerMode === 'voice') {
     return startUtterance(state, step.text, step.characterId);
@@ -28,15 +28,16 @@ export function playFromLine(state: RehearsalState, lineIndex: number): Rehearsa
   return playStep(stoppedState, findStepIndex(state.steps, lineIndex));
 }
 
-/** Like `playFromLine`, but a paused run stays paused unless `lineIndex` is past its last line. */
+/** Like `playFromLine`, but a paused run stays paused unless the move finishes it. */
 function moveToLine(state: RehearsalState, lineIndex: number): RehearsalState {
   const stepIndex = findStepIndex(state.steps, lineIndex);
-  const staysPaused = state.status === 'paused' && stepIndex < state.steps.length;
+  const staysPaused = state.status === 'paused' && (state.isLooping || stepIndex < state.steps.length);
   return staysPaused ? moveToStep(state, stepIndex) : playFromLine(state, lineIndex);
 }
 
 /** Moves past the reader's current line or the actor's whole turn. With `tap` cues, it moves one line of the turn. */
 export function moveForward(previousState: RehearsalState): RehearsalState {
+  if (isLoopRestarting(previousState)) return moveToLine(previousState, 0);
   const { actorTurn, cueMode, status } = previousState;
   const progress = actorTurn && cueMode === 'tap' && status === 'running' ? skipToNextLine(actorTurn.progress) : null;
   if (actorTurn && progress) {
@@ -54,12 +55,17 @@ export function moveForward(previousState: RehearsalState): RehearsalState {
 export function moveBack(state: RehearsalState): RehearsalState {
   const { currentLineIndex } = selectPosition(state);
   if (state.status === 'finished') return playFromLine(state, currentLineIndex);
+  if (isLoopRestarting(state)) return moveToLine(state, currentLineIndex);
   const previousStep = state.steps[findStepIndex(state.steps, currentLineIndex) - 1];
   return moveToLine(state, previousStep?.lineIndex ?? currentLineIndex);
 }
 
 export function restartRun(state: RehearsalState): RehearsalState {
   return playFromLine({ ...state, runDurationMs: 0, promptedLineIds: [] }, 0);
+}
+
+export function finishRun(state: RehearsalState): RehearsalState {
+  return { ...moveToStep(state, state.steps.length), status: 'finished' };
 }
 
 export function pauseRun(state: RehearsalState): RehearsalState {

@@ -7,6 +7,8 @@ export interface RehearsalLine {
   readonly text: string;
   /** An excluded line is never spoken or expected. */
   readonly isExcluded: boolean;
+  /** If true, the reader speaks the line even if its character is in `myCharacterIds`. */
+  readonly isCue?: boolean;
 }
 
 /**
@@ -54,6 +56,8 @@ export interface RehearsalOptions {
   readonly readerMode?: ReaderMode;
   /** If true, a `listening` turn whose ending is missed times out instead of waiting for a tap. Default: false. */
   readonly isHandsFree?: boolean;
+  /** If true, the run repeats from line 0 after its last line, until `finishPressed`. Default: false. */
+  readonly isLooping?: boolean;
   /** `turnDurationsMs` of earlier runs, for `timed` cues. */
   readonly previousTurnDurationsMs?: Readonly<Record<string, number>>;
 }

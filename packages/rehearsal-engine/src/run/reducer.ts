@@ -3,8 +3,17 @@ import { changeCueMode, receiveLevel, receiveTranscript, recordTurnDuration, sta
 import { createSpeechCommands, type RehearsalCommand } from './commands';
 import { findNextDeadline, type Deadline } from './deadlines';
 import type { RehearsalEvent } from './events';
-import { answerLineCall, promptLine } from './line-prompt';
-import { moveBack, moveForward, pauseRun, playFromLine, playStep, restartRun, resumeRun } from './navigation';
+import { answerLineCall, promptLine, recordLineReveal } from './line-prompt';
+import {
+  finishRun,
+  moveBack,
+  moveForward,
+  pauseRun,
+  playFromLine,
+  playStep,
+  restartRun,
+  resumeRun,
+} from './navigation';
 import type { RehearsalState } from './state';
 import { endUtterance } from './utterances';
 
@@ -50,12 +59,16 @@ function applyEvent(state: RehearsalState, event: RehearsalEvent): RehearsalStat
       return state;
     case 'linePressed':
       return promptLine(state);
+    case 'lineRevealed':
+      return recordLineReveal(state, event.lineIndex);
     case 'nextPressed':
       return moveForward(state);
     case 'backPressed':
       return moveBack(state);
     case 'restartPressed':
       return restartRun(state);
+    case 'finishPressed':
+      return finishRun(state);
     case 'paused':
       return pauseRun(state);
     case 'resumed':
@@ -84,6 +97,8 @@ function applyDeadline(state: RehearsalState, deadline: Deadline): RehearsalStat
       return completeUtterance({ ...state, isEndKnown: false });
     case 'lineCall':
       return answerLineCall(state, deadline.callIndex);
+    case 'loopRestart':
+      return playFromLine(state, 0);
     case 'lineHint':
       return { ...state, actorTurn: state.actorTurn && { ...state.actorTurn, isLineHintVisible: true } };
   }

@@ -19,6 +19,8 @@ export interface RehearsalView extends Position {
   readonly isLineHintVisible: boolean;
   /** The words of the latest line prompt, until the actor continues. A silent reader prompts only through this. */
   readonly linePromptText: string | null;
+  /** True between two iterations of a loop. The phase is then `readerSpeaking` or `paused`. */
+  readonly isLoopRestarting: boolean;
   readonly cueMode: CueMode;
   readonly readerMode: ReaderMode;
 }
@@ -31,6 +33,7 @@ export interface RehearsalSummary {
    * A turn that was paused, prompted, skipped or ended by a timeout has no entry.
    */
   readonly turnDurationsMs: Readonly<Record<string, number>>;
+  /** The lines that were prompted or revealed, in any iteration of a loop. */
   readonly promptedLineIds: readonly string[];
   /** True if the run has finished with the reader's last word, a recognized ending or a tap; false on a timed guess. */
   readonly isEndKnown: boolean;
@@ -44,6 +47,7 @@ export function selectRehearsalView(state: RehearsalState): RehearsalView {
     ...selectPosition(state),
     isLineHintVisible: isListening && state.actorTurn?.isLineHintVisible === true,
     linePromptText: selectLinePromptText(state),
+    isLoopRestarting: isLoopRestarting(state),
     cueMode: state.cueMode,
     readerMode: state.readerMode,
   };
@@ -58,6 +62,10 @@ export function selectRehearsalSummary(state: RehearsalState): RehearsalSummary 
     promptedLineIds,
     isEndKnown: state.status === 'finished' && state.isEndKnown,
   };
+}
+
+export function isLoopRestarting({ isLooping, status, stepIndex, steps }: RehearsalState): boolean {
+  return isLooping && status !== 'finished' && stepIndex === steps.length;
 }
 
 function selectPhase({ status, actorTurn, utterance }: RehearsalState): RehearsalPhase {

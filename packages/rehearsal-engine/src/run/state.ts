@@ -31,6 +31,7 @@ export interface RehearsalState extends Required<RehearsalOptions> {
   readonly steps: readonly Step[];
 
   readonly status: 'ready' | 'running' | 'paused' | 'finished';
+  /** Equals `steps.length` when the run has finished, and between two iterations of a loop. */
   readonly stepIndex: number;
   readonly stepStartTimeMs: number;
   readonly actorTurn: ActorTurn | null;
@@ -61,6 +62,7 @@ export function createRehearsalState({
   cueMode = 'listening',
   readerMode = 'voice',
   isHandsFree = false,
+  isLooping = false,
   previousTurnDurationsMs = {},
 }: RehearsalOptions): RehearsalState {
   const steps = createSteps(lines, myCharacterIds);
@@ -72,6 +74,7 @@ export function createRehearsalState({
     cueMode,
     readerMode,
     isHandsFree,
+    isLooping: isLooping && steps.length > 0,
     previousTurnDurationsMs,
     steps,
     status: 'ready',

@@ -25,10 +25,10 @@ interface ReaderBeatStep extends LineReference {
 export type Step = ActorStep | ReaderSpeechStep | ReaderBeatStep;
 
 export function createSteps(lines: readonly RehearsalLine[], myCharacterIds: readonly string[]): Step[] {
-  return lines.flatMap(({ id, characterId, text, isExcluded }, lineIndex): Step[] => {
+  return lines.flatMap(({ id, characterId, text, isExcluded, isCue }, lineIndex): Step[] => {
     if (isExcluded || characterId === null) return [];
     const lineReference = { lineIndex, lineId: id };
-    if (myCharacterIds.includes(characterId)) return [{ kind: 'actorLine', text, ...lineReference }];
+    if (!isCue && myCharacterIds.includes(characterId)) return [{ kind: 'actorLine', text, ...lineReference }];
 
     const beatStep: Step = { kind: 'readerBeat', ...lineReference };
     const segments = splitAtBeats(text);
