@@ -7,7 +7,7 @@ import { Touchable } from './Touchable';
 
 const TRACK_PADDING = 2;
 
-/** Selects one of two to four short options. */
+/** Selects one of two to four short options. Segments wrap to a second row when their labels do not fit. */
 export function SegmentedControl<Value>({ label, options, value, onChange }: SelectionProps<Value>): ReactElement {
   const { colors } = useTheme();
   const selectedStyle = { backgroundColor: colors.surface, borderColor: colors.inputBorder };
@@ -33,9 +33,10 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Sel
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', padding: TRACK_PADDING, borderRadius: RADIUS.md },
+  track: { flexDirection: 'row', flexWrap: 'wrap', padding: TRACK_PADDING, borderRadius: RADIUS.md },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    maxWidth: '100%',
     justifyContent: 'center',
     paddingHorizontal: SPACING.xs,
     borderRadius: RADIUS.md - TRACK_PADDING,

@@ -22,6 +22,7 @@ const EXAMPLE_SEGMENTS = {
   spokenText: 'My lines light up ',
   visibleText: 'as I say them.',
   hiddenText: '',
+  showsFirstLetters: false,
 };
 
 function ExampleExchange(): ReactElement {

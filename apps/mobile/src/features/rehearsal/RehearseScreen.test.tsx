@@ -258,7 +258,7 @@ describe('rendering a 3,000-line script', () => {
     return {
       renderedRowLabels: getRowProps()
         .filter((props) => !previousRowProps.includes(props))
-        .map(({ label }) => label),
+        .map((props) => props['aria-label']),
       hasListRendered: getListProps() !== previousListProps,
     };
   }

@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
+import Repeat from 'lucide-react-native/icons/repeat';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useEffect, useLayoutEffect, useMemo, useState, type ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useRootNavigation, type RootScreenProps } from '../../app/routes';
 import { useUserScope } from '../../app/user-scope';
 import { IconButton } from '../../ui/IconButton';
@@ -12,10 +13,23 @@ import { listSceneLines, type Script } from '../scripts/script';
 import { useScript } from '../scripts/script-store';
 import { ScriptUnavailableScreen } from '../scripts/ScriptUnavailableScreen';
 import { findNextSceneId } from './next-scene';
+import { PracticeSheet } from './practice/PracticeSheet';
+import { usePractice } from './practice/use-practice';
 import { RehearsalRun } from './RehearsalRun';
 import { RehearsalSettingsSheet } from './settings/RehearsalSettingsSheet';
 import { requestSpeechPermissionsOnce } from './speech-capabilities';
 import { useSpeechCapabilities } from './use-speech-capabilities';
+
+type SheetName = 'practice' | 'settings';
+
+function HeaderButtons({ onOpenSheet }: { onOpenSheet: (sheetName: SheetName) => void }): ReactElement {
+  return (
+    <View style={styles.headerButtons}>
+      <IconButton label="Learn lines" icon={Repeat} onPress={() => onOpenSheet('practice')} />
+      <IconButton label="Rehearsal settings" icon={SlidersHorizontal} onPress={() => onOpenSheet('settings')} />
+    </View>
+  );
+}
 
 function LoadingScreen(): ReactElement {
   const { colors } = useTheme();
@@ -31,36 +45,37 @@ function Rehearsal({ script, sceneId }: { script: Script; sceneId: string | null
   const navigation = useRootNavigation();
   const isFocused = useIsFocused();
   const { capabilities, reloadCapabilities } = useSpeechCapabilities();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [openSheetName, setOpenSheetName] = useState<SheetName | null>(null);
+  const practice = usePractice([sceneId, ...script.myCharacterIds].join());
   const lines = useMemo(() => listSceneLines(script, sceneId), [script, sceneId]);
+  const closeSheet = (): void => setOpenSheetName(null);
 
   useLayoutEffect(() => {
-    navigation.setOptions({
-      headerRight: () => (
-        <IconButton label="Rehearsal settings" icon={SlidersHorizontal} onPress={() => setIsSheetOpen(true)} />
-      ),
-    });
+    navigation.setOptions({ headerRight: () => <HeaderButtons onOpenSheet={setOpenSheetName} /> });
   }, [navigation]);
 
   if (!capabilities) return <LoadingScreen />;
   return (
     <>
       <RehearsalRun
-        key={[sceneId, ...script.myCharacterIds].join()}
+        key={practice.runKey}
         script={script}
-        lines={lines}
+        sceneLines={lines}
+        practice={practice}
         nextSceneId={findNextSceneId(script, sceneId)}
-        capabilities={capabilities}
-        reloadCapabilities={reloadCapabilities}
-        isVisible={isFocused && !isSheetOpen}
+        speech={{ capabilities, reloadCapabilities }}
+        isVisible={isFocused && openSheetName === null}
       />
-      {isSheetOpen && (
+      {openSheetName === 'practice' && (
+        <PracticeSheet characters={script.characters} sceneLines={lines} practice={practice} onClose={closeSheet} />
+      )}
+      {openSheetName === 'settings' && (
         <RehearsalSettingsSheet
           script={script}
           sceneId={sceneId}
           lines={lines}
           capabilities={capabilities}
-          onClose={() => setIsSheetOpen(false)}
+          onClose={closeSheet}
         />
       )}
     </>
@@ -87,5 +102,6 @@ export function RehearseScreen({ navigation, route }: RootScreenProps<'Rehearse'
 }
 
 const styles = StyleSheet.create({
+  headerButtons: { flexDirection: 'row' },
   spinner: { flex: 1 },
 });

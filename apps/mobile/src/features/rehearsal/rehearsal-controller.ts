@@ -101,6 +101,10 @@ export class RehearsalController {
     this.releaseMicrophone();
   }
 
+  finishRun(): void {
+    this.runner.dispatchEvent({ type: 'finishPressed' });
+  }
+
   moveForward(): void {
     this.runner.dispatchEvent({ type: 'nextPressed' });
   }
@@ -112,6 +116,10 @@ export class RehearsalController {
 
   promptLine(): void {
     this.runner.dispatchEvent({ type: 'linePressed' });
+  }
+
+  recordLineReveal(lineIndex: number): void {
+    this.runner.dispatchEvent({ type: 'lineRevealed', lineIndex });
   }
 
   /** Not for use during a take: a change of `cueMode` starts or stops recognition. */

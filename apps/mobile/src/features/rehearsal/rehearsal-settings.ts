@@ -12,7 +12,7 @@ function createRangeSchema({ min, max }: SliderRange): z.ZodNumber {
 }
 
 export const scriptSettingsSchema = z.object({
-  hideMode: z.enum(['show', 'first', 'hide']),
+  hideMode: z.enum(['show', 'first', 'firstLetters', 'hide']),
   readerSpeed: createRangeSchema(READER_SPEED_RANGE),
   cuePauseSec: createRangeSchema(CUE_PAUSE_RANGE),
   matchThreshold: createRangeSchema(MATCH_THRESHOLD_RANGE),
@@ -25,6 +25,7 @@ export type HideMode = ScriptSettings['hideMode'];
 export const HIDE_MODE_OPTIONS: readonly Option<HideMode>[] = [
   { value: 'show', label: 'Show' },
   { value: 'first', label: 'First words' },
+  { value: 'firstLetters', label: 'First letters' },
   { value: 'hide', label: 'Hide' },
 ];
 

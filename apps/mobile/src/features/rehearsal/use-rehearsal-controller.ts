@@ -1,13 +1,14 @@
+import type { RehearsalLine } from '@rehearsal-reader/rehearsal-engine';
 import { useEffect, useState } from 'react';
 import { useServices } from '../../app/services-context';
-import type { ScriptLine } from '../scripts/script';
 import type { ReaderConfiguration } from './reader-configuration';
 import { RehearsalController } from './rehearsal-controller';
 
 interface RehearsalRunOptions {
-  /** Read once, like `myCharacterIds`. Remount the component to change either. */
-  lines: readonly ScriptLine[];
+  /** Read once, like `myCharacterIds` and `isLooping`. Remount the component to change them. */
+  lines: readonly RehearsalLine[];
   myCharacterIds: readonly string[];
+  isLooping: boolean;
   configuration: ReaderConfiguration;
   /** The run starts when this is first true, and pauses whenever it becomes false. */
   isVisible: boolean;

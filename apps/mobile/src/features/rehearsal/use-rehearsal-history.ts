@@ -6,8 +6,12 @@ import { getScriptStore } from '../scripts/script-store';
 import type { RehearsalController } from './rehearsal-controller';
 import { saveTurnDurations } from './rehearsal-records';
 
-/** Saves `lastRehearsedAt` when the run opens, and the turn durations whenever it stops. */
-export function useRehearsalHistory(scriptId: string, controller: RehearsalController): void {
+/** Saves `lastRehearsedAt` when the run opens, and, if `savesDurations`, the turn durations whenever it stops. */
+export function useRehearsalHistory(
+  scriptId: string,
+  controller: RehearsalController,
+  { savesDurations }: { savesDurations: boolean },
+): void {
   const scope = useUserScope();
   const guardSave = useSaveGuard();
 
@@ -18,6 +22,8 @@ export function useRehearsalHistory(scriptId: string, controller: RehearsalContr
   }, [guardSave, scope, scriptId]);
 
   useEffect(() => {
+    if (!savesDurations) return;
+
     function saveDurations(): void {
       guardSave(() => saveTurnDurations(scope, scriptId, controller.getSummary().turnDurationsMs));
     }
@@ -29,5 +35,5 @@ export function useRehearsalHistory(scriptId: string, controller: RehearsalContr
       unsubscribe();
       saveDurations();
     };
-  }, [controller, guardSave, scope, scriptId]);
+  }, [controller, guardSave, savesDurations, scope, scriptId]);
 }

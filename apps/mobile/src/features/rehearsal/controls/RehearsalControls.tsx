@@ -1,3 +1,4 @@
+import Flag from 'lucide-react-native/icons/flag';
 import MessageSquareQuote from 'lucide-react-native/icons/message-square-quote';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
@@ -24,7 +25,9 @@ export function RehearsalControls({ controller }: { controller: RehearsalControl
     isDisabled: phase !== 'actorTurn' && phase !== 'prompting',
   };
   const nextAction = { label: 'Next', icon: SkipForward, onPress: () => controller.moveForward(), isDisabled: false };
-  const [mainAction, otherAction] = cueMode === 'tap' ? [nextAction, lineAction] : [lineAction, nextAction];
+  const finishAction = { label: 'Finish', icon: Flag, onPress: () => controller.finishRun(), isDisabled: false };
+  const phaseAction = isPaused ? finishAction : lineAction;
+  const [mainAction, otherAction] = cueMode === 'tap' ? [nextAction, phaseAction] : [phaseAction, nextAction];
 
   return (
     <>

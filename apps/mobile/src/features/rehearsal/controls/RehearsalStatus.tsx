@@ -4,6 +4,7 @@ import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import MessageSquareQuote from 'lucide-react-native/icons/message-square-quote';
 import Pointer from 'lucide-react-native/icons/pointer';
+import Repeat from 'lucide-react-native/icons/repeat';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type TextProps } from 'react-native';
@@ -38,6 +39,7 @@ function selectStatus(view: RehearsalView): Status {
     case 'actorTurn':
       return selectActorStatus(view);
     case 'readerSpeaking': {
+      if (view.isLoopRestarting) return { title: 'Again', caption: 'From the top', color: 'text', icon: Repeat };
       const caption = view.readerMode === 'voice' ? 'Speaking' : 'Captions only';
       return { title: 'Reader', caption, color: 'text', icon: Volume2 };
     }

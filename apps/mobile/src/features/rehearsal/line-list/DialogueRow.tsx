@@ -1,22 +1,22 @@
 import type { RehearsalView } from '@rehearsal-reader/rehearsal-engine';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/shallow';
 import { AppText } from '../../../ui/AppText';
 import { RADIUS, SPACING, useTheme } from '../../../ui/theme';
-import { Touchable } from '../../../ui/Touchable';
 import { CharacterLabel } from '../../scripts/CharacterLabel';
 import type { Character } from '../../scripts/script';
 import { ActorLineText } from './ActorLineText';
-import { splitLineSegments, type LineSegments } from './line-segments';
+import { describeSegments, splitLineSegments } from './line-segments';
 import type { RehearsalController } from '../rehearsal-controller';
 import type { HideMode } from '../rehearsal-settings';
+import type { ScriptRow } from './script-rows';
+import { useLineReveal } from './use-line-reveal';
 import { useRehearsalView } from '../use-rehearsal-view';
 
 interface DialogueRowProps {
   controller: RehearsalController;
-  lineIndex: number;
-  text: string;
+  row: ScriptRow;
   character: Character;
   isMine: boolean;
   hideMode: HideMode;
@@ -32,11 +32,11 @@ interface RowState extends Pick<RehearsalView, 'spokenWordCount' | 'linePromptTe
 
 /** The result is constant while the run is on other lines, so that their events do not render this row. */
 function selectRowState(view: RehearsalView, lineIndex: number): RowState {
-  const isFinished = view.phase === 'finished';
-  const isCurrent = !isFinished && lineIndex === view.currentLineIndex;
+  const isAfterLastLine = view.phase === 'finished' || view.isLoopRestarting;
+  const isCurrent = !isAfterLastLine && lineIndex === view.currentLineIndex;
   const isDue = isCurrent && view.phase === 'actorTurn';
   return {
-    isPast: isFinished || lineIndex < view.currentLineIndex,
+    isPast: isAfterLastLine || lineIndex < view.currentLineIndex,
     isCurrent,
     isDue,
     advancesOnPress: isDue && view.cueMode === 'tap',
@@ -45,48 +45,53 @@ function selectRowState(view: RehearsalView, lineIndex: number): RowState {
   };
 }
 
-/** Omits hidden words, so that a screen reader does not reveal them. */
-function describeLine(characterName: string, { spokenText, visibleText, hiddenText }: LineSegments): string {
-  return `${characterName}: ${spokenText}${visibleText}${hiddenText === '' ? '' : '(hidden)'}`;
-}
-
-export function DialogueRow({
-  controller,
-  lineIndex,
-  text,
-  character,
-  isMine,
-  hideMode,
-}: DialogueRowProps): ReactElement {
+export function DialogueRow({ controller, row, character, isMine, hideMode }: DialogueRowProps): ReactElement {
   const { colors } = useTheme();
+  const { line, lineIndex, parentheticals, isContinuation } = row;
   const rowState = useRehearsalView(
     controller,
     useShallow((view) => selectRowState(view, lineIndex)),
   );
   const { isPast, isCurrent, isDue, advancesOnPress } = rowState;
-  const segments = splitLineSegments(text, isMine && !isPast ? hideMode : 'show', rowState);
-  const description = describeLine(character.name, segments);
+  const maskedSegments = splitLineSegments(line.text, isMine && !isPast ? hideMode : 'show', rowState);
+  const { isRevealed, revealProps } = useLineReveal({
+    lineId: line.id,
+    hasHiddenText: maskedSegments.hiddenText !== '',
+    onReveal: () => controller.recordLineReveal(lineIndex),
+  });
+  const segments = isRevealed ? splitLineSegments(line.text, 'show', rowState) : maskedSegments;
+  const description = `${[character.name, ...parentheticals].join(' ')}: ${describeSegments(segments)}`;
   const currentStyle = { backgroundColor: colors.surface, borderColor: isMine ? colors.accent : colors.inputBorder };
+  const rowStyle = [styles.row, isContinuation && styles.continuation, isCurrent && currentStyle];
 
+  // `Touchable` would dim the line that a hold reveals.
   return (
-    <Touchable
-      label={isCurrent ? `Current line, ${description}` : description}
+    <Pressable
+      role="button"
+      aria-label={isCurrent ? `Current line, ${description}` : description}
       accessibilityHint={advancesOnPress ? 'Moves to the next line' : 'Starts from this line'}
       onPress={() => (advancesOnPress ? controller.moveForward() : controller.playFromLine(lineIndex))}
-      style={[styles.row, isCurrent && currentStyle]}
+      style={({ pressed }) => [rowStyle, pressed && !isRevealed && { backgroundColor: colors.control }]}
+      {...revealProps}
     >
-      <CharacterLabel character={character} isMine={isMine} />
+      {!isContinuation && <CharacterLabel character={character} isMine={isMine} />}
+      {parentheticals.length > 0 && (
+        <AppText variant="stageDirection" color="mutedText">
+          {parentheticals.join(' ')}
+        </AppText>
+      )}
       {isMine ? (
         <ActorLineText segments={segments} nativeID={isDue ? 'current-actor-line' : undefined} />
       ) : (
         <AppText variant="largeDialogue" color={isPast ? 'mutedText' : 'text'}>
-          {text}
+          {line.text}
         </AppText>
       )}
-    </Touchable>
+    </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
   row: { gap: SPACING.xs, padding: SPACING.md, borderWidth: 2, borderColor: 'transparent', borderRadius: RADIUS.md },
+  continuation: { paddingTop: SPACING.xs },
 });

@@ -1,10 +1,12 @@
+import type { RehearsalLine } from '@rehearsal-reader/rehearsal-engine';
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../../ui/theme';
-import type { Script, ScriptLine } from '../../scripts/script';
+import type { Script } from '../../scripts/script';
 import { DialogueRow } from './DialogueRow';
 import type { RehearsalController } from '../rehearsal-controller';
+import { createScriptRows, type ScriptRow } from './script-rows';
 import { useScriptSettings } from '../settings-store';
 import { UnspokenRow } from './UnspokenRow';
 import { useAutoScroll } from './use-auto-scroll';
@@ -12,25 +14,26 @@ import { useAutoScroll } from './use-auto-scroll';
 interface RehearsalLineListProps {
   controller: RehearsalController;
   script: Script;
-  lines: readonly ScriptLine[];
+  lines: readonly RehearsalLine[];
 }
 
 export function RehearsalLineList({ controller, script, lines }: RehearsalLineListProps): ReactElement {
   const { hideMode } = useScriptSettings(script.id);
-  const [list, setList] = useState<FlashListRef<ScriptLine> | null>(null);
+  const rows = useMemo(() => createScriptRows(lines), [lines]);
+  const [list, setList] = useState<FlashListRef<ScriptRow> | null>(null);
   const [isLoaded, setIsLoaded] = useState(false);
-  const { handleDragStart, handleDragEnd } = useAutoScroll(isLoaded ? list : null, lines, controller);
+  const { handleDragStart, handleDragEnd } = useAutoScroll(isLoaded ? list : null, rows, controller);
 
-  function renderLine({ item: line, index: lineIndex }: ListRenderItemInfo<ScriptLine>): ReactElement {
+  function renderRow({ item: row }: ListRenderItemInfo<ScriptRow>): ReactElement {
+    const { line } = row;
     const character = script.characters.find(({ id }) => id === line.characterId);
-    if (!character || line.isExcluded) return <UnspokenRow line={line} characterName={character?.name} />;
+    if (!character || !row.isDialogue) return <UnspokenRow line={line} characterName={character?.name} />;
     return (
       <DialogueRow
         controller={controller}
-        lineIndex={lineIndex}
-        text={line.text}
+        row={row}
         character={character}
-        isMine={script.myCharacterIds.includes(character.id)}
+        isMine={!line.isCue && script.myCharacterIds.includes(character.id)}
         hideMode={hideMode}
       />
     );
@@ -39,10 +42,10 @@ export function RehearsalLineList({ controller, script, lines }: RehearsalLineLi
   return (
     <FlashList
       ref={setList}
-      data={lines}
-      renderItem={renderLine}
-      keyExtractor={({ id }) => id}
-      getItemType={({ characterId, isExcluded }) => (characterId === null || isExcluded ? 'unspoken' : 'dialogue')}
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={({ line }) => line.id}
+      getItemType={({ isDialogue }) => (isDialogue ? 'dialogue' : 'unspoken')}
       maintainVisibleContentPosition={{ disabled: true }}
       onLoad={() => setIsLoaded(true)}
       onScrollBeginDrag={handleDragStart}

@@ -1,7 +1,7 @@
 import { createFakeClock } from '../../../../dev/fake-clock';
 import { calculateViewOffset, createAutoScroller } from './auto-scroller';
 
-const TARGET = { lineIndex: 3, viewOffset: 0 };
+const TARGET = { rowIndex: 3, viewOffset: 0 };
 
 function createScroller() {
   const clock = createFakeClock();
@@ -47,7 +47,7 @@ test('applies the latest deferred scroll when the timeout after a drag elapses',
   scroller.handleDragStart();
   scroller.handleDragEnd();
 
-  scroller.requestScroll({ ...TARGET, lineIndex: 2 });
+  scroller.requestScroll({ ...TARGET, rowIndex: 2 });
   scroller.requestScroll(TARGET);
   clock.advanceTime(4000);
 

@@ -7,7 +7,7 @@ const MIN_SCROLL_DISTANCE = 64;
 const MANUAL_SCROLL_TIMEOUT_MS = 4000;
 
 export interface ScrollTarget {
-  lineIndex: number;
+  rowIndex: number;
   /** The position of the viewport's top edge, relative to the row's top edge. */
   viewOffset: number;
 }
@@ -40,9 +40,9 @@ export function createAutoScroller(clock: Clock, scrollToTarget: (target: Scroll
   let isSuspended = false;
   let cancelTimer: CancelTimer | undefined;
 
-  function isNearAppliedTarget({ lineIndex, viewOffset }: ScrollTarget): boolean {
+  function isNearAppliedTarget({ rowIndex, viewOffset }: ScrollTarget): boolean {
     return (
-      appliedTarget?.lineIndex === lineIndex && Math.abs(appliedTarget.viewOffset - viewOffset) < MIN_SCROLL_DISTANCE
+      appliedTarget?.rowIndex === rowIndex && Math.abs(appliedTarget.viewOffset - viewOffset) < MIN_SCROLL_DISTANCE
     );
   }
 

@@ -1,9 +1,15 @@
-import { splitLineSegments } from './line-segments';
+import fc from 'fast-check';
+import { describeSegments, splitHiddenText, splitLineSegments } from './line-segments';
 
 const TEXT = 'I came back -- (quietly) because you kept the key all winter.';
 
+function createSegments(text, hideMode, progress) {
+  return splitLineSegments(text, hideMode, { spokenWordCount: 0, linePromptText: null, ...progress });
+}
+
 function splitText(text, hideMode, progress) {
-  return Object.values(splitLineSegments(text, hideMode, { spokenWordCount: 0, linePromptText: null, ...progress }));
+  const { spokenText, visibleText, hiddenText } = createSegments(text, hideMode, progress);
+  return [spokenText, visibleText, hiddenText];
 }
 
 test.each([
@@ -36,4 +42,24 @@ test('reveals every word after a prompt of the whole line', () => {
     'no, no, never.',
     '',
   ]);
+});
+
+test.each([
+  ["You can't think I'd actually--", 'Y c t I a--'],
+  ['Twenty-four? "No," she’d said.', 'T-f? "N," s s.'],
+  ['E\u0301coute, ¿dónde está?', 'E\u0301, ¿d e?'],
+  ['Room 214.', 'R 2.'],
+])('the first letters of %j are %j', (text, expectedText) => {
+  expect(describeSegments(createSegments(text, 'firstLetters'))).toBe(expectedText);
+});
+
+test('the spans of first letters restore the line', () => {
+  fc.assert(
+    fc.property(fc.string({ unit: 'grapheme' }), (text) => {
+      const spans = splitHiddenText(createSegments(text.trim(), 'firstLetters'));
+
+      expect(spans.map((span) => span.text).join('')).toBe(text.trim());
+    }),
+    { seed: 8 },
+  );
 });

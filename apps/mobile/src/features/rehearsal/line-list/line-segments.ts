@@ -2,6 +2,8 @@ import { splitDisplayWords, type RehearsalView } from '@rehearsal-reader/rehears
 import type { HideMode } from '../rehearsal-settings';
 
 const MAX_FIRST_WORD_COUNT = 3;
+// All of a word after its first letter. The group makes `split` return each match at an odd index.
+const WORD_SUFFIX = /(?<=[\p{L}\p{M}\p{N}])((?:['’]?[\p{L}\p{N}]\p{M}*)+)/u;
 
 type LineProgress = Pick<RehearsalView, 'spokenWordCount' | 'linePromptText'>;
 
@@ -10,6 +12,13 @@ export interface LineSegments {
   spokenText: string;
   visibleText: string;
   hiddenText: string;
+  /** If true, `hiddenText` still shows its punctuation and the first letter of each word. */
+  showsFirstLetters: boolean;
+}
+
+interface TextSpan {
+  text: string;
+  isMasked: boolean;
 }
 
 function countUnhiddenWords(wordCount: number, hideMode: HideMode): number {
@@ -18,6 +27,7 @@ function countUnhiddenWords(wordCount: number, hideMode: HideMode): number {
       return wordCount;
     case 'first':
       return Math.min(MAX_FIRST_WORD_COUNT, Math.ceil(wordCount / 2));
+    case 'firstLetters':
     case 'hide':
       return 0;
   }
@@ -41,5 +51,21 @@ export function splitLineSegments(text: string, hideMode: HideMode, progress: Li
     spokenText: words.slice(0, progress.spokenWordCount).join(''),
     visibleText: words.slice(progress.spokenWordCount, hiddenStartIndex).join(''),
     hiddenText: words.slice(hiddenStartIndex).join(''),
+    showsFirstLetters: hideMode === 'firstLetters',
   };
+}
+
+/** The concatenation of the spans is `hiddenText`. */
+export function splitHiddenText({ hiddenText, showsFirstLetters }: LineSegments): TextSpan[] {
+  if (!showsFirstLetters) return [{ text: hiddenText, isMasked: true }];
+  return hiddenText.split(WORD_SUFFIX).map((text, index) => ({ text, isMasked: index % 2 === 1 }));
+}
+
+/** Omits masked text, so that a screen reader does not reveal it. */
+export function describeSegments(segments: LineSegments): string {
+  const { spokenText, visibleText, hiddenText, showsFirstLetters } = segments;
+  if (hiddenText === '') return spokenText + visibleText;
+  if (!showsFirstLetters) return `${spokenText}${visibleText}(hidden)`;
+  const firstLetters = splitHiddenText(segments).flatMap(({ text, isMasked }) => (isMasked ? [] : [text]));
+  return spokenText + visibleText + firstLetters.join('');
 }
