@@ -54,3 +54,9 @@ test('the installed react-native-video does not activate an iOS audio session th
 
   expect(source).toContain('if isAudioSessionActive || isAudioSessionManagementDisabled {');
 });
+
+test('the installed FlashList ignores the layout event of a removed row', () => {
+  const source = readText(NODE_MODULES_DIRECTORY, '@shopify/flash-list/dist/recyclerview/RecyclerView.js');
+
+  expect(source).toMatch(/tryGetLayout\(index\);\s+if \(!layout\) return;/);
+});

@@ -51,7 +51,6 @@ export function AuditionListScreen(): ReactElement {
 
   return (
     <Screen isScrollable={false} footer={<Button label="Add audition" icon={Plus} onPress={addAudition} />}>
-      {/* FlashList 2.0.2 can throw "index out of bounds" when a search shortens its data. */}
       <SectionList
         sections={groups}
         renderSectionHeader={({ section }) => <GroupHeading groupKey={section.key} />}
