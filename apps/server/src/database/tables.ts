@@ -44,7 +44,6 @@ export interface Tables {
     id: string;
     updated_at_ms: BigintColumn;
     content: Audition | null;
-    due_at: Date | null;
   };
   subscriptions: SubscriptionTable;
 }

@@ -60,7 +60,6 @@ export const createTables: Migration = {
         id uuid not null,
         updated_at_ms bigint not null,
         content json,
-        due_at timestamptz,
         primary key (user_id, id)
       );
 
