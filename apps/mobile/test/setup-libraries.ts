@@ -1,7 +1,10 @@
-import { configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 
 // Queries wait for a real server, on a machine that can be busy with other test workers.
 configure({ asyncUtilTimeout: 20_000 });
+
+// The library's own cleanup first yields to the event loop, where animation timers would fire outside `act`.
+afterEach(() => cleanupAsync());
 
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 
