@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { jwtVerify, SignJWT } from 'jose';
+import { CompiledQuery } from 'kysely';
 import { createAccountDeletedError } from '../account/users';
 import type { Database } from '../database/database';
 import type { UserRow } from '../database/tables';
@@ -12,6 +13,15 @@ const TOKEN_ALGORITHM = 'HS256';
 // An actor can go months between auditions.
 const TOKEN_IDLE_LIFETIME_MS = 180 * DAY_MS;
 const TOKEN_EXTENSION_INTERVAL_MS = DAY_MS;
+
+// Every request runs this query, so it bypasses the query builder. It lists the columns, because `*` is not prepared.
+const TOKEN_USER_SQL = `
+  select id, email, created_at, free_imports_used, entitlement_expires_at, audition_record_count,
+    audition_list_version, expires_at as token_expires_at
+  from auth_tokens join users on users.id = auth_tokens.user_id
+  where token_hash = $1
+`;
+type TokenUserRow = UserRow & { token_expires_at: Date };
 
 type TokenDependencies = Pick<ServerDependencies, 'database' | 'keys'>;
 
@@ -65,22 +75,8 @@ async function createRefusalError({ database, keys }: TokenDependencies, token: 
 export async function authenticateToken(dependencies: TokenDependencies, token: string): Promise<Authentication> {
   const { database, keys } = dependencies;
   const tokenHash = computeKeyedHash(keys, token);
-  const row = await database
-    .selectFrom('auth_tokens')
-    .innerJoin('users', 'users.id', 'auth_tokens.user_id')
-    // The columns are listed, because a query with `*` is not prepared.
-    .select([
-      'id',
-      'email',
-      'created_at',
-      'free_imports_used',
-      'entitlement_expires_at',
-      'audition_record_count',
-      'audition_list_version',
-      'expires_at as token_expires_at',
-    ])
-    .where('token_hash', '=', tokenHash)
-    .executeTakeFirst();
+  const { rows } = await database.executeQuery<TokenUserRow>(CompiledQuery.raw(TOKEN_USER_SQL, [tokenHash]));
+  const [row] = rows;
   if (!row || row.token_expires_at <= new Date()) throw await createRefusalError(dependencies, token);
 
   if (row.token_expires_at < getDateAfter(TOKEN_IDLE_LIFETIME_MS - TOKEN_EXTENSION_INTERVAL_MS)) {

@@ -13,7 +13,7 @@ test('prepares the authentication query once', async () => {
   const statements = await client.server.database
     .selectFrom('pg_prepared_statements')
     .select('name')
-    .where('statement', 'like', '%from "auth_tokens"%')
+    .where('statement', 'like', '%from auth_tokens%')
     .execute();
   expect(statements).toHaveLength(1);
 });

@@ -7,6 +7,8 @@ import { WARM_UP_PDF } from './warm-up-pdf';
 
 // Time in the queue counts towards PARSE_TIMEOUT_MS, so a longer queue would mostly add timeouts.
 const MAX_PENDING_JOBS_PER_WORKER = 8;
+// On Linux, requests then take priority over parsing when every core is busy.
+const WORKER_NICE_INCREMENT = 5;
 const PARSER_WORKER_URL = new URL('./parser-worker.ts', import.meta.url);
 const WARM_UP_JOB: ParseJob = { content: WARM_UP_PDF, password: undefined, useOcr: false, allowSingleCharacter: false };
 const MEMORY_ERROR_CODES: unknown[] = ['ERR_WORKER_OUT_OF_MEMORY', 'too_large'];
@@ -65,6 +67,7 @@ async function startWorkers({ workerCount, workerUrl = PARSER_WORKER_URL }: Pars
     minThreads: workerCount,
     maxThreads: workerCount,
     stricterFIFO: true,
+    niceIncrement: WORKER_NICE_INCREMENT,
     // The default blocks an idle worker's event loop, which the OCR thread needs in order to shut down.
     atomics: 'disabled',
   });
