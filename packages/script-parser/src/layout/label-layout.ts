@@ -29,6 +29,8 @@ const MIN_CONVENTION_LABEL_COUNT = 3;
 // Capitalized action rows can outnumber the labels of a screenplay, but they are never indented.
 const MIN_INDENTED_FRACTION = 0.3;
 const MAX_GAP_RATIO = 1.4;
+// A row of action that fills the width of the page looks centered too.
+const MAX_CENTERED_LABEL_LENGTH = 36;
 
 export function isIndentedLabel({ row, speechRow }: LabelCandidate): boolean {
   return row.left > speechRow.left + row.fontSize;
@@ -88,7 +90,9 @@ function matchesIndentedLayout(candidate: LabelCandidate, layout: LabelLayout): 
   const { row, speechRow, isPunctuated } = candidate;
   if (isIndentedLabel(candidate) && isAligned(speechRow.left, layout.speechLeft, row.fontSize)) return true;
   // Some plays center their speeches too.
-  return isPunctuated && (isShifted(candidate, layout) || (isCentered(row, layout) && isCentered(speechRow, layout)));
+  const isCenteredSpeech =
+    row.text.length <= MAX_CENTERED_LABEL_LENGTH && isCentered(row, layout) && isCentered(speechRow, layout);
+  return isPunctuated && (isShifted(candidate, layout) || isCenteredSpeech);
 }
 
 function matchesUnindentedLayout(candidate: LabelCandidate, layout: LabelLayout): boolean {

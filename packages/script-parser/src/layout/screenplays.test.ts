@@ -38,6 +38,12 @@ test('does not take action in capitals for a speaker label', async () => {
   expect(formatSpeeches(script)).toEqual(SCENE_SPEECHES);
 });
 
+test('does not take full-width action in capitals for a centered speech', async () => {
+  const actionRows = ['SHE LIFTS THE FLOWERPOT AND FINDS ONLY A RING', 'OF DRY EARTH WHERE THE KEY SHOULD HAVE BEEN.'];
+
+  expect(formatSpeeches(await parseRows([...SCENE_ROWS, ...actionRows]))).toEqual(SCENE_SPEECHES);
+});
+
 test('reads a speech in capitals as dialogue', async () => {
   const script = await parseRows([
     ...SCENE_ROWS,

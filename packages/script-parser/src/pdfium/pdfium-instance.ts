@@ -36,7 +36,7 @@ export interface Pdfium {
 
 export const OUTPUT_BYTE_COUNT = 64 * 1024;
 // Fits the largest accepted file and one decoded 600 dpi page. A decompression bomb stops here.
-const MAX_HEAP_BYTE_COUNT = 160 * 1024 * 1024;
+const MAX_HEAP_BYTE_COUNT = 128 * 1024 * 1024;
 
 let wasmModulePromise: Promise<object> | undefined;
 let idlePdfium: Pdfium | undefined;

@@ -1,4 +1,5 @@
 import { DEFAULT_TEXT_STYLE, type TextStyle } from '../positioned-text';
+import { isSameStyle } from '../spans/phrases';
 import { getRotation, getShear, readMatrix, type Matrix } from './matrix';
 import { readString, readUnsignedInteger } from './output-parameters';
 import { OUTPUT_BYTE_COUNT, type Pdfium } from './pdfium-instance';
@@ -93,7 +94,8 @@ export function createStyleReader(
       isFaint,
       isRotated: isDiagonal(matrix) || getQuarterTurnCount(matrix) !== quarterTurnCount,
     };
-    cached = { textObject, style };
-    return style;
+    // Spans that share one style object are quicker to compare.
+    cached = { textObject, style: cached && isSameStyle(cached.style, style) ? cached.style : style };
+    return cached.style;
   };
 }

@@ -32,6 +32,7 @@ function normalizeText(text: string): string {
 }
 
 export function isSameStyle(first: TextStyle, second: TextStyle): boolean {
+  if (first === second) return true;
   return (
     first.fontFamily === second.fontFamily &&
     first.fontSize === second.fontSize &&

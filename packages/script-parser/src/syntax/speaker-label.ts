@@ -1,6 +1,6 @@
 import { MAX_CHARACTER_NAME_LENGTH } from '@rehearsal-reader/contracts';
 import { isReservedName } from './reserved-names';
-import { isProductionCue, isSceneBoundary } from './text-patterns';
+import { isProductionCue, isSceneBoundary, isUpperCase as isUpperCaseText } from './text-patterns';
 
 /** One way to read the start of a row as a speaker label. The document's layout decides whether it is one. */
 export interface SpeakerLabel {
@@ -71,7 +71,7 @@ function createLabel(match: RegExpExecArray | null, isInline: boolean): SpeakerL
   const { name = '', qualifier = '', suffix = '' } = match.groups;
   const separator = classifySeparator(match.groups.separator ?? '');
   if (separator !== 'colon' && UNCAPITALIZED_WORD.test(name)) return undefined;
-  const isUpperCase = /\p{Lu}/u.test(name) && !/\p{Ll}/u.test(name.replace(LOWER_CASE_AFFIX, ''));
+  const isUpperCase = isUpperCaseText(name) || isUpperCaseText(name.replace(LOWER_CASE_AFFIX, ''));
   if (!isUpperCase && name.split(' ').length > MAX_MIXED_CASE_WORD_COUNT) return undefined;
 
   const character = name.toUpperCase().replaceAll('’', "'");
