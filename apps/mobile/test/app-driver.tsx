@@ -75,5 +75,5 @@ export async function signInByEmail(email) {
   await pressButton('Email me a code');
   await screen.findByLabelText('Code');
   await typeText('Code', await readEmailCode(email));
-  await pressButton('Sign in');
+  await waitFor(() => expect(screen.queryByLabelText('Code')).not.toBeOnTheScreen());
 }

@@ -53,12 +53,10 @@ export async function logAudition(phone, { project, castingContact = '', statusL
   await saveAuditionForm(phone);
 }
 
-// The two requests below run inside `act`, because the app's animation timers fire while they are in progress.
-
 export function fetchSyncedAuditions(phone) {
-  return act(() => listServerAuditions({ token: phone.tokenStore.readToken() }));
+  return listServerAuditions({ token: phone.tokenStore.readToken() });
 }
 
 export function saveOnOtherPhone(phone, audition) {
-  return act(() => putServerAudition(phone.credentials, audition));
+  return putServerAudition(phone.credentials, audition);
 }

@@ -32,21 +32,3 @@ export async function createSyncClient(credentials, phoneOverrides = {}) {
     },
   };
 }
-
-/** Passes each later request of `phone` to `handleRequest(url, init, forwardRequest)`. */
-export function interceptRequests(phone, handleRequest) {
-  const forwardRequest = phone.fetch;
-  phone.fetch = (url, init) => handleRequest(url, init, forwardRequest);
-}
-
-/** Answers each later request for `auditionId` with an error response, as the server would. */
-export function failAuditionRequests(phone, auditionId, { status, code }) {
-  const response = {
-    status,
-    headers: new Map([['content-type', 'application/json']]),
-    text: async () => JSON.stringify({ error: { code, message: `request failed with code ${code}` } }),
-  };
-  interceptRequests(phone, async (url, init, forwardRequest) =>
-    url.includes(auditionId) ? response : forwardRequest(url, init),
-  );
-}

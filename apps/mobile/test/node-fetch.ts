@@ -1,4 +1,12 @@
 import { runInThisContext } from 'node:vm';
 
-/** Node's own `fetch`. The Jest preset replaces the global one with a function that reaches no server. */
-export const nodeFetch = runInThisContext('fetch');
+// The Jest preset replaces the global `fetch` with a function that reaches no server.
+const fetchOutsideSandbox = runInThisContext('fetch');
+
+/**
+ * Node's own `fetch`, with one connection per request. Jest can block the event loop for longer than the server's
+ * keep-alive timeout while it compiles, and a pooled connection would then be reused after the server has closed it.
+ */
+export function nodeFetch(url, init) {
+  return fetchOutsideSandbox(url, { ...init, headers: { ...init.headers, connection: 'close' } });
+}

@@ -1,6 +1,5 @@
 // A simulated phone is the fake services, connected to the real server. Its storage survives `restartApp`.
 import { randomUUID } from 'node:crypto';
-import { HTTP_STATUS_BY_ERROR_CODE } from '@rehearsal-reader/contracts';
 import { Platform } from 'react-native';
 import { createFakeClock } from '../dev/fake-clock';
 import { createMemoryStore } from '../dev/fake-key-value-stores';
@@ -43,18 +42,4 @@ export async function createSignedInPhone({ scripts = [], ...accountOptions } = 
   completeOnboarding(scope.storage);
   for (const script of scripts) getScriptStore(scope).getState().saveScript(script);
   return phone;
-}
-
-/** Answers the next request to `path` with the error `code`, in place of the server. */
-export function failNextRequest(phone, path, code) {
-  const originalFetch = phone.fetch;
-  phone.fetch = async (url, init) => {
-    if (new URL(url).pathname !== path) return originalFetch(url, init);
-    phone.fetch = originalFetch;
-    return {
-      status: HTTP_STATUS_BY_ERROR_CODE[code],
-      headers: new Headers({ 'content-type': 'application/json' }),
-      text: async () => JSON.stringify({ error: { code, message: `injected error ${code}` } }),
-    };
-  };
 }

@@ -1,13 +1,13 @@
 // Arranges state on the real server that global-setup.js starts. These requests bypass the simulated phone.
 import { randomUUID } from 'node:crypto';
+import { act } from '@testing-library/react-native/pure';
 import { nodeFetch } from './node-fetch';
 
 const DAY_MS = 86_400_000;
 
 export const SERVER_URL = process.env.TEST_SERVER_URL;
 
-/** Resolves to the response's JSON body, and rejects for an error status. */
-export async function sendServerRequest(method, path, { token, body } = {}) {
+async function fetchJson(method, path, { token, body } = {}) {
   const response = await nodeFetch(SERVER_URL + path, {
     method,
     headers: {
@@ -19,6 +19,14 @@ export async function sendServerRequest(method, path, { token, body } = {}) {
   const text = await response.text();
   if (!response.ok) throw new Error(`${method} ${path} returned status ${response.status}: ${text}`);
   return text === '' ? null : JSON.parse(text);
+}
+
+/**
+ * Resolves to the response's JSON body, and rejects for an error status.
+ * It runs inside `act`, because a rendered app's timers and responses update its state while the test waits.
+ */
+export async function sendServerRequest(method, path, options) {
+  return await act(() => fetchJson(method, path, options));
 }
 
 export function createEmailAddress() {

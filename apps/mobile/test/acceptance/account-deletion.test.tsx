@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { requestAccountDeletion } from '../account-driver';
 import { launchSignedInApp, navigateBack, openTab, pressButton, signInByEmail, waitForRequests } from '../app-driver';
 import { logAudition } from '../audition-driver';
@@ -18,7 +18,7 @@ describe('acceptance check 12: deleting an account with a script, a take and an 
     await openTab('Auditions');
     await logAudition(phone, { project: 'The Spare Key' });
     expect(phone.fileSystem.listPaths()).not.toEqual([]);
-    expect(await act(() => listServerAuditions(phone.credentials))).toHaveLength(1);
+    expect(await listServerAuditions(phone.credentials)).toHaveLength(1);
   });
 
   test('removes its records and files from the phone', async () => {
@@ -42,6 +42,6 @@ describe('acceptance check 12: deleting an account with a script, a take and an 
     await openTab('Auditions');
     await waitForRequests(phone);
     expect(await screen.findByText('Log your first audition')).toBeOnTheScreen();
-    expect(await act(() => listServerAuditions({ token: phone.tokenStore.readToken() }))).toEqual([]);
+    expect(await listServerAuditions({ token: phone.tokenStore.readToken() })).toEqual([]);
   });
 });

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { launchSignedInApp, pressButton } from '../app-driver';
 import { getPendingText } from '../rehearsal-driver';
 import { createTestScript } from '../test-scripts';
@@ -23,7 +23,7 @@ describe('acceptance check 6: a free user rehearses an imported script', () => {
 
     await waitFor(() => expect(getPendingText(phone)).toBe('You came back for something.'));
     expect(screen.getByRole('button', { name: 'Line' })).toBeOnTheScreen();
-    expect(await act(() => sendServerRequest('GET', '/account', phone.credentials))).toMatchObject({
+    expect(await sendServerRequest('GET', '/account', phone.credentials)).toMatchObject({
       isSubscriber: true,
     });
   });

@@ -10,7 +10,7 @@ import {
   saveOnOtherPhone,
   selectOption,
 } from '../../../test/audition-driver';
-import { failAuditionRequests } from '../../../test/audition-sync-driver';
+import { failRequests } from '../../../test/network-faults';
 import { createTestAudition } from '../../../test/test-auditions';
 import { createUserScope } from '../../../test/test-phone';
 import { createEmailAddress, sendServerRequest } from '../../../test/test-server';
@@ -71,11 +71,11 @@ test('syncs on pull-to-refresh', async () => {
 });
 
 test.each([
-  [400, 'invalid_request', "Couldn't sync", /didn't accept 1 change/],
-  [409, 'audition_limit', 'Only on this phone', /limit of 10,000 auditions/],
-])('marks and explains a record that is rejected with %i %s', async (status, code, expectedMark, expectedMessage) => {
+  ['invalid_request', "Couldn't sync", /didn't accept 1 change/],
+  ['audition_limit', 'Only on this phone', /limit of 10,000 auditions/],
+])('marks and explains a record that is rejected with %s', async (code, expectedMark, expectedMessage) => {
   const phone = await launchAuditionList([PILOT]);
-  failAuditionRequests(phone, PILOT.id, { status, code });
+  failRequests(phone, `/auditions/${PILOT.id}`, code);
 
   await selectOption('Status of Pilot', 'Booked');
   await waitForRequests(phone);

@@ -23,7 +23,7 @@ export function EmailForm({ onCodeRequested }: EmailFormProps): ReactElement {
     defaultValues: { email: '' },
   });
 
-  const submitEmail = handleSubmit(async ({ email }) => {
+  const requestCode = handleSubmit(async ({ email }) => {
     try {
       await requestEmailCode(createApiClient(services), email);
       onCodeRequested({ email, isRateLimited: false });
@@ -32,6 +32,10 @@ export function EmailForm({ onCodeRequested }: EmailFormProps): ReactElement {
       else setError('email', { message: getErrorMessage(error, CODE_REQUEST_MESSAGES) });
     }
   });
+
+  function submitEmail(): void {
+    if (!formState.isSubmitting) void requestCode();
+  }
 
   return (
     <>
@@ -45,9 +49,9 @@ export function EmailForm({ onCodeRequested }: EmailFormProps): ReactElement {
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="send"
-        onSubmitEditing={() => void submitEmail()}
+        onSubmitEditing={submitEmail}
       />
-      <Button label="Email me a code" onPress={() => void submitEmail()} isBusy={formState.isSubmitting} />
+      <Button label="Email me a code" onPress={submitEmail} isBusy={formState.isSubmitting} />
     </>
   );
 }

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createFakeAppleAuthenticator } from '../../../dev/fake-apple-authenticator';
 import { advanceTime, findDialog, launchApp, pressButton, typeText, waitForRequests } from '../../../test/app-driver';
-import { createPhone, failNextRequest } from '../../../test/test-phone';
+import { failNextRequest, stallRequests } from '../../../test/network-faults';
+import { createPhone } from '../../../test/test-phone';
 import { createEmailAddress, readEmailCode, sendServerRequest } from '../../../test/test-server';
 
 const RESEND_INTERVAL_MS = 60_000;
@@ -23,8 +24,11 @@ async function submitEmail(typedEmail = email) {
 
 async function submitCode(code) {
   await typeText('Code', code);
-  await pressButton('Sign in');
   await waitForRequests(phone);
+}
+
+function pressReturnKey(label) {
+  return act(async () => fireEvent(screen.getByLabelText(label), 'submitEditing'));
 }
 
 async function createIncorrectCode() {
@@ -45,6 +49,16 @@ describe('requesting a code', () => {
     await submitCode(await readEmailCode(email));
 
     expect(await fetchSignedInEmail()).toBe(email);
+  });
+
+  test('sends no second request while the first is in progress', async () => {
+    stallRequests(phone);
+    await typeText('Email', email);
+    await pressButton('Email me a code');
+
+    await pressReturnKey('Email');
+
+    expect(phone.fetch).toHaveBeenCalledTimes(1);
   });
 
   test('explains a malformed address', async () => {
@@ -88,6 +102,53 @@ describe('entering a code', () => {
 
   test('offers one-time-code autofill', () => {
     expect(screen.getByLabelText('Code')).toHaveProp('autoComplete', 'one-time-code');
+  });
+
+  test('signs in at the last digit', async () => {
+    await typeText('Code', await readEmailCode(email));
+
+    expect(await fetchSignedInEmail()).toBe(email);
+  });
+
+  test('ignores the spaces in a pasted code', async () => {
+    const code = await readEmailCode(email);
+
+    await typeText('Code', ` ${code.slice(0, 3)} ${code.slice(3)}`);
+
+    expect(await fetchSignedInEmail()).toBe(email);
+  });
+
+  test('sends no second request while the first is in progress', async () => {
+    stallRequests(phone);
+    await typeText('Code', '123456');
+
+    await pressReturnKey('Code');
+
+    expect(phone.fetch).toHaveBeenCalledTimes(1);
+  });
+
+  test('explains an incomplete code', async () => {
+    await typeText('Code', '123');
+
+    await pressButton('Sign in');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Enter the 6 digits from the email');
+  });
+
+  test('retries the same code with the Sign in button after a server error', async () => {
+    failNextRequest(phone, '/auth/email/verify', 'internal_error');
+    await submitCode(await readEmailCode(email));
+
+    await pressButton('Sign in');
+
+    expect(await fetchSignedInEmail()).toBe(email);
+  });
+
+  test('clears an incorrect code', async () => {
+    await submitCode(await createIncorrectCode());
+    await screen.findByRole('alert');
+
+    expect(screen.getByLabelText('Code')).toHaveDisplayValue('');
   });
 
   test('explains an incorrect code', async () => {

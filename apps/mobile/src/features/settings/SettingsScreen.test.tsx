@@ -1,4 +1,4 @@
-import { act, cleanupAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { requestAccountDeletion, signOut } from '../../../test/account-driver';
 import {
   findDialog,
@@ -22,9 +22,6 @@ describe('for a free user with a script', () => {
     storage = createUserScope(phone).storage;
   });
 
-  // The automatic cleanup first yields to the event loop, where the UI libraries' timers would fire outside `act`.
-  afterEach(cleanupAsync);
-
   describe('Settings', () => {
     beforeEach(() => openTab('Settings'));
 
@@ -34,7 +31,7 @@ describe('for a free user with a script', () => {
 
     test('shows the subscription that the server reports on resume', async () => {
       expect(screen.getByText('Free plan')).toBeOnTheScreen();
-      await act(() => setSubscriptionExpiry(phone.credentials, new Date(2099, 2, 14, 12).getTime()));
+      await setSubscriptionExpiry(phone.credentials, new Date(2099, 2, 14, 12).getTime());
 
       await resumeApp(phone);
 
@@ -64,7 +61,7 @@ describe('for a free user with a script', () => {
     test('revokes the token', async () => {
       await signOut(phone);
 
-      await act(() => expect(sendServerRequest('GET', '/account', phone.credentials)).rejects.toThrow('unauthorized'));
+      await expect(sendServerRequest('GET', '/account', phone.credentials)).rejects.toThrow('unauthorized');
     });
 
     test('works offline, and revokes the token on reconnection', async () => {
@@ -74,7 +71,7 @@ describe('for a free user with a script', () => {
       phone.networkMonitor.setOnline(true);
       await waitForRequests(phone);
 
-      await act(() => expect(sendServerRequest('GET', '/account', phone.credentials)).rejects.toThrow('unauthorized'));
+      await expect(sendServerRequest('GET', '/account', phone.credentials)).rejects.toThrow('unauthorized');
     });
 
     test("keeps the scripts for the user's next sign-in", async () => {
@@ -96,7 +93,7 @@ describe('for a free user with a script', () => {
     });
 
     test('is explained when the server refuses the token', async () => {
-      await act(() => sendServerRequest('DELETE', '/auth/token', phone.credentials));
+      await sendServerRequest('DELETE', '/auth/token', phone.credentials);
 
       await resumeApp(phone);
 
@@ -134,7 +131,7 @@ describe('for a free user with a script', () => {
     });
 
     test("erases the data on the user's other phone when that phone resumes", async () => {
-      await act(() => sendServerRequest('DELETE', '/account', phone.credentials));
+      await sendServerRequest('DELETE', '/account', phone.credentials);
 
       await resumeApp(phone);
 

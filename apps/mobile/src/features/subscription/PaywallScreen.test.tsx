@@ -131,7 +131,7 @@ describe('for a free user', () => {
 
       await launchApp(phone);
 
-      expect(await act(() => sendServerRequest('GET', '/account', phone.credentials))).toMatchObject({
+      expect(await sendServerRequest('GET', '/account', phone.credentials)).toMatchObject({
         isSubscriber: true,
       });
     });
@@ -145,7 +145,7 @@ describe('for a subscriber', () => {
 
   test('does not interrupt a rehearsal when the subscription lapses', async () => {
     await openRehearsal('The Boathouse');
-    await act(() => setSubscriptionExpiry(phone.credentials, 0));
+    await setSubscriptionExpiry(phone.credentials, 0);
 
     await resumeApp(phone);
 
@@ -154,7 +154,7 @@ describe('for a subscriber', () => {
 
   test('opens for the first rehearsal after a lapse', async () => {
     await openRehearsal('The Boathouse');
-    await act(() => setSubscriptionExpiry(phone.credentials, 0));
+    await setSubscriptionExpiry(phone.credentials, 0);
     await navigateBack();
     await waitForRequests(phone);
 

@@ -1,3 +1,4 @@
+import { stallRequests } from '../../../test/network-faults';
 import { createAccountScope } from '../../../test/test-account-scope';
 import { setSubscriptionExpiry } from '../../../test/test-server';
 import { readCachedStatus, refreshAccount } from './account-cache';
@@ -15,13 +16,9 @@ beforeEach(async () => {
   remainingDurationMs = Date.parse(phone.credentials.user.entitlementExpiresAt) - phone.clock.getTimeMs();
 });
 
-function stallRequests() {
-  phone.fetch = () => new Promise(jest.fn());
-}
-
 describe('getStatus', () => {
   test('does not wait for the server while the cached subscription is valid', async () => {
-    stallRequests();
+    stallRequests(phone);
 
     expect(await service.getStatus()).toMatchObject({ isSubscriber: true, canImport: true });
   });
@@ -48,7 +45,7 @@ describe('getStatus', () => {
   });
 
   test('stops waiting for a stalled server after the timeout', async () => {
-    stallRequests();
+    stallRequests(phone);
     phone.clock.advanceTime(remainingDurationMs);
 
     const statusPromise = service.getStatus();

@@ -123,7 +123,7 @@ describe('the reminder of an audition that is due at 15:00', () => {
   });
 
   test('is cancelled when the account is deleted', async () => {
-    await act(() => sendServerRequest('DELETE', '/account', phone.credentials));
+    await sendServerRequest('DELETE', '/account', phone.credentials);
 
     await resumeApp(phone);
 

@@ -1,6 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 import { createFakeClock } from '../../../../dev/fake-clock';
-import { createSyncClient, failAuditionRequests, interceptRequests } from '../../../../test/audition-sync-driver';
+import { createSyncClient } from '../../../../test/audition-sync-driver';
+import { failRequests, interceptRequests } from '../../../../test/network-faults';
 import { createTestAudition, listServerAuditions, putServerAudition } from '../../../../test/test-auditions';
 import { createCredentials } from '../../../../test/test-server';
 
@@ -119,11 +120,11 @@ describe('conflicts', () => {
 
 describe('errors', () => {
   test.each([
-    [400, 'invalid_request', 'invalid'],
-    [409, 'audition_limit', 'over_limit'],
-    [500, 'internal_error', 'pending'],
-  ])('keeps a record that gets status %i, and pushes the next one', async (status, code, expectedSyncStatus) => {
-    failAuditionRequests(client.phone, audition.id, { status, code });
+    ['invalid_request', 'invalid'],
+    ['audition_limit', 'over_limit'],
+    ['internal_error', 'pending'],
+  ])('keeps a record that gets the error %s, and pushes the next one', async (code, expectedSyncStatus) => {
+    failRequests(client.phone, `/auditions/${audition.id}`, code);
     client.saveAudition(audition);
 
     await saveAndSync(client, createTestAudition({ project: 'Next' }));
@@ -133,7 +134,7 @@ describe('errors', () => {
   });
 
   test('keeps no record of a deleted audition that was over the limit', async () => {
-    failAuditionRequests(client.phone, audition.id, { status: 409, code: 'audition_limit' });
+    failRequests(client.phone, `/auditions/${audition.id}`, 'audition_limit');
     await saveAndSync(client, audition);
 
     client.deleteAudition(audition.id);
