@@ -9,6 +9,7 @@ import {
   type RecordingEndReason,
   type RecordingOptions,
   type RecordingResult,
+  type VideoResolution,
 } from '../src/services/camera';
 import type { Clock } from '../src/services/clock';
 import type { FakeFileSystem } from './fake-file-system';
@@ -19,7 +20,7 @@ interface FakeRecording extends Recording, RecordingOptions {
   /** The recording ends with no call of `stopRecording`. */
   endRecording: (endReason: RecordingEndReason) => void;
   /** The process is killed: the file stays as it is, and `result` never resolves. */
-  simulateCrash: (options: { isFilePlayable: boolean }) => void;
+  simulateCrash: (options: { isFilePlayable: boolean }) => Promise<unknown>;
 }
 
 export interface FakeCamera extends Camera {
@@ -39,23 +40,25 @@ export function createFakeCamera(fileSystem: FakeFileSystem, clock: Clock): Fake
   let activeRecording: FakeRecording | null = null;
   let shouldFailStart = false;
 
-  function createRecording(options: RecordingOptions, bytesPerSecond: number): FakeRecording {
+  function createRecording(options: RecordingOptions, resolution: VideoResolution): FakeRecording {
     const startTimeMs = clock.getTimeMs();
-    const maxDurationMs = (options.maxByteCount / bytesPerSecond) * 1000;
+    const maxDurationMs = ((options.maxByteCount * 8) / BIT_RATE_BY_RESOLUTION[resolution]) * 1000;
     const cancelSizeTimer = clock.startTimer(maxDurationMs, () => endRecording('storageFull'));
-    let resolveResult: (result: RecordingResult) => void;
+    let resolveResult: (result: Promise<RecordingResult>) => void;
 
-    function closeFile(isPlayable: boolean): number {
+    async function closeFile(isPlayable: boolean): Promise<number> {
       const durationSec = (clock.getTimeMs() - startTimeMs) / 1000;
-      const bytes = createFakeVideoBytes(Math.round(durationSec * bytesPerSecond), isPlayable ? durationSec : 0);
-      fileSystem.bytesByUri.set(options.uri, bytes);
       cancelSizeTimer();
       activeRecording = null;
+      const bytes = await createFakeVideoBytes(durationSec, resolution);
+      // The index is at the end of the file, so a truncated file cannot be read.
+      fileSystem.bytesByUri.set(options.uri, isPlayable ? bytes : bytes.slice(0, bytes.length / 2));
       return durationSec;
     }
 
     function endRecording(endReason: RecordingEndReason): void {
-      if (activeRecording?.uri === options.uri) resolveResult({ endReason, durationSec: closeFile(true) });
+      if (activeRecording?.uri !== options.uri) return;
+      resolveResult(closeFile(true).then((durationSec) => ({ endReason, durationSec })));
     }
 
     return {
@@ -72,7 +75,7 @@ export function createFakeCamera(fileSystem: FakeFileSystem, clock: Clock): Fake
       shouldFailStart = false;
       return Promise.reject(new Error(`cannot start a recording to uri ${options.uri}`));
     }
-    activeRecording = createRecording(options, BIT_RATE_BY_RESOLUTION[viewProps.resolution] / 8);
+    activeRecording = createRecording(options, viewProps.resolution);
     return Promise.resolve(activeRecording);
   }
 

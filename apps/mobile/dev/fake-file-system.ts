@@ -49,7 +49,17 @@ export function createFakeFileSystem(): FakeFileSystem {
     readBytes: (path) => readUri(getUri(path)),
     writeText: (path, text) => bytesByUri.set(getUri(path), new TextEncoder().encode(text)),
     openReader: (path) => fileAccess.openReader(getUri(path)),
-    openWriter: (path) => fileAccess.openWriter(getUri(path)),
+    openWriter(path) {
+      const writer = fileAccess.openWriter(getUri(path));
+      return {
+        ...writer,
+        writeBytes(offset, bytes) {
+          if (offset + bytes.length > freeByteCount)
+            throw new Error(`path ${path} exceeds freeByteCount ${freeByteCount}`);
+          writer.writeBytes(offset, bytes);
+        },
+      };
+    },
     getByteCount: (path) => bytesByUri.get(getUri(path))?.length ?? null,
     // A directory exists implicitly, as the prefix of a path.
     createDirectory: () => undefined,

@@ -1,12 +1,28 @@
-// A fake video has the size of a real one. Its first bytes hold its duration, which is 0 if it is not playable.
-const HEADER_BYTE_COUNT = Float64Array.BYTES_PER_ELEMENT;
+import { BIT_RATE_BY_RESOLUTION, type VideoResolution } from '../src/services/camera';
 
-export function createFakeVideoBytes(byteCount: number, durationSec: number): Uint8Array<ArrayBuffer> {
-  const bytes = new Uint8Array(Math.max(HEADER_BYTE_COUNT, byteCount));
-  new DataView(bytes.buffer).setFloat64(0, durationSec);
-  return bytes;
-}
+const FRAME_RATE = 10;
+// The rest of the file holds the audio, the index and trailing zeros, which readers skip.
+const VIDEO_BYTE_FRACTION = 0.96;
 
-export function readFakeVideoDurationSec(bytes: Uint8Array<ArrayBuffer> | undefined): number {
-  return bytes && bytes.length >= HEADER_BYTE_COUNT ? new DataView(bytes.buffer).getFloat64(0) : 0;
+/** Returns a playable H.264 and AAC file, of the size that the camera's bit rate gives. */
+export async function createFakeVideoBytes(
+  durationSec: number,
+  resolution: VideoResolution,
+): Promise<Uint8Array<ArrayBuffer>> {
+  // Most tests record nothing, and so need not load mediabunny.
+  const { writeSyntheticVideo } = await import('@rehearsal-reader/video-export/dev/synthetic-video');
+  const frameCount = Math.max(1, Math.round(durationSec * FRAME_RATE));
+  const bytesPerFrame = BIT_RATE_BY_RESOLUTION[resolution] / 8 / FRAME_RATE;
+  const fileBytes = new Uint8Array(frameCount * bytesPerFrame);
+
+  await writeSyntheticVideo(
+    { writeBytes: (offset, bytes) => fileBytes.set(bytes, offset), close: () => undefined },
+    {
+      durationSec: frameCount / FRAME_RATE,
+      frameRate: FRAME_RATE,
+      frameSize: resolution === '1080p' ? 'large' : 'small',
+      fillerByteCount: Math.floor(bytesPerFrame * VIDEO_BYTE_FRACTION),
+    },
+  );
+  return fileBytes;
 }

@@ -1,45 +1,74 @@
+import { createMemoryFileAccess } from '@rehearsal-reader/video-export/dev/memory-file-access';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, useEffectEvent, useImperativeHandle, useState, type ReactElement } from 'react';
+import { StyleSheet, Text } from 'react-native';
 import type { Clock } from '../src/services/clock';
 import type { VideoPlayer, VideoViewProps } from '../src/services/video-player';
 import { Touchable } from '../src/ui/Touchable';
 import type { FakeFileSystem } from './fake-file-system';
-import { readFakeVideoDurationSec } from './fake-video-file';
 import { FakeVideoFrame } from './FakeVideoFrame';
+
+interface Playback {
+  isPlaying: boolean;
+  startSec: number;
+  /** Omitted to play to the end of the file. */
+  endSec?: number;
+}
 
 export interface FakeVideoPlayer extends VideoPlayer {
   /** The URI of each mounted view. */
   mountedUris: Set<string>;
 }
 
+/** Its view reads the real file's index, draws a still picture, and shows its position as text. */
 export function createFakeVideoPlayer(fileSystem: FakeFileSystem, clock: Clock): FakeVideoPlayer {
   const mountedUris = new Set<string>();
 
-  function VideoView({ uri, shouldAutoplay, onLoad, onError }: VideoViewProps): ReactElement {
-    const [isPlaying, setIsPlaying] = useState(shouldAutoplay);
-    const durationSec = readFakeVideoDurationSec(fileSystem.bytesByUri.get(uri));
-    const reportLoad = useEffectEvent(() => (durationSec > 0 ? onLoad?.(durationSec) : onError()));
+  async function readDurationSec(uri: string): Promise<number> {
+    const { readVideoDurationSec } = await import('@rehearsal-reader/video-export');
+    return readVideoDurationSec(createMemoryFileAccess(fileSystem.bytesByUri), uri);
+  }
+
+  function VideoView({ uri, shouldAutoplay, onError, ref }: VideoViewProps): ReactElement {
+    const [durationSec, setDurationSec] = useState(0);
+    const [playback, setPlayback] = useState<Playback>({ isPlaying: shouldAutoplay, startSec: 0 });
+    const { isPlaying, startSec, endSec = durationSec } = playback;
+    const reportError = useEffectEvent(onError);
     const Icon = isPlaying ? Pause : Play;
+
+    useImperativeHandle(ref, () => ({
+      showFrame: (timeSec) => setPlayback({ isPlaying: false, startSec: timeSec }),
+      playRange: (rangeStartSec, rangeEndSec) =>
+        setPlayback({ isPlaying: true, startSec: rangeStartSec, endSec: rangeEndSec }),
+    }));
 
     useEffect(() => {
       mountedUris.add(uri);
-      reportLoad();
+      readDurationSec(uri).then(setDurationSec, () => reportError());
       return () => void mountedUris.delete(uri);
     }, [uri]);
 
-    useEffect(
-      () => (isPlaying ? clock.startTimer(durationSec * 1000, () => setIsPlaying(false)) : undefined),
-      [isPlaying, durationSec],
-    );
+    useEffect(() => {
+      if (!isPlaying || endSec === 0) return;
+      return clock.startTimer((endSec - startSec) * 1000, () => setPlayback({ isPlaying: false, startSec: endSec }));
+    }, [isPlaying, startSec, endSec]);
 
     return (
       <>
         <FakeVideoFrame isLandscape />
-        <Touchable label={isPlaying ? 'Pause' : 'Play'} onPress={() => setIsPlaying(!isPlaying)} style={styles.control}>
+        <Touchable
+          label={isPlaying ? 'Pause' : 'Play'}
+          onPress={() => setPlayback({ isPlaying: !isPlaying, startSec: 0 })}
+          style={styles.control}
+        >
           <Icon size={44} color="white" fill="white" />
         </Touchable>
+        <Text style={styles.position}>
+          {isPlaying
+            ? `Playing ${startSec.toFixed(1)} to ${endSec.toFixed(1)} s`
+            : `Paused at ${startSec.toFixed(1)} s`}
+        </Text>
       </>
     );
   }
@@ -49,4 +78,5 @@ export function createFakeVideoPlayer(fileSystem: FakeFileSystem, clock: Clock):
 
 const styles = StyleSheet.create({
   control: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  position: { position: 'absolute', bottom: 0, padding: 8, color: 'white', backgroundColor: 'black' },
 });

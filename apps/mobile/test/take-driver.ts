@@ -22,11 +22,11 @@ export async function startTake(phone) {
   await advanceTime(phone, COUNTDOWN_MS);
 }
 
-/** Records and keeps a take of 5 s. Starts and ends on Script detail. */
-export async function recordTake(phone) {
+/** Records and keeps a take. Starts and ends on Script detail. */
+export async function recordTake(phone, durationMs = 5000) {
   await openSelfTape();
   await startTake(phone);
-  await advanceTime(phone, 5000);
+  await advanceTime(phone, durationMs);
   await pressButton('Stop');
   await pressButton('Keep');
   await pressButton('Close');

@@ -13,15 +13,23 @@ import { DeleteAccountScreen } from '../features/settings/DeleteAccountScreen';
 import { PrivacyScreen } from '../features/settings/PrivacyScreen';
 import { PaywallScreen } from '../features/subscription/PaywallScreen';
 import { TakeReviewScreen } from '../features/takes/TakeReviewScreen';
+import { useExportCleanup } from '../features/tape-export/output/use-export-cleanup';
+import { SlateCameraScreen } from '../features/tape-export/slate/SlateCameraScreen';
+import { SlateScreen } from '../features/tape-export/slate/SlateScreen';
+import { TapeExportScreen } from '../features/tape-export/TapeExportScreen';
+import { TapeShareScreen } from '../features/tape-export/TapeShareScreen';
+import { TakeTrimScreen } from '../features/tape-export/trim/TakeTrimScreen';
 import type { RootParamList } from './routes';
 import { DEFAULT_STACK_OPTIONS } from './stack-options';
 import { TabNavigator } from './TabNavigator';
 import { useUserScope } from './user-scope';
 
 const Stack = createNativeStackNavigator<RootParamList>();
+const CAMERA_OPTIONS = { headerShown: false, orientation: 'all', gestureEnabled: false } as const;
 
 export function RootNavigator(): ReactElement {
   const initialRouteName = isOnboardingComplete(useUserScope().storage) ? 'Tabs' : 'Onboarding';
+  useExportCleanup();
 
   return (
     <Stack.Navigator initialRouteName={initialRouteName} screenOptions={DEFAULT_STACK_OPTIONS}>
@@ -32,16 +40,17 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="ScriptReview" component={ScriptReviewScreen} options={{ title: 'Script review' }} />
       <Stack.Screen name="ScriptDetail" component={ScriptDetailScreen} options={{ title: 'Script' }} />
       <Stack.Screen name="Rehearse" component={RehearseScreen} />
-      <Stack.Screen
-        name="SelfTape"
-        component={SelfTapeScreen}
-        options={{ title: 'Self-tape', headerShown: false, orientation: 'all', gestureEnabled: false }}
-      />
+      <Stack.Screen name="SelfTape" component={SelfTapeScreen} options={{ title: 'Self-tape', ...CAMERA_OPTIONS }} />
       <Stack.Screen
         name="TakeReview"
         component={TakeReviewScreen}
         options={{ title: 'Take review', orientation: 'all' }}
       />
+      <Stack.Screen name="TakeTrim" component={TakeTrimScreen} options={{ title: 'Trim' }} />
+      <Stack.Screen name="TapeExport" component={TapeExportScreen} options={{ title: 'Export tape' }} />
+      <Stack.Screen name="TapeShare" component={TapeShareScreen} options={{ title: 'Ready to send' }} />
+      <Stack.Screen name="Slate" component={SlateScreen} options={{ title: 'My slate' }} />
+      <Stack.Screen name="SlateCamera" component={SlateCameraScreen} options={{ title: 'Slate', ...CAMERA_OPTIONS }} />
       <Stack.Screen name="Paywall" component={PaywallScreen} options={{ title: 'Subscribe', headerShown: false }} />
       <Stack.Screen name="AuditionEdit" component={AuditionEditScreen} options={{ title: 'Audition' }} />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />

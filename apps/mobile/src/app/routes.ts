@@ -26,6 +26,12 @@ export type RootParamList = {
   /** Starts at the scene's first line unless `startLineOrder` names another. */
   SelfTape: SceneParams & { startLineOrder?: number; shouldStartCountdown?: boolean };
   TakeReview: { takeId: string };
+  TakeTrim: { takeId: string };
+  /** Starts with `takeId` selected, or else with the best take of each scene. */
+  TapeExport: { scriptId: string; takeId?: string };
+  TapeShare: { scriptId: string; exportId: string; fileNames: string[] };
+  Slate: undefined;
+  SlateCamera: undefined;
   Paywall: { placement: PaywallPlacement };
   /** Edits `auditionId`, or starts a new audition that is filled in from `scriptId`, or an empty one. */
   AuditionEdit: { auditionId?: string; scriptId?: string };

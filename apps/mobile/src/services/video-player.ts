@@ -1,12 +1,19 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, Ref } from 'react';
+
+export interface VideoViewHandle {
+  /** Pauses on the frame at `timeSec`. */
+  showFrame: (timeSec: number) => void;
+  /** Plays from `startSec`, and pauses once at `endSec`. */
+  playRange: (startSec: number, endSec: number) => void;
+}
 
 export interface VideoViewProps {
   /** A `file://` URI. */
   uri: string;
   shouldAutoplay: boolean;
-  onLoad?: (durationSec: number) => void;
   /** The file is missing or cannot be decoded. */
   onError: () => void;
+  ref?: Ref<VideoViewHandle>;
 }
 
 export interface VideoPlayer {

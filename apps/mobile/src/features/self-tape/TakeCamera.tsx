@@ -1,5 +1,4 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import SwitchCamera from 'lucide-react-native/icons/switch-camera';
 import { useEffect, useEffectEvent, useMemo, useState, type ReactElement } from 'react';
 import { useRootNavigation, type RootParamList } from '../../app/routes';
 import { IconButton } from '../../ui/IconButton';
@@ -12,6 +11,7 @@ import { SelfTapeSettingsSheet } from './SelfTapeSettingsSheet';
 import { SetupOverlay } from './SetupOverlay';
 import { listStartLines } from './start-lines';
 import { StartLineSheet } from './StartLineSheet';
+import { SwitchCameraButton } from './SwitchCameraButton';
 import { useTakePlan } from './take-plan';
 import { TakeOverlay } from './TakeOverlay';
 import { useRecordingController } from './use-recording-controller';
@@ -22,19 +22,6 @@ interface TakeCameraProps {
   params: RootParamList['SelfTape'];
   capabilities: SpeechCapabilities;
   onSoundCheck: () => void;
-}
-
-function SwitchCameraButton(): ReactElement {
-  const [{ cameraPosition }, updateSettings] = useSelfTapeSettings();
-  const isFront = cameraPosition === 'front';
-
-  return (
-    <IconButton
-      label={isFront ? 'Use rear camera' : 'Use front camera'}
-      icon={SwitchCamera}
-      onPress={() => updateSettings({ cameraPosition: isFront ? 'back' : 'front' })}
-    />
-  );
 }
 
 export function TakeCamera({ script, params, capabilities, onSoundCheck }: TakeCameraProps): ReactElement {

@@ -142,7 +142,7 @@ describe('after the app closes mid-take', () => {
   async function crashDuringTake(isFilePlayable) {
     const phone = await launchTake();
     await advanceTime(phone, 5000);
-    phone.camera.getActiveRecording().simulateCrash({ isFilePlayable });
+    await phone.camera.getActiveRecording().simulateCrash({ isFilePlayable });
     return phone;
   }
 

@@ -4,12 +4,18 @@ import { Screen } from '../../ui/Screen';
 import { SPACING } from '../../ui/theme';
 import { useIsLandscape } from './use-is-landscape';
 
+interface PlaybackLayoutProps {
+  video: ReactNode;
+  children: ReactNode;
+  footer?: ReactNode;
+}
+
 /** A screen with `children` below `video`, or beside it in landscape. A rotation does not remount the player. */
-export function PlaybackLayout({ video, children }: { video: ReactNode; children: ReactNode }): ReactElement {
+export function PlaybackLayout({ video, children, footer }: PlaybackLayoutProps): ReactElement {
   const isLandscape = useIsLandscape();
 
   return (
-    <Screen isScrollable={false}>
+    <Screen isScrollable={false} footer={footer}>
       <View style={[styles.container, isLandscape && styles.landscapeContainer]}>
         <ScrollView bounces={false} style={styles.video} contentContainerStyle={styles.videoContent}>
           {video}

@@ -1,11 +1,12 @@
 import CirclePlay from 'lucide-react-native/icons/circle-play';
+import Share from 'lucide-react-native/icons/share';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRootNavigation } from '../../app/routes';
 import { useServices } from '../../app/services-context';
 import { AppText } from '../../ui/AppText';
-import { ListRow } from '../../ui/ListRow';
+import { LinkRow, ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
 import { SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
@@ -44,6 +45,7 @@ function TakeRow({ take }: { take: Take }): ReactElement {
 }
 
 export function TakeList({ script }: { script: Script }): ReactElement {
+  const navigation = useRootNavigation();
   const takes = useTakeStore((state) => state.takes);
   const groups = groupTakesByScene(script, takes);
 
@@ -56,6 +58,14 @@ export function TakeList({ script }: { script: Script }): ReactElement {
   }
   return (
     <>
+      <Section>
+        <LinkRow
+          label="Export tape"
+          description="Trimmed, slated and named for casting"
+          icon={Share}
+          onPress={() => navigation.navigate('TapeExport', { scriptId: script.id })}
+        />
+      </Section>
       {groups.map((group, groupIndex) => (
         <Section key={groupIndex} title={group.title}>
           {group.takes.map((take) => (

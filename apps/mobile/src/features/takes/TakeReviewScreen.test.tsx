@@ -96,7 +96,7 @@ test('reports a failure to share', async () => {
 
   await pressButton('Share');
 
-  expect((await findDialog(phone)).title).toBe("Couldn't send the take");
+  expect((await findDialog(phone)).title).toBe("Couldn't send the video");
 });
 
 describe('after the subscription lapses', () => {

@@ -1,8 +1,7 @@
-import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { RootScreenProps } from '../../app/routes';
+import { useRootNavigation, type RootScreenProps } from '../../app/routes';
 import { useServices } from '../../app/services-context';
 import { AppText } from '../../ui/AppText';
 import { Banner } from '../../ui/Banner';
@@ -11,7 +10,7 @@ import { ButtonRow } from '../../ui/ButtonRow';
 import { IconButton } from '../../ui/IconButton';
 import { FavoriteButton } from './FavoriteButton';
 import { PlaybackLayout } from './PlaybackLayout';
-import type { Take } from './take';
+import { isPlayableTake, type Take } from './take';
 import { useTakeStore } from './take-store';
 import { describeEarlyEnd, describeTake } from './take-text';
 import { useTakeActions } from './use-take-actions';
@@ -19,16 +18,12 @@ import { VideoPlayback } from './VideoPlayback';
 
 function TakeReview({ take }: { take: Take }): ReactElement {
   const byteCount = useServices().fileSystem.getByteCount(take.filePath);
-  const completeTake = useTakeStore((state) => state.completeTake);
+  const navigation = useRootNavigation();
   const actions = useTakeActions(take);
   const earlyEndMessage = describeEarlyEnd(take);
 
-  function storeRecoveredDuration(durationSec: number): void {
-    if (take.durationSec === null) completeTake(take.id, { endReason: take.endReason, durationSec });
-  }
-
   return (
-    <PlaybackLayout video={<VideoPlayback filePath={take.filePath} onLoad={storeRecoveredDuration} />}>
+    <PlaybackLayout video={<VideoPlayback filePath={take.filePath} />}>
       <View style={styles.heading}>
         <View style={styles.title}>
           <AppText variant="title" role="heading">
@@ -44,7 +39,14 @@ function TakeReview({ take }: { take: Take }): ReactElement {
       {byteCount !== null && earlyEndMessage !== null && <Banner message={earlyEndMessage} />}
       {byteCount !== null && (
         <ButtonRow>
-          <Button label="Share" icon={Share} variant="secondary" onPress={() => void actions.shareTake()} />
+          {isPlayableTake(take) && (
+            <Button
+              label="Export"
+              variant="secondary"
+              onPress={() => navigation.navigate('TapeExport', { scriptId: take.scriptId, takeId: take.id })}
+            />
+          )}
+          <Button label="Share" variant="secondary" onPress={() => void actions.shareTake()} />
           <Button label="Save to Files" variant="secondary" onPress={() => void actions.saveToFiles()} />
         </ButtonRow>
       )}

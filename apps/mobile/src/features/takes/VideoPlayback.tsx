@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import VideoOff from 'lucide-react-native/icons/video-off';
-import { useLayoutEffect, useState, type ReactElement } from 'react';
+import { useLayoutEffect, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../app/services-context';
+import type { VideoViewHandle } from '../../services/video-player';
 import { EmptyState } from '../../ui/EmptyState';
 import { RADIUS } from '../../ui/theme';
 
@@ -19,11 +20,11 @@ interface VideoPlaybackProps {
   /** A `FileSystem` path. */
   filePath: string;
   shouldAutoplay?: boolean;
-  onLoad?: (durationSec: number) => void;
+  ref?: Ref<VideoViewHandle>;
 }
 
 /** Plays a file, or says why it cannot. The player is unmounted while another screen covers this one. */
-export function VideoPlayback({ filePath, shouldAutoplay = false, onLoad }: VideoPlaybackProps): ReactElement {
+export function VideoPlayback({ filePath, shouldAutoplay = false, ref }: VideoPlaybackProps): ReactElement {
   const { audioSession, fileSystem, videoPlayer } = useServices();
   const [hasFailed, setHasFailed] = useState(false);
   const isFocused = useIsFocused();
@@ -38,9 +39,9 @@ export function VideoPlayback({ filePath, shouldAutoplay = false, onLoad }: Vide
     <View style={styles.frame}>
       {isFocused && (
         <videoPlayer.VideoView
+          ref={ref}
           uri={fileSystem.getUri(filePath)}
           shouldAutoplay={shouldAutoplay}
-          onLoad={onLoad}
           onError={() => setHasFailed(true)}
         />
       )}
@@ -49,5 +50,5 @@ export function VideoPlayback({ filePath, shouldAutoplay = false, onLoad }: Vide
 }
 
 const styles = StyleSheet.create({
-  frame: { flexGrow: 1, minHeight: 170, borderRadius: RADIUS.md, overflow: 'hidden', backgroundColor: 'black' },
+  frame: { flexGrow: 1, minHeight: 130, borderRadius: RADIUS.md, overflow: 'hidden', backgroundColor: 'black' },
 });

@@ -42,6 +42,7 @@ function createTakeRecord({ userId, services }: UserScope, source: TakeSource, t
     durationSec: null,
     firstLineStartSec: null,
     lastLineEndSec: null,
+    trim: null,
     isKept: false,
     isFavorite: false,
   };

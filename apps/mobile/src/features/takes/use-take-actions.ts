@@ -1,9 +1,9 @@
 import { useRootNavigation } from '../../app/routes';
 import { useSaveGuard } from '../../app/use-save-guard';
 import { useUserScope } from '../../app/user-scope';
-import type { SharedFile } from '../../services/share-sheet';
 import { DEMO_SCRIPT_ID } from '../scripts/demo-script';
 import { useEntitlementService } from '../subscription/use-entitlement';
+import { sendVideo } from './send-video';
 import type { Take } from './take';
 import { getTakeStore } from './take-store';
 
@@ -20,19 +20,12 @@ export function useTakeActions(take: Take): TakeActions {
   const navigation = useRootNavigation();
   const entitlementService = useEntitlementService();
   const guardSave = useSaveGuard();
-  const { dialogs, fileSystem, shareSheet } = scope.services;
+  const { dialogs } = scope.services;
   const { saveTake, deleteTake } = getTakeStore(scope).getState();
 
-  async function sendFile(openTarget: (sharedFile: SharedFile) => Promise<void>): Promise<void> {
-    const mimeType = take.filePath.endsWith('.mov') ? 'video/quicktime' : 'video/mp4';
-    await openTarget({ uri: fileSystem.getUri(take.filePath), mimeType }).catch(() =>
-      dialogs.showMessage({ title: "Couldn't send the take", message: 'Check your free storage and try again.' }),
-    );
-  }
-
   return {
-    shareTake: () => sendFile(shareSheet.shareFile),
-    saveToFiles: () => sendFile(shareSheet.saveToFiles),
+    shareTake: () => sendVideo(scope.services, 'shareFile', take.filePath),
+    saveToFiles: () => sendVideo(scope.services, 'saveToFiles', take.filePath),
     keepTake() {
       if (guardSave(() => saveTake({ ...take, isKept: true }))) navigation.goBack();
     },
