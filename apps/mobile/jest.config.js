@@ -1,7 +1,7 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 // Packages that ship only ES modules, which Jest runs through Babel.
-const ES_MODULE_PACKAGES = ['lucide-react-native', '@shopify/flash-list', 'react-freeze', 'n2words'];
+const ES_MODULE_PACKAGES = ['lucide-react-native', '@shopify/flash-list', 'react-freeze', 'n2words', 'mediabunny'];
 
 function createProject(platform) {
   return {
