@@ -28,7 +28,9 @@ test.each([
 test('the last sentence is a suffix of the text', () => {
   const unit = fc.constantFrom('Go', 'now', 'Mr', ' ', '. ', '? ', '...', '--', '(sighs)', '"');
   fc.assert(
-    fc.property(fc.string({ unit }), (text) => text.trim().endsWith(extractLastSentence(text.trim()))),
+    fc.property(fc.string({ unit }), (text) => {
+      expect(text.trim().endsWith(extractLastSentence(text.trim()))).toBe(true);
+    }),
     { seed: 8 },
   );
 });

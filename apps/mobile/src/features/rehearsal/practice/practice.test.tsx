@@ -36,7 +36,7 @@ function emitEvent(element, eventName, eventData) {
 
 async function enableMode(label) {
   await pressButton('Learn lines');
-  await emitEvent(screen.getByRole('switch', { name: label }), 'valueChange', true);
+  await emitEvent(screen.getByLabelText(label), 'valueChange', true);
   await pressButton('Done');
 }
 
