@@ -55,7 +55,7 @@ test('allows cleartext traffic only in a debug build', () => {
   expect(readText(APP_DIRECTORY, 'android/app/src/debug/AndroidManifest.xml')).toContain('usesCleartextTraffic="true"');
 });
 
-test.each(['VIEW', 'SEND'])('accepts a PDF through the %s intent', (actionName) => {
+test.each(['VIEW', 'SEND', 'SEND_MULTIPLE'])('accepts a PDF through the %s intent', (actionName) => {
   const intentFilters = getMainActivityOrThrow(appManifest)['intent-filter'];
 
   const mimeTypes = intentFilters
@@ -63,4 +63,11 @@ test.each(['VIEW', 'SEND'])('accepts a PDF through the %s intent', (actionName) 
     .flatMap((filter) => filter.data.map((element) => element.$['android:mimeType']));
 
   expect(mimeTypes).toContain('application/pdf');
+});
+
+// A mirrored layout would put the prompter on the side opposite the lens.
+test('keeps the left-to-right layout on a phone with a right-to-left language', () => {
+  const strings = readText(APP_DIRECTORY, 'android/app/src/main/res/values/strings.xml');
+
+  expect(strings).toMatch(/name="ExpoLocalization_supportsRTL"[^>]*>false</);
 });

@@ -35,3 +35,7 @@ test('allows no cleartext traffic outside the local network', () => {
 test('declares no tracking in the privacy manifest', () => {
   expect(readPropertyList('PrivacyInfo.xcprivacy')).toContain('<key>NSPrivacyTracking</key><false/>');
 });
+
+test('adopts the scene life cycle, without which a build from Xcode 27 does not launch', () => {
+  expect(infoPlist).toContain('<key>UISceneDelegateClassName</key><string>EXExpoAppSceneDelegate</string>');
+});

@@ -3,4 +3,5 @@
   <string name="expo_system_ui_user_interface_style" translatable="false">automatic</string>
   <string name="expo_splash_screen_resize_mode" translatable="false">contain</string>
   <string name="share_into_scheme" translatable="false">rehearsalreader</string>
+  <string name="ExpoLocalization_supportsRTL" translatable="false">false</string>
 </resources>
