@@ -1,10 +1,10 @@
+import { createFakeClock } from '../../dev/fake-clock';
 import {
   createRecognitionListener,
   createScriptedRecognitionModule,
   RECOGNITION_OPTIONS,
   SUPPORTED_PLATFORM,
 } from '../../test/scripted-recognition-module';
-import { systemClock } from './clock';
 import { createSpeechRecognizer } from './speech-recognizer';
 
 const IOS = { OS: 'ios', Version: '18.0' };
@@ -12,10 +12,11 @@ const ANDROID = { OS: 'android', Version: 33 };
 
 function createFixture(platform = SUPPORTED_PLATFORM) {
   const module = createScriptedRecognitionModule();
-  const recognizer = createSpeechRecognizer(module, platform, systemClock);
+  const clock = createFakeClock();
+  const recognizer = createSpeechRecognizer(module, platform, clock);
   const startRecognition = (options) =>
     recognizer.startRecognition({ ...RECOGNITION_OPTIONS, ...options }, createRecognitionListener());
-  return { module, recognizer, startRecognition };
+  return { clock, module, recognizer, startRecognition };
 }
 
 describe('availability', () => {
@@ -50,6 +51,35 @@ describe('availability', () => {
 
     expect(await recognizer.getAvailability('en-US')).toBe('unavailable');
   });
+
+  test('is unavailable when the service does not answer the locale query', async () => {
+    const { clock, module, recognizer } = createFixture();
+    module.getSupportedLocales.mockReturnValue(new Promise(() => undefined));
+
+    const availability = recognizer.getAvailability('en-US');
+    clock.advanceTime(5000);
+
+    expect(await availability).toBe('unavailable');
+  });
+
+  test('changes when the model has been downloaded', async () => {
+    const { module, recognizer } = createFixture(ANDROID);
+    await recognizer.getAvailability('fr-FR');
+
+    module.getSupportedLocales.mockResolvedValue({ locales: ['fr-FR'], installedLocales: ['fr-FR'] });
+
+    expect(await recognizer.getAvailability('fr-FR')).toBe('available');
+  });
+});
+
+test('queries the locales once while the selected locale is installed', async () => {
+  const { module, recognizer } = createFixture();
+
+  await recognizer.listLocales();
+  await recognizer.getAvailability('en-US');
+  await recognizer.listLocales();
+
+  expect(module.getSupportedLocales).toHaveBeenCalledTimes(1);
 });
 
 test('lists locales that are not installed too', async () => {

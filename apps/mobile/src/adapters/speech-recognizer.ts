@@ -8,6 +8,7 @@ import type {
   SpeechRecognizer,
 } from '../services/speech-recognizer';
 import { IOS_AUDIO_CATEGORIES } from './audio-session';
+import { createLocaleCache } from './recognition-locales';
 import { createRecognitionSession, type RecognitionSessionModule } from './recognition-session';
 
 // Below this level, the library uses the network recognizer even with `requiresOnDeviceRecognition`.
@@ -34,28 +35,21 @@ export function createSpeechRecognizer(
 ): SpeechRecognizer {
   const isAndroid = platform.OS === 'android';
   const session = createRecognitionSession(recognitionModule, clock);
-  // Saves a restart the cost of querying the recognition service again.
-  let cachedInstalledLocales: string[] = [];
+  const loadLocales = createLocaleCache(recognitionModule, clock);
   let currentRequest: RecognitionRequest | null = null;
   let lastOperation = Promise.resolve();
 
   async function getAvailability(locale: string): Promise<RecognitionAvailability> {
     if (isAndroid && Number(platform.Version) < MIN_ANDROID_API_LEVEL) return 'unavailable';
     if (isAndroid && !recognitionModule.supportsOnDeviceRecognition()) return 'unavailable';
-    const { locales, installedLocales } = await querySupportedLocales();
     // The patched iOS module lists as installed only the locales that it recognizes on the device.
-    cachedInstalledLocales = installedLocales;
+    const { locales, installedLocales } = await loadLocales((cached) => cached.installedLocales.includes(locale));
     if (installedLocales.includes(locale)) return 'available';
     return isAndroid && locales.includes(locale) ? 'downloadable' : 'unavailable';
   }
 
-  // Some Android recognition services reject the query.
-  function querySupportedLocales(): ReturnType<RecognitionModule['getSupportedLocales']> {
-    return recognitionModule.getSupportedLocales({}).catch(() => ({ locales: [], installedLocales: [] }));
-  }
-
   async function assertCanRecognize(locale: string): Promise<void> {
-    if (!cachedInstalledLocales.includes(locale) && (await getAvailability(locale)) !== 'available') {
+    if ((await getAvailability(locale)) !== 'available') {
       throw new Error(`On-device recognition is not available for locale ${locale}`);
     }
     // In on-device mode, the iOS module does not check the speech recognition permission.
@@ -87,7 +81,7 @@ export function createSpeechRecognizer(
 
   return {
     getAvailability,
-    listLocales: async () => (await querySupportedLocales()).locales,
+    listLocales: async () => (await loadLocales((cached) => cached.locales.length > 0)).locales,
     async downloadModel(locale) {
       if (isAndroid) await recognitionModule.androidTriggerOfflineModelDownload({ locale });
     },
