@@ -16,6 +16,18 @@ test('shares a file with its MIME type', async () => {
   expect(shareAsync).toHaveBeenCalledWith(SHARED_FILE.uri, { mimeType: 'video/mp4' });
 });
 
+test('resolves when a share sheet is already opening', async () => {
+  shareAsync.mockRejectedValue({ code: 'ERR_SHARING_IN_PROGRESS' });
+
+  await expect(shareSheet.shareFile(SHARED_FILE)).resolves.toBeUndefined();
+});
+
+test('rejects when the file cannot be shared', async () => {
+  shareAsync.mockRejectedValue(new Error('Failed to share the file'));
+
+  await expect(shareSheet.shareFile(SHARED_FILE)).rejects.toThrow('Failed to share the file');
+});
+
 test('saves a copy under the decoded file name', async () => {
   await shareSheet.saveToFiles(SHARED_FILE);
 

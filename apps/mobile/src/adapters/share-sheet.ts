@@ -2,6 +2,7 @@ import type * as Picker from '@react-native-documents/picker';
 import type * as Sharing from 'expo-sharing';
 import type { ShareSheet } from '../services/share-sheet';
 import { getFileName } from './file-uri';
+import { getNativeErrorCode } from './native-error-code';
 import { isPickerCancellation, type PickerErrorModule } from './picker-cancellation';
 
 export function createShareSheet(
@@ -9,7 +10,14 @@ export function createShareSheet(
   pickerModule: PickerErrorModule & Pick<typeof Picker, 'saveDocuments'>,
 ): ShareSheet {
   return {
-    shareFile: ({ uri, mimeType }) => sharingModule.shareAsync(uri, { mimeType }),
+    async shareFile({ uri, mimeType }) {
+      try {
+        await sharingModule.shareAsync(uri, { mimeType });
+      } catch (error) {
+        // Android rejects the second press of a double tap, while the first one opens the share sheet.
+        if (getNativeErrorCode(error) !== 'ERR_SHARING_IN_PROGRESS') throw error;
+      }
+    },
 
     async saveToFiles({ uri, mimeType }) {
       try {
