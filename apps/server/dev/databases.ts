@@ -28,7 +28,7 @@ async function runMaintenanceQuery(databaseUrl: string, statement: string, value
   return pool.query(statement, values).finally(() => pool.end());
 }
 
-export async function hasDatabase(databaseUrl: string): Promise<boolean> {
+async function hasDatabase(databaseUrl: string): Promise<boolean> {
   const statement = 'select from pg_database where datname = $1';
   const { rowCount } = await runMaintenanceQuery(databaseUrl, statement, [getDatabaseName(databaseUrl)]);
   return rowCount === 1;
