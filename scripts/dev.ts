@@ -7,8 +7,14 @@ const METRO_PORT = process.env.METRO_PORT ?? '8081';
 const PREVIEW_PORT = process.env.PREVIEW_PORT ?? '8082';
 const POLL_INTERVAL_MS = 500;
 
-// The Expo CLI then needs no account or network, and opens no window.
-const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1', BROWSER: 'none' };
+// The Expo CLI then needs no account or network, opens no window, and bundles dynamic imports with the app.
+const EXPO_ENVIRONMENT = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+  BROWSER: 'none',
+  EXPO_NO_METRO_LAZY: '1',
+};
 
 async function waitForUrl(url: string): Promise<void> {
   while (
