@@ -90,3 +90,14 @@
   width: 100%;
   margin-top: 8px;
 }
+
+/* A phone draws switches and navigation titles natively. These rules bring their web versions closer to that. */
+div:has(+ input[role='switch']) {
+  background-color: #fff !important;
+}
+
+h1[role='heading'][style*='system-ui'],
+[role='tab'] [style*='system-ui'] {
+  font-family: -apple-system, Roboto, Helvetica, Arial, sans-serif !important;
+  font-weight: 600 !important;
+}
