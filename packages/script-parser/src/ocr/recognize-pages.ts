@@ -1,12 +1,10 @@
-import { createRequire } from 'node:module';
-import { dirname, join } from 'node:path';
-import Tesseract from 'tesseract.js';
 import type { PdfFile } from '../pdfium/document';
-import { renderPage, type GrayscaleImage } from '../pdfium/render-page';
+import { renderPage } from '../pdfium/render-page';
 import type { PositionedPage } from '../positioned-text';
+import { recognizeBitmap } from './ocr-worker';
 import { convertToSpans } from './recognized-spans';
 
-export type RecognizedPage = Pick<PositionedPage, 'height' | 'spans'>;
+type RecognizedPage = Pick<PositionedPage, 'height' | 'spans'>;
 
 interface Recognition {
   page: RecognizedPage;
@@ -17,47 +15,27 @@ interface Recognition {
 
 // Upright print scores about 90, and sideways or inverted print about 30.
 const MIN_UPRIGHT_CONFIDENCE = 55;
+const ORIENTATION_COUNT = 4;
 
-async function createOcrWorker(): Promise<Tesseract.Worker> {
-  const dataDirectory = dirname(createRequire(import.meta.url).resolve('@tesseract.js-data/eng'));
-  // Without langPath, tesseract.js downloads the language data; without cacheMethod, it writes the data to disk.
-  const worker = await Tesseract.createWorker('eng', Tesseract.OEM.LSTM_ONLY, {
-    langPath: join(dataDirectory, '4.0.0_best_int'),
-    cacheMethod: 'none',
-  });
-  await worker.setParameters({
-    tessedit_pageseg_mode: Tesseract.PSM.SINGLE_BLOCK,
-    tessedit_do_invert: '0',
-    user_defined_dpi: '200',
-  });
-  return worker;
-}
-
-function encodePgm({ width, height, pixels }: GrayscaleImage): Buffer {
-  return Buffer.concat([Buffer.from(`P5\n${width} ${height}\n255\n`), pixels]);
+async function recognizeOrientation(file: PdfFile, pageIndex: number, quarterTurnCount: number): Promise<Recognition> {
+  const image = await renderPage(file, pageIndex, quarterTurnCount);
+  const { lines, confidence } = await recognizeBitmap(image);
+  const page = { height: image.height / image.pixelsPerPoint, spans: convertToSpans(lines, image.pixelsPerPoint) };
+  return { page, confidence, quarterTurnCount };
 }
 
 /** Tries each orientation, starting at `firstQuarterTurnCount`, until one reads as upright. Returns the best. */
-async function recognizePage(
-  worker: Tesseract.Worker,
-  file: PdfFile,
-  pageIndex: number,
-  firstQuarterTurnCount: number,
-): Promise<Recognition> {
-  const recognizeOrientation = async (quarterTurnCount: number): Promise<Recognition> => {
-    const image = await renderPage(file, pageIndex, quarterTurnCount);
-    const { data } = await worker.recognize(encodePgm(image), {}, { blocks: true, text: false });
-    const lines = (data.blocks ?? []).flatMap((block) => block.paragraphs).flatMap((paragraph) => paragraph.lines);
-    const page = { height: image.height / image.pixelsPerPoint, spans: convertToSpans(lines, image.pixelsPerPoint) };
-    return { page, confidence: data.confidence, quarterTurnCount };
-  };
-
-  let best = await recognizeOrientation(firstQuarterTurnCount);
-  for (let offset = 1; offset < 4 && best.confidence < MIN_UPRIGHT_CONFIDENCE; offset++) {
-    const recognition = await recognizeOrientation((firstQuarterTurnCount + offset) % 4);
-    if (recognition.confidence > best.confidence) best = recognition;
+async function recognizePage(file: PdfFile, pageIndex: number, firstQuarterTurnCount: number): Promise<Recognition> {
+  let bestRecognition = await recognizeOrientation(file, pageIndex, firstQuarterTurnCount);
+  for (let offset = 1; offset < ORIENTATION_COUNT && bestRecognition.confidence < MIN_UPRIGHT_CONFIDENCE; offset++) {
+    const recognition = await recognizeOrientation(
+      file,
+      pageIndex,
+      (firstQuarterTurnCount + offset) % ORIENTATION_COUNT,
+    );
+    if (recognition.confidence > bestRecognition.confidence) bestRecognition = recognition;
   }
-  return best;
+  return bestRecognition;
 }
 
 /** Returns the recognized text of the pages at `pageIndexes`, by page index. */
@@ -65,17 +43,13 @@ export async function recognizePages(
   file: PdfFile,
   pageIndexes: readonly number[],
 ): Promise<Map<number, RecognizedPage>> {
-  const worker = await createOcrWorker();
-  try {
-    const pagesByIndex = new Map<number, RecognizedPage>();
-    let quarterTurnCount = 0;
-    for (const pageIndex of pageIndexes) {
-      const recognition = await recognizePage(worker, file, pageIndex, quarterTurnCount);
-      pagesByIndex.set(pageIndex, recognition.page);
-      quarterTurnCount = recognition.quarterTurnCount;
-    }
-    return pagesByIndex;
-  } finally {
-    await worker.terminate();
+  const pagesByIndex = new Map<number, RecognizedPage>();
+  // The pages of one scan usually have the same orientation.
+  let quarterTurnCount = 0;
+  for (const pageIndex of pageIndexes) {
+    const recognition = await recognizePage(file, pageIndex, quarterTurnCount);
+    pagesByIndex.set(pageIndex, recognition.page);
+    quarterTurnCount = recognition.quarterTurnCount;
   }
+  return pagesByIndex;
 }

@@ -8,6 +8,7 @@ export interface PdfFile {
 }
 
 const FPDF_ERR_PASSWORD = 4;
+const NULL_HANDLE = 0;
 
 /** Copies `bytes` and a zero terminator to the heap. The caller frees the returned pointer. */
 function copyToHeap({ api, heap }: Pdfium, bytes: Uint8Array): number {
@@ -36,7 +37,7 @@ export function readDocument<Result>(
     const filePointer = copyToHeap(pdfium, file.bytes);
     const passwordPointer = copyToHeap(pdfium, Buffer.from(file.password));
     const document = api.FPDF_LoadMemDocument(filePointer, file.bytes.length, passwordPointer);
-    if (document === 0) throw createLoadError(api.FPDF_GetLastError(), file);
+    if (document === NULL_HANDLE) throw createLoadError(api.FPDF_GetLastError(), file);
 
     const result = read(pdfium, document);
     api.FPDF_CloseDocument(document);
@@ -46,16 +47,38 @@ export function readDocument<Result>(
   });
 }
 
-/** Calls `read` with a page handle. */
+function loadPage({ api }: Pdfium, document: number, pageIndex: number): number {
+  const page = api.FPDF_LoadPage(document, pageIndex);
+  if (page === NULL_HANDLE) throw new ImportError('invalid_pdf', `PDFium cannot load pageIndex ${pageIndex}`);
+  return page;
+}
+
+/** Calls `read` with the handle of the page at `pageIndex`. */
 export function readPage<Result>(
-  { api }: Pdfium,
+  pdfium: Pdfium,
   document: number,
   pageIndex: number,
   read: (page: number) => Result,
 ): Result {
-  const page = api.FPDF_LoadPage(document, pageIndex);
-  if (page === 0) throw new ImportError('invalid_pdf', `PDFium cannot load pageIndex ${pageIndex}`);
+  const page = loadPage(pdfium, document, pageIndex);
   const result = read(page);
-  api.FPDF_ClosePage(page);
+  pdfium.api.FPDF_ClosePage(page);
   return result;
+}
+
+/**
+ * Calls `read` with the handle of each page. PDFium frees a font and its glyph metrics with the last open page
+ * that uses it, so each page stays open until the next one has loaded.
+ */
+export function readAllPages<Result>(pdfium: Pdfium, document: number, read: (page: number) => Result): Result[] {
+  const { api } = pdfium;
+  let previousPage = NULL_HANDLE;
+  const results = Array.from({ length: api.FPDF_GetPageCount(document) }, (_, pageIndex) => {
+    const page = loadPage(pdfium, document, pageIndex);
+    api.FPDF_ClosePage(previousPage);
+    previousPage = page;
+    return read(page);
+  });
+  api.FPDF_ClosePage(previousPage);
+  return results;
 }

@@ -10,7 +10,7 @@ import {
 import type { PositionedPage } from '../positioned-text';
 import { mergePhrases } from '../spans/phrases';
 import { readAnnotationNotes, readAnnotationPolylines } from './annotations';
-import { readDocument, readPage, type PdfFile } from './document';
+import { readAllPages, readDocument, type PdfFile } from './document';
 import { getViewport, transformPoint } from './matrix';
 import { listPageObjects, measureImageArea, type PageObject } from './page-objects';
 import { detectQuarterTurnCount, readSpans } from './page-text';
@@ -49,26 +49,24 @@ export function extractPages(file: PdfFile, maxPageCount: number): Promise<Posit
     let objectCount = 0;
     let charCount = 0;
     let phraseCount = 0;
-    return Array.from({ length: pageCount }, (_, pageIndex) =>
-      readPage(pdfium, document, pageIndex, (page) => {
-        const objects = listPageObjects(pdfium, page);
-        objectCount += objects.length;
-        assertWithinLimit('objectCount', objectCount, MAX_OBJECT_COUNT);
+    return readAllPages(pdfium, document, (page) => {
+      const objects = listPageObjects(pdfium, page);
+      objectCount += objects.length;
+      assertWithinLimit('objectCount', objectCount, MAX_OBJECT_COUNT);
 
-        const textPage = api.FPDFText_LoadPage(page);
-        const pageCharCount = api.FPDFText_CountChars(textPage);
-        charCount += pageCharCount;
-        assertWithinLimit('pageCharCount', pageCharCount, MAX_PAGE_CHAR_COUNT);
-        assertWithinLimit('charCount', charCount, MAX_CHAR_COUNT);
+      const textPage = api.FPDFText_LoadPage(page);
+      const pageCharCount = api.FPDFText_CountChars(textPage);
+      charCount += pageCharCount;
+      assertWithinLimit('pageCharCount', pageCharCount, MAX_PAGE_CHAR_COUNT);
+      assertWithinLimit('charCount', charCount, MAX_CHAR_COUNT);
 
-        const positionedPage = mergePhrases(extractPage(pdfium, page, textPage, objects));
-        api.FPDFText_ClosePage(textPage);
-        const pagePhraseCount = positionedPage.spans.length + positionedPage.notes.length;
-        phraseCount += pagePhraseCount;
-        assertWithinLimit('pagePhraseCount', pagePhraseCount, MAX_PAGE_PHRASE_COUNT);
-        assertWithinLimit('phraseCount', phraseCount, MAX_PHRASE_COUNT);
-        return positionedPage;
-      }),
-    );
+      const positionedPage = mergePhrases(extractPage(pdfium, page, textPage, objects));
+      api.FPDFText_ClosePage(textPage);
+      const pagePhraseCount = positionedPage.spans.length + positionedPage.notes.length;
+      phraseCount += pagePhraseCount;
+      assertWithinLimit('pagePhraseCount', pagePhraseCount, MAX_PAGE_PHRASE_COUNT);
+      assertWithinLimit('phraseCount', phraseCount, MAX_PHRASE_COUNT);
+      return positionedPage;
+    });
   });
 }
