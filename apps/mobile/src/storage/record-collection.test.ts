@@ -45,10 +45,9 @@ describe.each([
     expect(notes.listUnreadableIds()).toEqual(['a']);
   });
 
-  test('is not overwritten', () => {
+  test('is not overwritten, also before its first read', () => {
     const { store, notes } = createNoteCollection();
     store.setString('note/a', json);
-    notes.readRecord('a');
 
     expect(() => notes.writeRecord('a', { text: 'default' })).toThrow('record note/a is unreadable');
     expect(store.getString('note/a')).toBe(json);

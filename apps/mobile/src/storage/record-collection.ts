@@ -21,6 +21,7 @@ export function createRecordCollection<StoredRecord>(
   schema: z.ZodType<StoredRecord>,
 ): RecordCollection<StoredRecord> {
   const keyPrefix = `${collectionName}/`;
+  const readableIds = new Set<string>();
   const unreadableIds = new Set<string>();
 
   function listIds(): string[] {
@@ -34,7 +35,9 @@ export function createRecordCollection<StoredRecord>(
     const json = store.getString(keyPrefix + id);
     if (json === undefined) return null;
     try {
-      return schema.parse(JSON.parse(json));
+      const record = schema.parse(JSON.parse(json));
+      readableIds.add(id);
+      return record;
     } catch {
       unreadableIds.add(id);
       return null;
@@ -50,6 +53,8 @@ export function createRecordCollection<StoredRecord>(
         .filter((record) => record !== null),
     listUnreadableIds: () => [...unreadableIds],
     writeRecord(id, record) {
+      // Only a read detects an unreadable record.
+      if (!readableIds.has(id)) readRecord(id);
       if (unreadableIds.has(id)) throw new Error(`record ${keyPrefix}${id} is unreadable and must not be overwritten`);
       store.setString(keyPrefix + id, JSON.stringify(schema.parse(record)));
     },
