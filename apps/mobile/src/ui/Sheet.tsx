@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -17,12 +18,13 @@ interface SheetProps extends PageContentProps {
 export function Sheet({ title, onClose, closeLabel = 'Done', ...contentProps }: SheetProps): ReactElement {
   const { colors } = useTheme();
   const { height: windowHeight } = useWindowDimensions();
+  const isMotionReduced = useReducedMotion();
   const [bodyHeight, setBodyHeight] = useState(windowHeight);
 
   return (
     <Modal
       aria-label={title}
-      animationType="slide"
+      animationType={isMotionReduced ? 'none' : 'slide'}
       presentationStyle="pageSheet"
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={() => onClose()}
