@@ -1,7 +1,7 @@
 // Every PDF in ./fixtures holds the same scene between MARA and DEV, printed by `@rehearsal-reader/script-parser/dev`.
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { pressButton } from './app-driver';
 
 export const FIXTURE_PASSWORD = 'key & 100%';
@@ -28,10 +28,8 @@ export function listUploads(phone) {
   return phone.networkMonitor.requests.filter(isUpload);
 }
 
-/** FlashList updates its state one frame after it mounts, so the wait includes that frame. */
 export async function waitForReview(waitOptions) {
   await screen.findByLabelText('Edit line 1', {}, waitOptions);
-  await act(() => new Promise((resolve) => requestAnimationFrame(resolve)));
 }
 
 /** Waits for Script review, and resolves to the name on each line's chip. */

@@ -5,13 +5,13 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { useStore } from 'zustand';
 import { AuthStoreContext } from '../features/auth/auth-context';
 import { createAuthStore } from '../features/auth/auth-store';
-import { SignInNavigator } from '../features/auth/SignInNavigator';
 import { InboxProvider } from '../features/script-import/InboxProvider';
 import type { AppServices } from '../services/app-services';
 import { DARK_THEME, LIGHT_THEME, ThemeContext } from '../ui/theme';
 import { ErrorBoundary } from './ErrorBoundary';
 import { ServicesContext, useServices } from './services-context';
 import { SignedInApp } from './SignedInApp';
+import { SignedOutApp } from './SignedOutApp';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer';
 
 function AppContent(): ReactElement {
@@ -24,7 +24,7 @@ function AppContent(): ReactElement {
       <InboxProvider>
         {/* The key discards all screens and stores when the account changes. */}
         <ThemedNavigationContainer key={credentials?.user.id}>
-          {credentials ? <SignedInApp userId={credentials.user.id} token={credentials.token} /> : <SignInNavigator />}
+          {credentials ? <SignedInApp userId={credentials.user.id} token={credentials.token} /> : <SignedOutApp />}
         </ThemedNavigationContainer>
       </InboxProvider>
     </AuthStoreContext>

@@ -7,7 +7,7 @@ import { AppText } from './AppText';
 import { ICON_SIZE, SPACING, useTheme } from './theme';
 import { Touchable } from './Touchable';
 
-interface RowText {
+export interface RowText {
   label: string;
   description?: string;
   icon?: LucideIcon;

@@ -6,6 +6,8 @@ import {
   launchSignedInApp,
   navigateBack,
   pressButton,
+  resumeApp,
+  signInByEmail,
   typeText,
   waitForRequests,
 } from '../../../test/app-driver';
@@ -14,10 +16,12 @@ import {
   launchAuditionList,
   listVisibleProjects,
   saveAuditionForm,
+  saveOnOtherPhone,
   selectOption,
 } from '../../../test/audition-driver';
 import { createTestAudition } from '../../../test/test-auditions';
 import { createTestScript } from '../../../test/test-scripts';
+import { sendServerRequest } from '../../../test/test-server';
 import { getCalendarDate } from './calendar-date';
 
 async function openNewAudition(existingAuditions) {
@@ -135,4 +139,29 @@ test('reports a failed save and keeps the typed text', async () => {
 
   expect((await findDialog(phone)).title).toBe("Couldn't save");
   expect(screen.getByLabelText('Project')).toHaveDisplayValue('Pilot');
+});
+
+test('loses no typed text when the token is rejected', async () => {
+  const phone = await openNewAudition();
+  await typeText('Project', 'Pilot');
+  await sendServerRequest('DELETE', '/auth/token', phone.credentials);
+  await resumeApp(phone);
+
+  await saveAuditionForm(phone);
+  await signInByEmail(phone.credentials.user.email);
+  await waitForRequests(phone);
+
+  expect(await fetchSyncedAuditions(phone)).toMatchObject([{ project: 'Pilot' }]);
+});
+
+test("keeps another phone's edit of a different field that arrives while the form is open", async () => {
+  const audition = createTestAudition();
+  const phone = await openAudition(audition);
+  await typeText('Role', 'Dev');
+  await saveOnOtherPhone(phone, { ...audition, notes: 'Wear blue', updatedAt: '2026-03-01T11:00:00.000Z' });
+  await resumeApp(phone);
+
+  await saveAuditionForm(phone);
+
+  expect(await fetchSyncedAuditions(phone)).toMatchObject([{ role: 'Dev', notes: 'Wear blue' }]);
 });

@@ -51,7 +51,7 @@ export function createAuditionRepository(
   function writeRecord(record: AuditionRecord): void {
     const { id } = record.version;
     const isRecordActive = isActive(record);
-    if (isRecordActive) indexEntries.writeRecord(id, true);
+    if (isRecordActive && !activeIds.has(id)) indexEntries.writeRecord(id, true);
     records.writeRecord(id, record);
     recordCache.set(id, record);
     if (isRecordActive) activeIds.add(id);

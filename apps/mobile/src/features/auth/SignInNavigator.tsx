@@ -5,13 +5,10 @@ import { PrivacyScreen } from '../settings/PrivacyScreen';
 import { EmailCodeScreen } from './EmailCodeScreen';
 import type { SignInParamList } from './sign-in-routes';
 import { SignInScreen } from './SignInScreen';
-import { useTokenRevocation } from './token-revocation';
 
 const Stack = createNativeStackNavigator<SignInParamList>();
 
 export function SignInNavigator(): ReactElement {
-  useTokenRevocation();
-
   return (
     <Stack.Navigator screenOptions={DEFAULT_STACK_OPTIONS}>
       <Stack.Screen name="SignIn" component={SignInScreen} options={{ title: 'Sign in', headerShown: false }} />

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { createApiClient } from '../../api/api-client';
 import { getErrorCode } from '../../api/api-error';
 import { revokeToken } from '../../api/auth-api';
+import { subscribeToSyncTriggers } from '../../api/sync-triggers';
 import { useServices } from '../../app/services-context';
 import type { AppServices } from '../../services/app-services';
 import { eraseUserData } from '../../storage/user-data';
@@ -36,11 +37,7 @@ export function useTokenRevocation(): void {
       if (authStore.getState().credentials === null) void revokeStoredToken(services);
     }
 
-    const unsubscribeFunctions = [
-      services.appLifecycle.subscribeToResume(startRevocation),
-      services.networkMonitor.subscribeToReconnect(startRevocation),
-    ];
     startRevocation();
-    return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+    return subscribeToSyncTriggers(services, startRevocation);
   }, [services, authStore]);
 }

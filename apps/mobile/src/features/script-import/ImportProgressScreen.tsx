@@ -6,11 +6,11 @@ import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
 import { SPACING, useTheme } from '../../ui/theme';
 import { ScriptUnavailableScreen } from '../scripts/ScriptUnavailableScreen';
-import { ImportFailureView } from './ImportFailureView';
 import type { PendingImport } from './pending-import';
 import { usePendingImportStore } from './pending-import-store';
 import { ScriptTextForm } from './ScriptTextForm';
-import { useImportUpload } from './use-import-upload';
+import { ImportFailureView } from './upload/ImportFailureView';
+import { useImportUpload } from './upload/use-import-upload';
 
 function UploadView({ title, useOcr }: { title: string; useOcr: boolean }): ReactElement {
   const { colors } = useTheme();

@@ -14,8 +14,9 @@ import { FormTextField } from '../../ui/FormTextField';
 import { Screen } from '../../ui/Screen';
 import { scriptSchema } from '../scripts/script';
 import { addPendingText } from './add-pending-import';
-import { DEFAULT_TITLE, type PendingImport } from './pending-import';
+import type { PendingImport } from './pending-import';
 import { getPendingImportStore } from './pending-import-store';
+import { DEFAULT_TITLE } from './script-title';
 
 const EXAMPLE_TEXT = 'MARA: You kept the key?\nDEV: (quietly) I kept everything.';
 

@@ -2,8 +2,9 @@ import { MAX_PDF_BYTE_COUNT } from '@rehearsal-reader/contracts';
 import type { UserScope } from '../../app/user-scope';
 import { getTimestamp } from '../../services/clock';
 import type { FileSystem } from '../../services/file-system';
-import { deriveTitle, getPendingPdfPath, type PendingImport } from './pending-import';
+import { getPendingPdfPath, type PendingImport } from './pending-import';
 import { getPendingImportStore } from './pending-import-store';
+import { deriveTitle } from './script-title';
 
 interface NewPdf {
   id: string;
@@ -16,6 +17,12 @@ function addPendingImport(scope: UserScope, fields: Pick<PendingImport, 'id' | '
   const pendingImport = { ...fields, createdAt: getTimestamp(scope.services.clock), uploadOptions: null };
   getPendingImportStore(scope).getState().savePendingImport(pendingImport);
   return pendingImport;
+}
+
+/** Storage ignores writes after the account's deletion, which can happen while the picker downloads a file. */
+function assertImportIsPending(scope: UserScope, importId: string): void {
+  const { pendingImports } = getPendingImportStore(scope).getState();
+  if (!pendingImports.some(({ id }) => id === importId)) throw new Error(`importId ${importId} has no stored record`);
 }
 
 /** Returns false, with no read, for a file above `MAX_PDF_BYTE_COUNT`. */
@@ -38,6 +45,7 @@ export async function addPendingPdf(scope: UserScope, { id, fileName, moveFile }
   const newImport = addPendingImport(scope, { id, title: deriveTitle(fileName), source: { type: 'pdf', fileName } });
   try {
     await moveFile(path);
+    assertImportIsPending(scope, id);
   } catch (error) {
     deletePendingImport(id);
     throw error;

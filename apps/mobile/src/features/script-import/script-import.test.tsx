@@ -97,7 +97,7 @@ describe('an interrupted import', () => {
     await pressButton('Cancel');
 
     expect(uploadSignals.map(({ aborted }) => aborted)).toEqual([true]);
-    expect(screen.getByRole('button', { name: 'Finish importing screenplay' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Finish importing Screenplay' })).toBeOnTheScreen();
   });
 
   test('times out when no response arrives', async () => {
@@ -117,7 +117,7 @@ describe('an interrupted import', () => {
     await restartApp(phone);
     await screen.findByText('Imports left: 0 of 3');
 
-    await pressButton('Finish importing screenplay');
+    await pressButton('Finish importing Screenplay');
 
     expect(await findSpeakerNames()).toContain('MARA');
   });
@@ -139,10 +139,10 @@ describe('an interrupted import', () => {
     await failImportOffline(phone);
     await navigateBack();
 
-    await pressButton('Remove screenplay');
+    await pressButton('Remove Screenplay');
     await answerDialog(phone, 'Remove');
 
-    expect(screen.queryByText('screenplay')).toBeNull();
+    expect(screen.queryByText('Screenplay')).toBeNull();
     expect(phone.fileSystem.listPaths()).toEqual([]);
   });
 });
@@ -188,7 +188,7 @@ describe('the next step after a failure', () => {
     await pressButton('Import');
     await waitForReview();
 
-    expect(screen.getByRole('button', { name: 'Rename scanned' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Rename Scanned' })).toBeOnTheScreen();
     expect(phone.fileSystem.listPaths()).toEqual([]);
   });
 

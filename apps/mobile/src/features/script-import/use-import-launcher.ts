@@ -34,6 +34,8 @@ export function useImportLauncher(): ImportLauncher {
 
   async function requestImportAccess(): Promise<boolean> {
     const { canImport, isSubscriber, remainingFreeImportCount } = await entitlementService.getStatus();
+    // The user can open another screen while `getStatus` waits for the server.
+    if (!navigation.isFocused()) return false;
     if (!canImport) return entitlementService.showPaywall('import_limit');
     const isFirstFreeImport = !isSubscriber && remainingFreeImportCount === FREE_IMPORT_LIMIT;
     return isFirstFreeImport ? dialogs.confirmAction(FIRST_IMPORT_NOTICE) : true;

@@ -37,8 +37,8 @@ test('imports the last of several files, and lists the others as pending', async
   await waitForReview();
   await navigateBack();
 
-  expect(screen.getByRole('button', { name: 'screenplay' })).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Finish importing scanned' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Screenplay' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Finish importing Scanned' })).toBeOnTheScreen();
 });
 
 test('imports a file that arrives while another tab is open', async () => {
@@ -63,15 +63,31 @@ test('keeps a file through a restart, sign-in and onboarding', async () => {
   expect(await findSpeakerNames()).toContain('MARA');
 });
 
-test('does not close a screen with unsaved text when the user keeps editing', async () => {
-  const phone = await launchSignedInApp({ isSubscriber: true });
-  await pressButton('Paste or type');
-  await typeText('Script text', 'NELL: Wait.');
+describe('a file that arrives while the user keeps editing unsaved text', () => {
+  let phone;
 
-  await sendScreenplay(phone);
-  await answerDialog(phone, 'Keep editing');
+  beforeEach(async () => {
+    phone = await launchSignedInApp({ isSubscriber: true });
+    await pressButton('Paste or type');
+    await typeText('Script text', 'NELL: Wait.');
+    await sendScreenplay(phone);
+    await answerDialog(phone, 'Keep editing');
+  });
 
-  expect(screen.getByLabelText('Script text')).toHaveDisplayValue('NELL: Wait.');
+  test('does not close the screen', () => {
+    expect(screen.getByLabelText('Script text')).toHaveDisplayValue('NELL: Wait.');
+  });
+
+  test("is stored in the signed-in user's directory", () => {
+    expect(phone.fileSystem.listPaths()).toEqual([expect.stringContaining(phone.credentials.user.id)]);
+  });
+
+  test('is imported when the user returns to Scripts', async () => {
+    await navigateBack();
+    await answerDialog(phone, 'Discard');
+
+    expect(await findSpeakerNames()).toContain('MARA');
+  });
 });
 
 test('keeps a file pending, with no upload, when the user closes the Paywall', async () => {
@@ -80,7 +96,7 @@ test('keeps a file pending, with no upload, when the user closes the Paywall', a
   await sendScreenplay(phone);
   await pressButton('Close');
 
-  expect(screen.getByRole('button', { name: 'Finish importing screenplay' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Finish importing Screenplay' })).toBeOnTheScreen();
   expect(listUploads(phone)).toEqual([]);
 });
 

@@ -1,36 +1,45 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useStore } from 'zustand';
 import { useRootNavigation } from '../../app/routes';
 import { useUserScope } from '../../app/user-scope';
 import { useInboxStore } from './inbox-store';
+import type { PendingImport } from './pending-import';
 import { FILE_COPY_FAILURE_MESSAGE, type ImportLauncher } from './use-import-launcher';
 
 /**
- * Imports the files that other apps sent, whenever Scripts, the calling screen, has the focus.
- * The last file opens in Import progress, and the others are listed as pending.
+ * Makes each file that another app sent a pending import of the signed-in user at once, so that no later user gets it.
+ * The last one opens in Import progress when Scripts, the calling screen, has the focus.
  */
 export function useInboxImport({ resumeImport }: ImportLauncher): void {
   const scope = useUserScope();
   const navigation = useRootNavigation();
   const inboxStore = useInboxStore();
   const inboxFiles = useStore(inboxStore, ({ files }) => files);
-  const isFocused = useIsFocused();
+  const unopenedImportRef = useRef<PendingImport>(undefined);
 
-  const importFiles = useEffectEvent(async () => {
+  const openImportIfFocused = useEffectEvent(() => {
+    const pendingImport = unopenedImportRef.current;
+    if (!pendingImport || !navigation.isFocused()) return;
+    unopenedImportRef.current = undefined;
+    void resumeImport(pendingImport);
+  });
+
+  const claimFiles = useEffectEvent(async () => {
     try {
-      const lastImport = (await inboxStore.getState().claimFiles(scope)).at(-1);
-      if (lastImport) await resumeImport(lastImport);
+      unopenedImportRef.current = (await inboxStore.getState().claimFiles(scope)).at(-1);
+      openImportIfFocused();
     } catch {
       scope.services.dialogs.showMessage(FILE_COPY_FAILURE_MESSAGE);
     }
   });
 
   useEffect(() => {
-    if (isFocused && inboxFiles.length > 0) void importFiles();
-  }, [isFocused, inboxFiles]);
+    if (inboxFiles.length > 0) void claimFiles();
+  }, [inboxFiles]);
 
-  // A new file opens Scripts. A screen with unsaved changes can refuse to close, and the file then stays in the inbox.
+  useEffect(() => navigation.addListener('focus', () => openImportIfFocused()), [navigation]);
+
+  // A new file opens Scripts, unless a screen with unsaved changes refuses to close.
   useEffect(
     () =>
       inboxStore.subscribe(({ files }, previousState) => {

@@ -1,5 +1,6 @@
 import { MAX_LINE_TEXT_LENGTH } from '@rehearsal-reader/contracts';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import {
   findDialog,
   launchSignedInApp,
@@ -116,6 +117,17 @@ describe('lines', () => {
 
     expect(await saveReview(phone)).toEqual(script);
   });
+});
+
+test('scrolls to a chosen scene with no animation', async () => {
+  await openReview();
+  await pressButton('Edit line 2');
+  await pressButton('Start a new scene here');
+
+  await pressButton('Go to a scene');
+  await pressButton('Scene 2');
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith(expect.objectContaining({ animated: false }));
 });
 
 describe('characters', () => {

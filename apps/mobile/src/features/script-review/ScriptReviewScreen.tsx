@@ -7,12 +7,11 @@ import { useSaveGuard } from '../../app/use-save-guard';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { Screen } from '../../ui/Screen';
-import { useSignOutDeferral } from '../auth/auth-context';
 import type { Script, ScriptLine } from '../scripts/script';
 import { useScript, useScriptStore } from '../scripts/script-store';
 import { ScriptUnavailableScreen } from '../scripts/ScriptUnavailableScreen';
-import { ReviewList } from './ReviewList';
-import { ReviewSheet, type SheetRequest } from './ReviewSheet';
+import { ReviewList } from './list/ReviewList';
+import { ReviewSheet, type SheetRequest } from './sheets/ReviewSheet';
 import { useScriptDraft } from './use-script-draft';
 
 function ScriptReview({ storedScript }: { storedScript: Script }): ReactElement {
@@ -23,13 +22,17 @@ function ScriptReview({ storedScript }: { storedScript: Script }): ReactElement 
   const disableDiscardGuard = useDiscardGuard(hasEdits);
   const [sheetRequest, setSheetRequest] = useState<SheetRequest | null>(null);
   const listRef = useRef<FlashListRef<ScriptLine>>(null);
-  useSignOutDeferral();
 
   function saveAndLeave(): void {
     if (hasEdits && !guardSave(() => saveScript(script))) return;
     disableDiscardGuard();
     // After an import the stack has no Script detail, and `popTo` then replaces this screen with one.
     navigation.popTo('ScriptDetail', { scriptId: script.id });
+  }
+
+  function scrollToLine(lineIndex: number): void {
+    // During an animation, FlashList measures the rows that pass, which moves the target row.
+    void listRef.current?.scrollToIndex({ index: lineIndex, animated: false });
   }
 
   const footer = (
@@ -47,7 +50,7 @@ function ScriptReview({ storedScript }: { storedScript: Script }): ReactElement 
           request={sheetRequest}
           script={script}
           onEdit={applyEdit}
-          onScrollToLine={(index) => void listRef.current?.scrollToIndex({ index })}
+          onScrollToLine={scrollToLine}
           onClose={() => setSheetRequest(null)}
         />
       )}

@@ -1,3 +1,4 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Pin from 'lucide-react-native/icons/pin';
 import type { ReactElement } from 'react';
@@ -5,12 +6,14 @@ import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../app/services-context';
 import { AppText } from '../../ui/AppText';
 import { formatCount } from '../../ui/format-count';
+import { IconCaption } from '../../ui/IconCaption';
 import { SwipeToDelete } from '../../ui/SwipeToDelete';
 import { ICON_SIZE, RADIUS, SPACING, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import { ScriptDueLabel } from '../auditions/ScriptDueLabel';
+import { useScriptDueText } from '../auditions/deadlines/use-script-due-text';
 import type { ScriptSummary } from './script-summary';
 
+const DEMO_LABEL = 'Free demo scene';
 const DELETE_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
 interface ScriptCardProps {
@@ -32,12 +35,13 @@ function describeLastRehearsal({ lastRehearsedAt }: ScriptSummary, locale: strin
 export function ScriptCard({ summary, onOpen, onDelete }: ScriptCardProps): ReactElement {
   const { colors } = useTheme();
   const { deviceLocale } = useServices();
+  const dueText = useScriptDueText(summary.id);
   const details = [describeCast(summary), describeLastRehearsal(summary, deviceLocale)];
 
   const card = (
     <Touchable
       label={summary.title}
-      accessibilityHint={details.join('. ')}
+      accessibilityHint={[summary.isDemo && DEMO_LABEL, dueText, ...details].filter(Boolean).join('. ')}
       accessibilityActions={summary.isDemo ? [] : DELETE_ACTIONS}
       onAccessibilityAction={onDelete}
       onPress={onOpen}
@@ -48,7 +52,7 @@ export function ScriptCard({ summary, onOpen, onDelete }: ScriptCardProps): Reac
           <View style={styles.demoLabel}>
             <Pin size={14} color={colors.accentText} />
             <AppText variant="overline" color="accentText">
-              Free demo scene
+              {DEMO_LABEL}
             </AppText>
           </View>
         )}
@@ -60,7 +64,7 @@ export function ScriptCard({ summary, onOpen, onDelete }: ScriptCardProps): Reac
             {detail}
           </AppText>
         ))}
-        <ScriptDueLabel scriptId={summary.id} />
+        {dueText !== null && <IconCaption icon={AlarmClock} color="accentText" text={dueText} />}
       </View>
       <ChevronRight size={ICON_SIZE} color={colors.mutedText} />
     </Touchable>

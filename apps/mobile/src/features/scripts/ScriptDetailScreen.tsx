@@ -1,6 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import Mic from 'lucide-react-native/icons/mic';
 import Video from 'lucide-react-native/icons/video';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRootNavigation, type RootScreenProps } from '../../app/routes';
 import { useSaveGuard } from '../../app/use-save-guard';
@@ -12,7 +13,7 @@ import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { SelectRow } from '../../ui/SelectRow';
 import { SPACING } from '../../ui/theme';
-import { useEntitlementService } from '../subscription/use-entitlement';
+import { useReaderGate } from '../subscription/use-reader-gate';
 import { TakeList } from '../takes/TakeList';
 import { MyCharactersSheet } from './MyCharactersSheet';
 import { describeLineCounts, listSceneOptions } from './scene-options';
@@ -23,9 +24,9 @@ import { useScriptDeletion } from './use-script-deletion';
 
 function ScriptDetail({ script }: { script: Script }): ReactElement {
   const navigation = useRootNavigation();
-  const entitlementService = useEntitlementService();
+  const requestReaderAccess = useReaderGate();
   const saveScript = useScriptStore((state) => state.saveScript);
-  const deleteScript = useScriptDeletion();
+  const requestDeletion = useScriptDeletion();
   const guardSave = useSaveGuard();
   const [selectedSceneId, setSelectedSceneId] = useState<string | null>(null);
   const [isRoleSheetOpen, setIsRoleSheetOpen] = useState(false);
@@ -38,15 +39,7 @@ function ScriptDetail({ script }: { script: Script }): ReactElement {
       setIsRoleSheetOpen(true);
       return;
     }
-    const hasAccess =
-      script.isDemo ||
-      (await entitlementService.getStatus()).isSubscriber ||
-      (await entitlementService.showPaywall('rehearse_locked'));
-    if (hasAccess) navigation.navigate(routeName, { scriptId, sceneId });
-  }
-
-  async function deleteAndLeave(): Promise<void> {
-    if (await deleteScript(script)) navigation.goBack();
+    if (await requestReaderAccess(scriptId)) navigation.navigate(routeName, { scriptId, sceneId });
   }
 
   const footer = (
@@ -77,7 +70,9 @@ function ScriptDetail({ script }: { script: Script }): ReactElement {
         <LinkRow label="Log this audition" onPress={() => navigation.navigate('AuditionEdit', { scriptId })} />
       </Section>
       <TakeList script={script} />
-      {!script.isDemo && <Button label="Delete script" variant="destructive" onPress={() => void deleteAndLeave()} />}
+      {!script.isDemo && (
+        <Button label="Delete script" variant="destructive" onPress={() => void requestDeletion(script)} />
+      )}
       {isRoleSheetOpen && (
         <MyCharactersSheet
           script={script}
@@ -89,11 +84,18 @@ function ScriptDetail({ script }: { script: Script }): ReactElement {
   );
 }
 
-export function ScriptDetailScreen({ route }: RootScreenProps<'ScriptDetail'>): ReactElement {
+export function ScriptDetailScreen({ navigation, route }: RootScreenProps<'ScriptDetail'>): ReactElement {
   const script = useScript(route.params.scriptId);
   // The screen stays visible during the transition that follows the script's deletion.
   const [initialScript] = useState(script);
   const visibleScript = script ?? initialScript;
+  const isDeleted = script === null && initialScript !== null;
+  const isFocused = useIsFocused();
+
+  // The stack can hold this screen twice, so the deletion can also come from a screen above it.
+  useEffect(() => {
+    if (isDeleted && isFocused) navigation.goBack();
+  }, [isDeleted, isFocused, navigation]);
 
   return visibleScript ? <ScriptDetail script={visibleScript} /> : <ScriptUnavailableScreen />;
 }

@@ -63,7 +63,7 @@ function FirstImportHint(): ReactElement {
 export function ScriptListScreen(): ReactElement {
   const navigation = useRootNavigation();
   const summaries = useScriptStore((state) => state.summaries);
-  const deleteScript = useScriptDeletion();
+  const requestDeletion = useScriptDeletion();
   const launcher = useImportLauncher();
   useInboxImport(launcher);
 
@@ -81,7 +81,7 @@ export function ScriptListScreen(): ReactElement {
             <ScriptCard
               summary={summary}
               onOpen={() => navigation.navigate('ScriptDetail', { scriptId: summary.id })}
-              onDelete={() => void deleteScript(summary)}
+              onDelete={() => void requestDeletion(summary)}
             />
           </View>
         )}

@@ -14,22 +14,22 @@ function describeDeletion(takeCount: number, isSubscriber: boolean): string {
   return sentences.join(' ');
 }
 
-/** Returns a function that asks for confirmation, deletes a script with its takes, and resolves to whether it did. */
-export function useScriptDeletion(): (script: Pick<Script, 'id' | 'title'>) => Promise<boolean> {
+/** Returns a function that asks for confirmation, and then deletes a script with its takes. */
+export function useScriptDeletion(): (script: Pick<Script, 'id' | 'title'>) => Promise<void> {
   const scope = useUserScope();
   const { isSubscriber } = useEntitlementStatus();
   const guardSave = useSaveGuard();
 
-  return async ({ id, title }) => {
+  return async function requestDeletion({ id, title }) {
     const isConfirmed = await scope.services.dialogs.confirmAction({
       title: `Delete “${title}”?`,
       message: describeDeletion(countScriptTakes(scope, id), isSubscriber),
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-    if (!isConfirmed) return false;
+    if (!isConfirmed) return;
 
-    return guardSave(() => {
+    guardSave(() => {
       deleteScriptTakes(scope, id);
       deleteRehearsalRecords(scope, id);
       getScriptStore(scope).getState().deleteScript(id);

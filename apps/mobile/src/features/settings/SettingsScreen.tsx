@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useRootNavigation } from '../../app/routes';
 import { useServices } from '../../app/services-context';
+import { ActionRow } from '../../ui/ActionRow';
 import { LinkRow, ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
-import { Touchable } from '../../ui/Touchable';
 import { useAuthStore, useUser } from '../auth/auth-context';
 import { ReaderDefaultsSection } from '../rehearsal/ReaderDefaultsSection';
 import { SubscriptionSection } from '../subscription/SubscriptionSection';
@@ -34,9 +34,7 @@ export function SettingsScreen(): ReactElement {
       </Section>
       <Section title="Account">
         <ListRow label="Signed in" description={email ?? 'With Apple'} />
-        <Touchable label="Sign out" onPress={() => void confirmSignOut()}>
-          <ListRow label="Sign out" />
-        </Touchable>
+        <ActionRow label="Sign out" onPress={() => void confirmSignOut()} />
         <LinkRow label="Delete account" onPress={() => navigation.navigate('DeleteAccount')} />
       </Section>
     </Screen>

@@ -11,11 +11,13 @@ import {
   resumeApp,
   waitForRequests,
 } from '../../../test/app-driver';
+import { stallRequests } from '../../../test/network-faults';
 import { openRehearsal } from '../../../test/rehearsal-driver';
 import { createTestScript } from '../../../test/test-scripts';
 import { sendServerRequest, setSubscriptionExpiry } from '../../../test/test-server';
 
 const DAY_MS = 86_400_000;
+const GATE_TIMEOUT_MS = 2000;
 let phone;
 
 async function openPaywall() {
@@ -161,6 +163,19 @@ describe('for a subscriber', () => {
     await pressButton('Rehearse');
 
     expect(await screen.findByRole('button', { name: 'Subscribe' })).toBeOnTheScreen();
+  });
+
+  test('does not open when the user leaves while the renewal is checked', async () => {
+    await pressButton('The Boathouse');
+    await waitForRequests(phone);
+    stallRequests(phone);
+    await advanceTime(phone, 2 * DAY_MS);
+    await pressButton('Rehearse');
+
+    await navigateBack();
+    await advanceTime(phone, GATE_TIMEOUT_MS);
+
+    expect(screen.getByRole('button', { name: 'Import PDF' })).toBeOnTheScreen();
   });
 
   test('offers Restore when the cached subscription expires offline', async () => {

@@ -11,14 +11,14 @@ import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
 import { SPACING } from '../../ui/theme';
+import { PaywallIntroduction } from './paywall/PaywallIntroduction';
+import { formatPlanTerms } from './paywall/plan-terms';
+import { PlanPicker } from './paywall/PlanPicker';
+import { RenewalTerms } from './paywall/RenewalTerms';
+import { usePlans } from './paywall/use-plans';
 import { getPaywallCloseSignal } from './paywall-close-signal';
-import { PaywallIntroduction } from './PaywallIntroduction';
-import { formatPlanTerms } from './plan-terms';
-import { PlanPicker } from './PlanPicker';
-import { RenewalTerms } from './RenewalTerms';
 import { useBillingActions } from './use-billing-actions';
 import { useEntitlementService, useEntitlementStatus } from './use-entitlement';
-import { usePlans } from './use-plans';
 
 export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>): ReactElement {
   const { notifyClose } = getPaywallCloseSignal(useUserScope());

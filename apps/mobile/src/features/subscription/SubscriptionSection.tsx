@@ -1,11 +1,9 @@
 import { FREE_IMPORT_LIMIT } from '@rehearsal-reader/contracts';
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
 import { useServices } from '../../app/services-context';
+import { ActionRow } from '../../ui/ActionRow';
 import { LinkRow, ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
-import { useTheme } from '../../ui/theme';
-import { Touchable } from '../../ui/Touchable';
 import { useUser } from '../auth/auth-context';
 import { useStoreDetails } from './store-details';
 import { useBillingActions } from './use-billing-actions';
@@ -34,12 +32,10 @@ function StatusRow(): ReactElement {
 
 export function SubscriptionSection(): ReactElement {
   const { openUrl } = useServices();
-  const { colors } = useTheme();
   const { managementUrl } = useStoreDetails();
   const { isSubscriber } = useEntitlementStatus();
   const entitlementService = useEntitlementService();
   const { activeAction, startRestore } = useBillingActions(entitlementService);
-  const isRestoring = activeAction === 'restore';
 
   return (
     <Section title="Subscription">
@@ -47,11 +43,7 @@ export function SubscriptionSection(): ReactElement {
       {!isSubscriber && <LinkRow label="See plans" onPress={() => void entitlementService.showPaywall('settings')} />}
       {/* Also for a user with no entitlement, whose failed payment the store can still be retrying. */}
       <LinkRow label="Manage subscription" onPress={() => openUrl(managementUrl)} />
-      <Touchable label="Restore purchases" onPress={startRestore} disabled={isRestoring} aria-busy={isRestoring}>
-        <ListRow label="Restore purchases">
-          {isRestoring && <ActivityIndicator aria-hidden color={colors.accentText} />}
-        </ListRow>
-      </Touchable>
+      <ActionRow label="Restore purchases" onPress={startRestore} isBusy={activeAction === 'restore'} />
     </Section>
   );
 }

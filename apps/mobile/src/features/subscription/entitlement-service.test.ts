@@ -61,8 +61,8 @@ describe('showPaywall', () => {
     expect(openPaywall).not.toHaveBeenCalled();
   });
 
-  test('opens the Paywall after a refund that the cache does not reflect', async () => {
-    await setSubscriptionExpiry(phone.credentials, 0);
+  test('resolves to false when the Paywall closes with no subscription', async () => {
+    phone.clock.advanceTime(remainingDurationMs);
 
     expect(await service.showPaywall('import_limit')).toBe(false);
     expect(openPaywall).toHaveBeenCalledWith('import_limit');

@@ -33,8 +33,6 @@ export function createEntitlementService(
       return readCachedStatus(scope);
     },
     async showPaywall(placement) {
-      // After a refund, the server refuses an import while the cache still holds the subscription.
-      if (readCachedStatus(scope).isSubscriber) await refreshAccount(scope);
       if (!readCachedStatus(scope).isSubscriber) await openPaywall(placement);
       return readCachedStatus(scope).isSubscriber;
     },

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { subscribeToSyncTriggers } from '../../api/sync-triggers';
 import { refreshAccount, useAccountScope } from './account-cache';
 import { redeemPurchase, redeemUnfinishedPurchases } from './purchases';
 
@@ -7,17 +8,14 @@ export function useEntitlementSync(): void {
   const scope = useAccountScope();
 
   useEffect(() => {
-    const { appLifecycle, networkMonitor, storeBilling } = scope.services;
-
     function syncEntitlement(): void {
       void refreshAccount(scope);
       void redeemUnfinishedPurchases(scope);
     }
 
     const unsubscribeFunctions = [
-      storeBilling.subscribeToPurchases((purchase) => void redeemPurchase(scope, purchase)),
-      appLifecycle.subscribeToResume(syncEntitlement),
-      networkMonitor.subscribeToReconnect(syncEntitlement),
+      scope.services.storeBilling.subscribeToPurchases((purchase) => void redeemPurchase(scope, purchase)),
+      subscribeToSyncTriggers(scope.services, syncEntitlement),
     ];
     syncEntitlement();
     return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());

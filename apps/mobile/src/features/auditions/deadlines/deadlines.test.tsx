@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { signOut } from '../../../../test/account-driver';
 import {
   advanceTime,
   answerDialog,
-  openTab,
   pressButton,
   restartApp,
   resumeApp,
@@ -51,15 +51,23 @@ describe('the list', () => {
   });
 });
 
-test("shows the due time on the linked script's card after an offline restart", async () => {
+describe("the linked script's card, after an offline restart", () => {
   const script = createTestScript();
-  const audition = { ...PILOT, scriptId: script.id, dueAt: getInstantAfter(5) };
-  phone = await launchAuditionList([audition], { scripts: [script] });
-  phone.networkMonitor.setOnline(false);
 
-  await restartApp(phone);
+  beforeEach(async () => {
+    const audition = { ...PILOT, scriptId: script.id, dueAt: getInstantAfter(5) };
+    phone = await launchAuditionList([audition], { scripts: [script] });
+    phone.networkMonitor.setOnline(false);
+    await restartApp(phone);
+  });
 
-  expect(screen.getByRole('button', { name: script.title })).toHaveTextContent(/Due (today|tomorrow)/);
+  test('shows the due time', () => {
+    expect(screen.getByRole('button', { name: script.title })).toHaveTextContent(/Due (today|tomorrow)/);
+  });
+
+  test('gives the due time to a screen reader', () => {
+    expect(screen.getByHintText(/Due (today|tomorrow)/)).toHaveAccessibleName(script.title);
+  });
 });
 
 describe('the reminder of an audition that is due at 15:00', () => {
@@ -114,10 +122,15 @@ describe('the reminder of an audition that is due at 15:00', () => {
   });
 
   test('is cancelled on sign-out', async () => {
-    await openTab('Settings');
-    await pressButton('Sign out');
-    await answerDialog(phone, 'Sign out');
-    await waitForRequests(phone);
+    await signOut(phone);
+
+    expect(listReminders()).toEqual([]);
+  });
+
+  test('is cancelled at a launch with no token', async () => {
+    await phone.tokenStore.deleteToken();
+
+    await restartApp(phone);
 
     expect(listReminders()).toEqual([]);
   });

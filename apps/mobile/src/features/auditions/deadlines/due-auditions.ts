@@ -15,6 +15,11 @@ export function selectDueAuditions(auditions: readonly Audition[], timeMs: numbe
     .sort((a, b) => Date.parse(a.dueAt) - Date.parse(b.dueAt));
 }
 
+/** Returns the earliest due time among the auditions that link to `scriptId` and are due at `timeMs`. */
+export function findScriptDueAt(auditions: readonly Audition[], scriptId: string, timeMs: number): string | undefined {
+  return selectDueAuditions(auditions, timeMs).find((audition) => audition.scriptId === scriptId)?.dueAt;
+}
+
 /** Formats `dueAt` in the phone's time zone, relative to the day of `timeMs`. */
 export function describeDueTime(dueAt: string, timeMs: number, locale: string): string {
   const dueDate = new Date(dueAt);

@@ -38,7 +38,7 @@ function createReminderStore(scope: UserScope): StoreApi<ReminderState> {
   }
 
   function startScheduling(): () => void {
-    const subscriptions = [
+    const unsubscribeFunctions = [
       auditionStore.subscribe(() => {
         if (!shallow(listDueAuditions(), scheduledAuditions)) scheduleReminders();
       }),
@@ -47,7 +47,7 @@ function createReminderStore(scope: UserScope): StoreApi<ReminderState> {
       appLifecycle.subscribeToResume(refreshPermission),
     ];
     refreshPermission();
-    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
   }
 
   async function requestPermission(): Promise<void> {
@@ -57,7 +57,11 @@ function createReminderStore(scope: UserScope): StoreApi<ReminderState> {
   async function requestPermissionOnce(): Promise<void> {
     if (scope.storage.getString(PERMISSION_REQUESTED_KEY) !== undefined) return;
     await requestPermission();
-    scope.storage.setString(PERMISSION_REQUESTED_KEY, 'true');
+    try {
+      scope.storage.setString(PERMISSION_REQUESTED_KEY, 'true');
+    } catch {
+      // With a full disk, the next due time requests the permission again.
+    }
   }
 
   const store = createStore<ReminderState>(() => ({

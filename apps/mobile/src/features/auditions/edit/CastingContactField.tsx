@@ -2,11 +2,11 @@ import type { AuditionFields } from '@rehearsal-reader/contracts';
 import { useMemo, type ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { Chip, ChipRow } from '../../../ui/Chip';
 import { FormTextField } from '../../../ui/FormTextField';
 import { SPACING } from '../../../ui/theme';
 import { useAuditionStore } from '../audition-store';
 import { rankContacts, suggestContactNames } from '../casting-contacts';
-import { Chip, ChipRow } from '../Chip';
 
 /** A text field that suggests earlier contacts, the most frequent first. */
 export function CastingContactField({ form }: { form: UseFormReturn<AuditionFields> }): ReactElement {

@@ -29,6 +29,10 @@ function getInitialFields(scope: UserScope, { auditionId, scriptId }: EditParams
   return createNewAuditionFields(scope.services.clock.getTimeMs(), script);
 }
 
+function selectEditedFields(fields: AuditionFields, initialFields: Record<string, unknown>): Partial<AuditionFields> {
+  return Object.fromEntries(Object.entries(fields).filter(([name, value]) => value !== initialFields[name]));
+}
+
 export function useAuditionForm(params: EditParams): AuditionForm {
   const scope = useUserScope();
   const navigation = useRootNavigation();
@@ -38,17 +42,22 @@ export function useAuditionForm(params: EditParams): AuditionForm {
   const { isDirty } = form.formState;
   const disableDiscardGuard = useDiscardGuard(isDirty);
   const guardSave = useSaveGuard();
-  const { saveAudition, deleteAudition } = getAuditionStore(scope).getState();
+  const { getAudition, saveAudition, deleteAudition } = getAuditionStore(scope).getState();
 
   function closeScreen(): void {
     disableDiscardGuard();
     navigation.goBack();
   }
 
+  /** Writes only the edited fields, because a pull can change the others while the form is open. */
+  function saveFields(fields: AuditionFields): void {
+    saveAudition(id, { ...fields, ...getAudition(id), ...selectEditedFields(fields, defaultValues) });
+  }
+
   const submitForm = form.handleSubmit((fields) => {
     // Saving unchanged fields would give them a new timestamp, and so undo an edit from another phone.
     const isUnchanged = params.auditionId !== undefined && !isDirty;
-    if (isUnchanged || guardSave(() => saveAudition(id, fields))) closeScreen();
+    if (isUnchanged || guardSave(() => saveFields(fields))) closeScreen();
   });
 
   async function requestDeletion(): Promise<void> {

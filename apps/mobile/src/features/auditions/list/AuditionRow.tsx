@@ -8,6 +8,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useRootNavigation } from '../../../app/routes';
 import { useServices } from '../../../app/services-context';
 import { AppText } from '../../../ui/AppText';
+import { Chip, type ChipTone } from '../../../ui/Chip';
+import { IconCaption, type IconCaptionProps } from '../../../ui/IconCaption';
 import { Separator } from '../../../ui/Separator';
 import { RADIUS, SPACING, useTheme } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
@@ -15,9 +17,7 @@ import { STATUS_LABELS, TYPE_LABELS } from '../audition-labels';
 import type { SyncStatus } from '../audition-record';
 import { useAuditionStore } from '../audition-store';
 import { formatCalendarDate } from '../calendar-date';
-import { Chip, type ChipTone } from '../Chip';
 import { describeDueTime, isDue } from '../deadlines/due-auditions';
-import { IconCaption, type IconCaptionProps } from '../IconCaption';
 
 /** At the default text size. The status chip wraps to its own line when it would leave less. */
 const MIN_TEXT_WIDTH = 130;

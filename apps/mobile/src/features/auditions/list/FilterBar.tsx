@@ -1,10 +1,10 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
+import { Chip, ChipRow } from '../../../ui/Chip';
 import { OptionSheet } from '../../../ui/OptionSheet';
 import type { SelectionProps } from '../../../ui/selection';
 import { STATUS_OPTIONS } from '../audition-labels';
-import { Chip, ChipRow } from '../Chip';
 import type { AuditionFilter } from './audition-filter';
 
 /** A null `value` means that the filter is off. */

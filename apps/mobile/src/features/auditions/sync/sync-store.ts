@@ -1,5 +1,6 @@
 import { createStore, useStore, type StoreApi } from 'zustand';
 import { getErrorCode, type ApiErrorCode } from '../../../api/api-error';
+import { subscribeToSyncTriggers } from '../../../api/sync-triggers';
 import { memoizePerScope, useUserScope, type UserScope } from '../../../app/user-scope';
 import type { CancelTimer } from '../../../services/clock';
 import type { Unsubscribe } from '../../../services/unsubscribe';
@@ -32,14 +33,10 @@ async function runSync(scope: UserScope, signal: AbortSignal): Promise<ApiErrorC
   }
 }
 
-function subscribeToTriggers(scope: UserScope, onTrigger: () => void): Unsubscribe[] {
-  return [
-    scope.services.appLifecycle.subscribeToResume(onTrigger),
-    scope.services.networkMonitor.subscribeToReconnect(onTrigger),
-    getAuditionStore(scope).subscribe((state, previousState) => {
-      if (state.enqueueCount !== previousState.enqueueCount) onTrigger();
-    }),
-  ];
+function subscribeToEnqueue(scope: UserScope, onEnqueue: () => void): Unsubscribe {
+  return getAuditionStore(scope).subscribe((state, previousState) => {
+    if (state.enqueueCount !== previousState.enqueueCount) onEnqueue();
+  });
 }
 
 function createSyncStore(scope: UserScope): StoreApi<SyncState> {
@@ -71,11 +68,14 @@ function createSyncStore(scope: UserScope): StoreApi<SyncState> {
 
   function startSync(): () => void {
     abortController = new AbortController();
-    const subscriptions = subscribeToTriggers(scope, () => void requestSync());
+    const unsubscribeFunctions = [
+      subscribeToSyncTriggers(scope.services, () => void requestSync()),
+      subscribeToEnqueue(scope, () => void requestSync()),
+    ];
     void requestSync();
 
     return function stopSync() {
-      for (const unsubscribe of subscriptions) unsubscribe();
+      for (const unsubscribe of unsubscribeFunctions) unsubscribe();
       cancelRetry?.();
       abortController?.abort();
       abortController = null;
