@@ -5,10 +5,10 @@ import { useSpeechCapabilities } from '../rehearsal/use-speech-capabilities';
 import type { Script } from '../scripts/script';
 import { useScript } from '../scripts/script-store';
 import { ScriptUnavailableScreen } from '../scripts/ScriptUnavailableScreen';
-import { CaptureGate } from './CaptureGate';
+import { CaptureGate } from './camera/CaptureGate';
 import { useSelfTapeSettings, useSoundCheckOutcome, type SoundCheckOutcome } from './self-tape-settings';
-import { SoundCheck } from './SoundCheck';
-import { TakeCamera } from './TakeCamera';
+import { SoundCheck } from './sound-check/SoundCheck';
+import { TakeCamera } from './take/TakeCamera';
 
 function SelfTape({ script, params }: { script: Script; params: RootParamList['SelfTape'] }): ReactElement | null {
   const { osVersion } = useServices().camera;

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Screen } from '../../ui/Screen';
 import { SPACING } from '../../ui/theme';
-import { useIsLandscape } from './use-is-landscape';
+import { useIsLandscape } from '../../ui/use-is-landscape';
 
 interface PlaybackLayoutProps {
   video: ReactNode;

@@ -5,16 +5,16 @@ import { useUserScope } from '../../../app/user-scope';
 import type { RecordingResult } from '../../../services/camera';
 import { getUserDirectory } from '../../../storage/user-data';
 import { AppText } from '../../../ui/AppText';
-import { CameraStage } from '../../self-tape/CameraStage';
-import { CaptureGate } from '../../self-tape/CaptureGate';
-import { ControlBar } from '../../self-tape/ControlBar';
-import { overlayStyles } from '../../self-tape/overlay-styles';
-import type { RecordingController } from '../../self-tape/recording-controller';
-import { RecordingProgress, RecordingTimer } from '../../self-tape/RecordingStatus';
+import { CameraStage } from '../../self-tape/camera/CameraStage';
+import { CaptureGate } from '../../self-tape/camera/CaptureGate';
+import { ControlBar } from '../../self-tape/camera/ControlBar';
+import { overlayStyles } from '../../self-tape/camera/overlay-styles';
+import type { RecordingController } from '../../self-tape/recording/recording-controller';
+import { RecordingProgress, RecordingTimer } from '../../self-tape/camera/RecordingStatus';
 import { useSelfTapeSettings } from '../../self-tape/self-tape-settings';
-import { CloseButton } from '../../self-tape/SetupOverlay';
-import { SwitchCameraButton } from '../../self-tape/SwitchCameraButton';
-import { RECORDING_FAILURE_MESSAGE, useRecordingController } from '../../self-tape/use-recording-controller';
+import { CloseButton } from '../../self-tape/setup/SetupOverlay';
+import { SwitchCameraButton } from '../../self-tape/camera/SwitchCameraButton';
+import { RECORDING_FAILURE_MESSAGE, useRecordingController } from '../../self-tape/recording/use-recording-controller';
 import { SlateReview } from './SlateReview';
 
 function SlateOverlay({ controller }: { controller: RecordingController }): ReactElement {

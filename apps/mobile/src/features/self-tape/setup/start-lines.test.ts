@@ -1,0 +1,19 @@
+import { createTestScript } from '../../../../test/test-scripts';
+import { listStartLines } from './start-lines';
+
+test("numbers a scene's dialogue from 1, and keeps each line's position in the script", () => {
+  const script = createTestScript({
+    lines: [
+      ['DEV', 'Hello.'],
+      [null, 'EXT. ROOF'],
+      ['MARA', 'Did it hold?'],
+      ['DEV', 'It held.'],
+    ],
+    scenes: [{ title: 'Roof', startOrder: 2, endOrder: 4 }],
+  });
+
+  expect(listStartLines(script, script.scenes[0].id)).toMatchObject([
+    { number: 1, lineIndex: 1, lineOrder: 3, isMine: true },
+    { number: 2, lineIndex: 2, lineOrder: 4, isMine: false },
+  ]);
+});

@@ -1,0 +1,117 @@
+import { useState, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useStore } from 'zustand';
+import { AppText } from '../../../ui/AppText';
+import { Banner } from '../../../ui/Banner';
+import { Button } from '../../../ui/Button';
+import { ButtonRow } from '../../../ui/ButtonRow';
+import { useReaderConfiguration } from '../../rehearsal/reader-configuration';
+import type { RehearsalController } from '../../rehearsal/rehearsal-controller';
+import type { SpeechCapabilities } from '../../rehearsal/speech-capabilities';
+import { useRehearsalView } from '../../rehearsal/use-rehearsal-view';
+import type { Script } from '../../scripts/script';
+import { CameraStage } from '../camera/CameraStage';
+import { ControlBar } from '../camera/ControlBar';
+import { overlayStyles } from '../camera/overlay-styles';
+import { RecordingProgress, RecordingTimer } from '../camera/RecordingStatus';
+import { CloseButton } from '../setup/SetupOverlay';
+import { selectSoundCheckText } from './sound-check-text';
+import { SoundCheckReview, type SoundCheckCallbacks } from './SoundCheckReview';
+import { useRecordingController } from '../recording/use-recording-controller';
+import { useSoundCheckRecording } from './use-sound-check-recording';
+
+const TIMED_CUE_CAUSE_BY_STATUS = {
+  permissionDenied: 'Speech recognition is off in Settings',
+  downloadable: 'Your language needs a download, which Rehearse offers',
+  unavailable: "This phone can't recognize your language offline",
+};
+
+interface SoundCheckProps extends SoundCheckCallbacks {
+  script: Script;
+  capabilities: SpeechCapabilities;
+  onSkip: () => void;
+}
+
+interface IntroductionProps extends Pick<SpeechCapabilities, 'recognitionStatus'> {
+  onStart: () => void;
+  onSkip: () => void;
+}
+
+function Introduction({ recognitionStatus, onStart, onSkip }: IntroductionProps): ReactElement {
+  return (
+    <ScrollView bounces={false} style={overlayStyles.fill} contentContainerStyle={overlayStyles.content}>
+      <View style={overlayStyles.row}>
+        <CloseButton />
+      </View>
+      <View style={overlayStyles.fill} />
+      {recognitionStatus !== 'available' && (
+        <Banner message={`${TIMED_CUE_CAUSE_BY_STATUS[recognitionStatus]}. The reader will use timed cues.`} />
+      )}
+      <View style={overlayStyles.panel}>
+        <AppText variant="title" role="heading">
+          Sound check
+        </AppText>
+        <AppText>
+          Make sure your tape has both voices. Turn the volume up, take earphones out and stand on your mark. The reader
+          speaks, you say one sentence, and we play it back.
+        </AppText>
+        <ButtonRow>
+          <Button label="Skip" variant="secondary" onPress={onSkip} />
+          <Button label="Start sound check" onPress={onStart} />
+        </ButtonRow>
+      </View>
+    </ScrollView>
+  );
+}
+
+function SentencePrompt({ reader, sentence }: { reader: RehearsalController; sentence: string }): ReactElement {
+  const isActorTurn = useRehearsalView(reader, ({ phase }) => phase === 'actorTurn');
+
+  return (
+    <ScrollView bounces={false} style={overlayStyles.fill} contentContainerStyle={overlayStyles.content}>
+      <View style={overlayStyles.panel}>
+        <AppText variant="title" color={isActorTurn ? 'accentText' : 'mutedText'}>
+          {isActorTurn ? 'Now say:' : 'After the reader, say:'}
+        </AppText>
+        <AppText variant="display" id={isActorTurn ? 'current-actor-line' : undefined}>
+          {sentence}
+        </AppText>
+      </View>
+      <View style={overlayStyles.fill} />
+      <View style={overlayStyles.row}>
+        <RecordingTimer />
+      </View>
+    </ScrollView>
+  );
+}
+
+/** Tests whether this phone records both voices while the recognizer listens. */
+export function SoundCheck({ script, capabilities, onSkip, ...callbacks }: SoundCheckProps): ReactElement {
+  const controller = useRecordingController();
+  const configuration = useReaderConfiguration(script, script.lines, capabilities);
+  const [text] = useState(() => selectSoundCheckText(script, capabilities.recognitionLocale));
+  const { activeReader, video, recordVideo } = useSoundCheckRecording(controller, configuration, text);
+  const isRecording = useStore(controller.store, ({ phase }) => phase === 'recording');
+
+  if (video) return <SoundCheckReview video={video} {...callbacks} />;
+  return (
+    <CameraStage controller={controller}>
+      {activeReader ? (
+        <>
+          {isRecording ? (
+            <SentencePrompt reader={activeReader} sentence={text.actorText} />
+          ) : (
+            <RecordingProgress controller={controller} />
+          )}
+          <ControlBar controller={controller} onRecord={null} />
+        </>
+      ) : (
+        <Introduction
+          recognitionStatus={capabilities.recognitionStatus}
+          onStart={() => void recordVideo()}
+          onSkip={onSkip}
+        />
+      )}
+    </CameraStage>
+  );
+}

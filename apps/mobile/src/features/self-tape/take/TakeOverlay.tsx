@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { AppText } from '../../../ui/AppText';
+import { Touchable } from '../../../ui/Touchable';
+import type { RehearsalController } from '../../rehearsal/rehearsal-controller';
+import { useRehearsalView } from '../../rehearsal/use-rehearsal-view';
+import { overlayStyles } from '../camera/overlay-styles';
+import { Prompter } from '../prompter/Prompter';
+import type { RecordingController } from '../recording/recording-controller';
+import { RecordingProgress, RecordingTimer } from '../camera/RecordingStatus';
+import { useSelfTapeSettings } from '../self-tape-settings';
+import type { TakePlan } from './take-plan';
+import { describeCueMode, describeTurn } from './take-status';
+
+interface TakeOverlayProps {
+  controller: RecordingController;
+  reader: RehearsalController;
+  plan: TakePlan;
+}
+
+/** What the actor sees from the countdown until the take is saved. A tap on the picture advances the reader. */
+export function TakeOverlay({ controller, reader, plan }: TakeOverlayProps): ReactElement {
+  const [{ isPrompterVisible }] = useSelfTapeSettings();
+  const isRecording = useStore(controller.store, ({ phase }) => phase === 'recording');
+  const cueModeText = useRehearsalView(reader, describeCueMode);
+  const turnText = useRehearsalView(reader, (view) => describeTurn(view, reader.getSummary().isEndKnown));
+  const isActorTurn = useRehearsalView(reader, ({ phase }) => phase === 'actorTurn');
+
+  if (!isRecording) return <RecordingProgress controller={controller} />;
+  return (
+    <View style={[overlayStyles.fill, overlayStyles.content]}>
+      <Touchable label="Next line" onPress={() => reader.moveForward()} style={overlayStyles.fill}>
+        {isPrompterVisible && <Prompter reader={reader} plan={plan} />}
+      </Touchable>
+      <View style={overlayStyles.row}>
+        <RecordingTimer />
+        {turnText !== null && (
+          <View style={overlayStyles.chip}>
+            <AppText variant="title" color={isActorTurn ? 'accentText' : 'text'} style={overlayStyles.chipText}>
+              {turnText}
+            </AppText>
+          </View>
+        )}
+        <View style={overlayStyles.chip}>
+          <AppText variant="caption" style={overlayStyles.chipText}>
+            {cueModeText}
+            <AppText variant="caption" color="mutedText">
+              {'\n'}Tap to advance
+            </AppText>
+          </AppText>
+        </View>
+      </View>
+    </View>
+  );
+}
