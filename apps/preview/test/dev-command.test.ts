@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { startDevCommand } from '../automation/dev-command';
 
 test('Ctrl-C ends every server that "npm run dev" started', async () => {
@@ -6,6 +6,7 @@ test('Ctrl-C ends every server that "npm run dev" started', async () => {
 
   await stopCommand();
 
-  const requestPorts = () => Promise.allSettled(ports.map((port) => fetch(`http://localhost:${port}/status`)));
-  await expect.poll(requestPorts, { timeout: 30_000 }).toMatchObject(ports.map(() => ({ status: 'rejected' })));
+  for (const port of ports) {
+    await vi.waitFor(() => expect(fetch(`http://localhost:${port}/status`)).rejects.toThrow('fetch failed'), 30_000);
+  }
 });

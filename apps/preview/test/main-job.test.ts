@@ -19,8 +19,9 @@ test('a newcomer reaches the demo scene, where the panel speaks for the actor', 
   const firstLineText = await actorLine.innerText();
 
   await pressButton(preview.page, 'Say my line');
+  await actorLine.filter({ hasText: firstLineText }).waitFor({ state: 'detached' });
 
-  await expect.poll(() => actorLine.innerText(), { timeout: 60_000 }).not.toBe(firstLineText);
+  expect(await actorLine.innerText()).not.toBe(firstLineText);
 });
 
 test('an actor imports sides, subscribes and rehearses to the last line', async () => {
