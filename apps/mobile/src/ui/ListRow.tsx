@@ -13,20 +13,29 @@ export interface RowText {
   icon?: LucideIcon;
 }
 
-/** A row of a `Section` that is not interactive. `children` is its trailing content. */
-export function ListRow({
-  label,
-  description,
-  icon: Icon,
-  children,
-}: RowText & { children?: ReactNode }): ReactElement {
+interface ListRowProps extends RowText {
+  /** Wraps below `label` when the two do not fit on one line. */
+  value?: string;
+  /** The trailing content. */
+  children?: ReactNode;
+}
+
+/** A row of a `Section` that is not interactive. */
+export function ListRow({ label, value, description, icon: Icon, children }: ListRowProps): ReactElement {
   const { colors } = useTheme();
 
   return (
     <View style={styles.row}>
       {Icon && <Icon size={ICON_SIZE} color={colors.accentText} />}
       <View style={styles.text}>
-        <AppText>{label}</AppText>
+        <View style={styles.labelAndValue}>
+          <AppText style={styles.wrappingText}>{label}</AppText>
+          {value !== undefined && (
+            <AppText color="mutedText" numberOfLines={2} style={styles.wrappingText}>
+              {value}
+            </AppText>
+          )}
+        </View>
         {description !== undefined && (
           <AppText variant="caption" color="mutedText">
             {description}
@@ -53,12 +62,7 @@ export function LinkRow({ value, onPress, ...rowText }: LinkRowProps): ReactElem
       accessibilityHint={rowText.description}
       onPress={() => onPress()}
     >
-      <ListRow {...rowText}>
-        {value !== undefined && (
-          <AppText color="mutedText" numberOfLines={2} style={styles.value}>
-            {value}
-          </AppText>
-        )}
+      <ListRow {...rowText} value={value}>
         <ChevronRight size={ICON_SIZE} color={colors.mutedText} />
       </ListRow>
     </Touchable>
@@ -119,5 +123,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   text: { flex: 1, gap: 2 },
-  value: { maxWidth: '50%', textAlign: 'right' },
+  labelAndValue: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.md },
+  wrappingText: { flexShrink: 1 },
 });

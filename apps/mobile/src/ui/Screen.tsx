@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { HeaderShownContext, useHeaderHeight } from '@react-navigation/elements';
 import { useContext, type ReactElement } from 'react';
 import type { Edge } from 'react-native-safe-area-context';
@@ -8,7 +8,7 @@ import { PageLayout, type PageContentProps } from './PageLayout';
 export function Screen(contentProps: PageContentProps): ReactElement {
   const headerHeight = useHeaderHeight();
   const hasHeader = useContext(HeaderShownContext);
-  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const hasTabBar = useContext(TabBarLayoutContext) !== undefined;
 
   const safeAreaEdges: Edge[] = ['left', 'right'];
   if (!hasHeader) safeAreaEdges.push('top');

@@ -31,7 +31,7 @@ export function Sheet({ title, onClose, closeLabel = 'Done', ...contentProps }: 
     >
       <SafeAreaProvider style={{ backgroundColor: colors.background }}>
         <SafeAreaView edges={['top', 'left', 'right']} style={[styles.header, { borderBottomColor: colors.separator }]}>
-          <AppText variant="headline" role="heading" style={styles.fill}>
+          <AppText variant="headline" role="heading" numberOfLines={2} style={styles.fill}>
             {title}
           </AppText>
           <Button label={closeLabel} variant="plain" onPress={onClose} />

@@ -1,7 +1,6 @@
 import Slider from '@react-native-community/slider';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from './AppText';
 import { ListRow } from './ListRow';
 import { MIN_TARGET_SIZE, SPACING, useTheme } from './theme';
 
@@ -32,9 +31,7 @@ export function SliderRow({ label, value, range, formatValue, onChange }: Slider
 
   return (
     <View>
-      <ListRow label={label}>
-        <AppText color="mutedText">{valueText}</AppText>
-      </ListRow>
+      <ListRow label={label} value={valueText} />
       <Slider
         accessibilityLabel={label}
         aria-valuetext={valueText}

@@ -35,6 +35,14 @@ export function ImportFailureView({ failure, upload, isText, onEnterText }: Impo
     ),
   };
 
+  const enterTextButton = canEnterText && (
+    <Button
+      label={isText ? 'Edit the text' : 'Paste the text instead'}
+      variant={retryAction ? 'plain' : 'primary'}
+      onPress={onEnterText}
+    />
+  );
+
   // The password field is in the footer, so that it stays above the keyboard on a small phone.
   const footer = (
     <>
@@ -52,20 +60,14 @@ export function ImportFailureView({ failure, upload, isText, onEnterText }: Impo
           returnKeyType="go"
         />
       )}
-      {retryAction && buttonByRetryAction[retryAction]}
-      {canEnterText && (
-        <Button
-          label={isText ? 'Edit the text' : 'Paste the text instead'}
-          variant={retryAction ? 'plain' : 'primary'}
-          onPress={onEnterText}
-        />
-      )}
+      {retryAction ? buttonByRetryAction[retryAction] : enterTextButton}
     </>
   );
 
   return (
     <Screen footer={footer}>
       <EmptyState icon={needsPassword ? Lock : FileWarning} title={title} message={message} />
+      {retryAction && enterTextButton}
     </Screen>
   );
 }
