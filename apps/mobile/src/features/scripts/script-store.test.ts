@@ -44,3 +44,16 @@ test('lists a script whose save ended before its summary was written', async () 
 
   expect(listTitles(scope)).toContain('The Boathouse');
 });
+
+test('saves a script when the disk becomes full before its summary is written', async () => {
+  const scope = createUserScope(await createSignedInPhone());
+  const { setString } = scope.storage;
+  jest.spyOn(scope.storage, 'setString').mockImplementationOnce((key, value) => {
+    setString(key, value);
+    scope.services.keyValueStores.setDiskFull(true);
+  });
+
+  getScriptStore(scope).getState().saveScript(createTestScript());
+
+  expect(listTitles(scope)).toContain('The Boathouse');
+});

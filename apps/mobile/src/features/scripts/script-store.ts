@@ -41,6 +41,14 @@ function createScriptStore({ storage, services }: UserScope): StoreApi<ScriptSta
     return script && summarizeScript(script);
   }
 
+  function cacheSummary(summary: ScriptSummary): void {
+    try {
+      summaryRecords.writeRecord(summary.id, summary);
+    } catch {
+      // The script is already stored, so its save has succeeded.
+    }
+  }
+
   const scriptIds = [...new Set([DEMO_SCRIPT_ID, ...scriptRecords.listIds()])];
   const initialSummaries = scriptIds.map(readSummary).filter((summary) => summary !== null);
 
@@ -57,7 +65,7 @@ function createScriptStore({ storage, services }: UserScope): StoreApi<ScriptSta
         // An interrupted save leaves no summary instead of a stale one, and `readSummary` derives a missing one.
         summaryRecords.deleteRecord(script.id);
         scriptRecords.writeRecord(script.id, script);
-        summaryRecords.writeRecord(script.id, summary);
+        cacheSummary(summary);
         scriptCache.set(script.id, script);
         setState({ summaries: [summary, ...listOtherSummaries(script.id)].sort(compareSummaries) });
       },
