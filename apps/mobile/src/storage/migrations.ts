@@ -13,7 +13,7 @@ export class UnsupportedFormatError extends Error {
 }
 
 /** Upgrades `store` to the current format. Throws `UnsupportedFormatError`, and writes nothing, for a newer one. */
-export function migrateStore(store: KeyValueStore, migrations: readonly Migration[] = MIGRATIONS): void {
+export function migrateStore(store: KeyValueStore, migrations = MIGRATIONS): void {
   const currentVersion = migrations.length + 1;
   const versionText = store.getString(FORMAT_VERSION_KEY) ?? '1';
   const storedVersion = Number(versionText);

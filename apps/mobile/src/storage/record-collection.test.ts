@@ -36,12 +36,20 @@ describe.each([
   ['truncated JSON', '{"text":'],
   ['another shape', '{"body":"first"}'],
 ])('a record with %s', (_description, json) => {
-  test('is reported and does not hide the other records', () => {
+  test('does not hide the other records', () => {
     const { store, notes } = createNoteCollection();
     store.setString('note/a', json);
     notes.writeRecord('b', { text: 'second' });
 
     expect(notes.readAllRecords()).toEqual([{ text: 'second' }]);
+  });
+
+  test('is reported after a read', () => {
+    const { store, notes } = createNoteCollection();
+    store.setString('note/a', json);
+
+    notes.readAllRecords();
+
     expect(notes.listUnreadableIds()).toEqual(['a']);
   });
 

@@ -31,17 +31,24 @@ describe('acceptance check 12: deleting an account with a script, a take and an 
     expect(phone.fileSystem.listPaths()).toEqual([]);
   });
 
-  test('returns the next sign-in to the empty state, with no server auditions', async () => {
-    await requestAccountDeletion(phone);
+  describe('the next sign-in', () => {
+    beforeEach(async () => {
+      await requestAccountDeletion(phone);
+      await signInByEmail(phone.credentials.user.email);
+      await pressButton('Skip');
+    });
 
-    await signInByEmail(phone.credentials.user.email);
-    await pressButton('Skip');
+    test('shows Scripts in its empty state', async () => {
+      expect(await screen.findByText('Import your sides to start')).toBeOnTheScreen();
+      expect(screen.getByText('Imports left: 3 of 3')).toBeOnTheScreen();
+    });
 
-    expect(await screen.findByText('Import your sides to start')).toBeOnTheScreen();
-    expect(screen.getByText('Imports left: 3 of 3')).toBeOnTheScreen();
-    await openTab('Auditions');
-    await waitForRequests(phone);
-    expect(await screen.findByText('Log your first audition')).toBeOnTheScreen();
-    expect(await listServerAuditions({ token: phone.tokenStore.readToken() })).toEqual([]);
+    test('has no auditions on the phone or the server', async () => {
+      await openTab('Auditions');
+      await waitForRequests(phone);
+
+      expect(await screen.findByText('Log your first audition')).toBeOnTheScreen();
+      expect(await listServerAuditions({ token: phone.tokenStore.readToken() })).toEqual([]);
+    });
   });
 });

@@ -135,8 +135,11 @@ describe('History', () => {
     await pressButton('History');
   });
 
-  test('opens on the latest year, with a chart and the same counts as text', () => {
+  test('shows a chart', () => {
     expect(screen.getByRole('img', { name: /^Chart of auditions and bookings/ })).toBeOnTheScreen();
+  });
+
+  test('opens on the latest year', () => {
     expect(screen.getByLabelText('February: 1 audition, 0 booked')).toBeOnTheScreen();
   });
 

@@ -57,7 +57,7 @@ test('does not list an audition whose write failed', () => {
   expect(store.listAuditions()).toEqual([]);
 });
 
-test('merges the other records and keeps an unreadable one unchanged', () => {
+test('merges the other records when one is unreadable', () => {
   const { storage } = createUserScope(phone);
   const otherAudition = createTestAudition();
   storage.setString(`audition/${audition.id}`, '{"version":');
@@ -65,5 +65,14 @@ test('merges the other records and keeps an unreadable one unchanged', () => {
   launchStore().mergeServerVersions([audition, otherAudition]);
 
   expect(launchStore().listAuditions()).toEqual([otherAudition]);
+});
+
+test('does not overwrite an unreadable record during a merge', () => {
+  const { storage } = createUserScope(phone);
+  const otherAudition = createTestAudition();
+  storage.setString(`audition/${audition.id}`, '{"version":');
+
+  launchStore().mergeServerVersions([audition, otherAudition]);
+
   expect(storage.getString(`audition/${audition.id}`)).toBe('{"version":');
 });

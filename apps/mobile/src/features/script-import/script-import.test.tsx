@@ -90,13 +90,21 @@ describe('starting an import', () => {
 });
 
 describe('an interrupted import', () => {
-  test('aborts its upload on Cancel, and stays pending', async () => {
+  test('aborts its upload on Cancel', async () => {
     const { phone, uploadSignals } = await launchAppWithStalledUploads();
     await pickFixture(phone, 'screenplay.pdf');
 
     await pressButton('Cancel');
 
     expect(uploadSignals.map(({ aborted }) => aborted)).toEqual([true]);
+  });
+
+  test('stays pending after Cancel', async () => {
+    const { phone } = await launchAppWithStalledUploads();
+    await pickFixture(phone, 'screenplay.pdf');
+
+    await pressButton('Cancel');
+
     expect(screen.getByRole('button', { name: 'Finish importing Screenplay' })).toBeOnTheScreen();
   });
 

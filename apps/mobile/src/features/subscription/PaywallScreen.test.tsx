@@ -35,10 +35,15 @@ describe('for a free user', () => {
     phone = await launchSignedInApp({ scripts: [createTestScript()] });
   });
 
-  test('preselects the plan with the lowest yearly cost, and states its terms', async () => {
+  test('preselects the plan with the lowest yearly cost', async () => {
     await openPaywall();
 
     expect(screen.getByRole('radio', { name: 'Yearly, 1 week free, Save 41%, $69.99 a year' })).toBeChecked();
+  });
+
+  test('states the terms of the selected plan', async () => {
+    await openPaywall();
+
     expect(screen.getByText('1 week free, then $69.99 a year until you cancel.')).toBeOnTheScreen();
   });
 

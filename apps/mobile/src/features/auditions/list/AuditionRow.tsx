@@ -30,14 +30,14 @@ const TONE_BY_STATUS: Record<Audition['status'], ChipTone> = {
   passed: 'muted',
 };
 
-const NOTE_BY_SYNC_STATUS: Record<SyncStatus, IconCaptionProps | null> = {
+const CAPTION_BY_SYNC_STATUS: Record<SyncStatus, IconCaptionProps | null> = {
   synced: null,
   pending: { icon: CloudUpload, text: 'Not synced yet', color: 'mutedText' },
   invalid: { icon: CircleAlert, text: "Couldn't sync", color: 'danger' },
   over_limit: { icon: CircleAlert, text: 'Only on this phone', color: 'danger' },
 };
 
-function createDueNote(audition: Audition, timeMs: number, locale: string): IconCaptionProps | null {
+function createDueCaption(audition: Audition, timeMs: number, locale: string): IconCaptionProps | null {
   if (!audition.dueAt || !isDue(audition, timeMs)) return null;
   return { icon: AlarmClock, text: describeDueTime(audition.dueAt, timeMs, locale), color: 'accentText' };
 }
@@ -53,14 +53,14 @@ function AuditionLink({ audition, timeMs }: { audition: Audition; timeMs: number
     [role, castingContact].filter(Boolean).join(' · '),
     `${formatCalendarDate(date, deviceLocale, { month: 'short', day: 'numeric' })} · ${TYPE_LABELS[type]}`,
   ].filter(Boolean);
-  const notes = [createDueNote(audition, timeMs, deviceLocale), NOTE_BY_SYNC_STATUS[syncStatus]].filter(
-    (note) => note !== null,
+  const captions = [createDueCaption(audition, timeMs, deviceLocale), CAPTION_BY_SYNC_STATUS[syncStatus]].filter(
+    (caption) => caption !== null,
   );
 
   return (
     <Touchable
       label={project}
-      accessibilityHint={[...details, ...notes.map(({ text }) => text)].join('. ')}
+      accessibilityHint={[...details, ...captions.map(({ text }) => text)].join('. ')}
       onPress={() => navigation.navigate('AuditionEdit', { auditionId: id })}
       style={[styles.link, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}
     >
@@ -72,8 +72,8 @@ function AuditionLink({ audition, timeMs }: { audition: Audition; timeMs: number
           {detail}
         </AppText>
       ))}
-      {notes.map((note, noteIndex) => (
-        <IconCaption key={noteIndex} {...note} />
+      {captions.map((caption, captionIndex) => (
+        <IconCaption key={captionIndex} {...caption} />
       ))}
     </Touchable>
   );
