@@ -83,8 +83,9 @@ function formatElement(
   format: ScriptFormat,
 ): { indent: number; text: string }[][] {
   const { directionIndent, labelIndent, speechIndent, speechWidth, labelSuffix, speechPosition } = format;
-  if (character === null)
+  if (character === null) {
     return wrapText(text, BODY_WIDTH - directionIndent).map((row) => [{ indent: directionIndent, text: row }]);
+  }
 
   const label = { indent: labelIndent, text: character + labelSuffix };
   if (speechPosition === 'inline') {

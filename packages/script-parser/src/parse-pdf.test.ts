@@ -17,7 +17,7 @@ const SCENE_TEXTS = layOutRows(SCENE_ROWS);
 const FORM_ROWS = ['AUDITION FORM', '', 'NAME: ________', 'PHONE: ________', 'VOCAL RANGE: ________'];
 
 const createBlankPdf = (pageCount) => createPdf(Array.from({ length: pageCount }, () => ({ texts: [] })));
-const createLockedPdf = () => createPasswordProtectedPdf(SCENE_ELEMENTS, 'open sesame');
+const createEncryptedPdf = () => createPasswordProtectedPdf(SCENE_ELEMENTS, 'open sesame');
 const createTruncatedPdf = async () => (await createScreenplayPdf(SCENE_ELEMENTS)).slice(0, 200);
 
 test.each([
@@ -30,7 +30,7 @@ test.each([
 });
 
 test('opens an encrypted file with its password', async () => {
-  const script = await parsePdf(await createLockedPdf(), { password: 'open sesame' });
+  const script = await parsePdf(await createEncryptedPdf(), { password: 'open sesame' });
 
   expect(formatLines(script)).toEqual(SCENE_SPEECHES);
 });
@@ -47,11 +47,21 @@ test.each([0, 3])('recognizes a scan that is rotated by %i quarter turns', async
   expect(formatLines(script)).toEqual(SCENE_SPEECHES);
 });
 
+test('recognizes two scans at the same time', async () => {
+  const files = await Promise.all(
+    [SCENE_ELEMENTS, SCENE_ELEMENTS.slice(1)].map((elements) => createScannedPdf(elements)),
+  );
+
+  const scripts = await Promise.all(files.map((file) => parsePdf(file, { useOcr: true })));
+
+  expect(scripts.map(formatLines)).toEqual([SCENE_SPEECHES, SCENE_SPEECHES.slice(1)]);
+});
+
 test.each([
   ['an empty file', 'invalid_pdf', () => new Uint8Array(), {}],
   ['a truncated file', 'invalid_pdf', createTruncatedPdf, {}],
-  ['an encrypted file', 'password_required', createLockedPdf, {}],
-  ['a wrong password', 'password_incorrect', createLockedPdf, { password: 'guess' }],
+  ['an encrypted file', 'password_required', createEncryptedPdf, {}],
+  ['a wrong password', 'password_incorrect', createEncryptedPdf, { password: 'guess' }],
   ['a scan', 'scanned', () => createScannedPdf(SCENE_ELEMENTS), {}],
   ['a text layer of symbols', 'scanned', () => createPdf([createPage(Array(6).fill('!"# $%&( )+,/ ;<>@'))]), {}],
   ['a monologue', 'too_few_characters', () => createScreenplayPdf(SCENE_ELEMENTS.slice(0, 1)), {}],

@@ -1,5 +1,5 @@
-// The output of every reader (PDF, OCR, plain text) and the input of the pipeline.
-// Coordinates are in points from the top left corner of the upright page.
+// The output of every source (PDF, OCR, plain text) and the input of the pipeline.
+// Coordinates are in points from the top left corner of the upright page. One em is the font size.
 
 export interface Point {
   x: number;
@@ -25,7 +25,7 @@ export interface TextStyle {
   isRotated: boolean;
 }
 
-/** Text in one style on one baseline. A reader ends `text` with a space where the source has one. */
+/** Text in one style on one baseline. `text` ends with a space where the source has one. */
 export interface TextSpan {
   text: string;
   left: number;
@@ -45,6 +45,7 @@ export interface PositionedPage {
   imageCoverage: number;
 }
 
+const HALF_X_HEIGHT_EM = 0.3;
 const PAGE_MARGIN_FRACTION = 0.08;
 // In points. A phone saves a whole email as one tall page.
 const MAX_PAGE_MARGIN = 70;
@@ -61,7 +62,7 @@ export const DEFAULT_TEXT_STYLE: TextStyle = {
 
 /** Returns the y coordinate of the middle of the lower-case letters. */
 export function getMiddleY(baseline: number, fontSize: number): number {
-  return baseline - 0.3 * fontSize;
+  return baseline - HALF_X_HEIGHT_EM * fontSize;
 }
 
 export function getCenterX({ left, right }: { left: number; right: number }): number {

@@ -1,36 +1,3 @@
-export function groupBy<Item, Key>(items: readonly Item[], getKey: (item: Item) => Key): Map<Key, Item[]> {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const key = getKey(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
-  return groups;
-}
-
-export type NonEmptyArray<Item> = [Item, ...Item[]];
-
-/** Splits `items` into runs. An item joins the current run if `isSameRun` accepts it after the run's last item. */
-export function groupAdjacent<Item>(
-  items: readonly Item[],
-  isSameRun: (previousItem: Item, item: Item) => boolean,
-): NonEmptyArray<Item>[] {
-  const runs: NonEmptyArray<Item>[] = [];
-  let run: NonEmptyArray<Item> | undefined;
-  let previousItem: Item | undefined;
-  for (const item of items) {
-    if (run && previousItem !== undefined && isSameRun(previousItem, item)) {
-      run.push(item);
-    } else {
-      run = [item];
-      runs.push(run);
-    }
-    previousItem = item;
-  }
-  return runs;
-}
-
 export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
   return items.reduce((sum, item) => sum + getValue(item), 0);
 }
@@ -75,6 +42,15 @@ export function findQuantile<Item>(
   getValue: (item: Item) => number,
 ): number | undefined {
   return new Float64Array(items.map(getValue)).sort()[Math.floor(quantile * (items.length - 1))];
+}
+
+/** Unlike `Math.min(...values)`, this accepts an array of any length. */
+export function findMin(values: readonly number[]): number {
+  return values.reduce((min, value) => Math.min(min, value), Infinity);
+}
+
+export function findMax(values: readonly number[]): number {
+  return values.reduce((max, value) => Math.max(max, value), -Infinity);
 }
 
 export function findMedian(values: readonly number[]): number | undefined {

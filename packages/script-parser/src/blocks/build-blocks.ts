@@ -1,8 +1,8 @@
+import { groupAdjacent } from '../grouping';
 import type { LabelCandidate } from '../layout/label-candidates';
 import type { ScriptBody } from '../layout/script-body';
 import { continuesSentence, isAdjacent } from '../layout/typography';
 import { isSingleSpaced, type TextRow } from '../rows/text-row';
-import { groupAdjacent } from '../statistics';
 import { endsSentence, isProductionCue, isSceneBoundary } from '../syntax/text-patterns';
 import { inferConventions } from './conventions';
 import { splitSections } from './sections';
@@ -24,7 +24,7 @@ export function attributeRows(body: ScriptBody, labels: readonly LabelCandidate[
   const labelsByRow = new Map<TextRow, BlockLabel>();
   for (const section of sections) {
     labelsByRow.set(section.label.row, section.label);
-    for (const row of findSpeechRows(section, body, conventions)) labelsByRow.set(row, section.label);
+    for (const row of findSpeechRows({ section, body, conventions })) labelsByRow.set(row, section.label);
   }
   return labelsByRow;
 }
@@ -36,8 +36,8 @@ function isSameParagraph(previousRow: TextRow, row: TextRow, { typography }: Scr
   return isAdjacent(previousRow, row, typography) && isSingleSpaced(previousRow, row);
 }
 
-/** Moves each aside that interrupts a sentence of a speech to the end of that sentence. */
-function deferAsides(rows: readonly TextRow[], labelsByRow: ReadonlyMap<TextRow, BlockLabel>): TextRow[] {
+/** Moves each side note that interrupts a sentence of a speech to the end of that sentence. */
+function deferSideNotes(rows: readonly TextRow[], labelsByRow: ReadonlyMap<TextRow, BlockLabel>): TextRow[] {
   const isSameSentence = (previousRow: TextRow | undefined, row: TextRow): boolean =>
     previousRow !== undefined &&
     labelsByRow.has(row) &&
@@ -45,18 +45,18 @@ function deferAsides(rows: readonly TextRow[], labelsByRow: ReadonlyMap<TextRow,
     !endsSentence(previousRow.text);
 
   const orderedRows: TextRow[] = [];
-  const pendingAsides: TextRow[] = [];
+  const pendingSideNotes: TextRow[] = [];
   for (const row of rows) {
-    if (row.role === 'aside') {
-      pendingAsides.push(row);
+    if (row.role === 'sideNote') {
+      pendingSideNotes.push(row);
       continue;
     }
-    if (pendingAsides.length > 0 && !isSameSentence(orderedRows.at(-1), row)) {
-      for (const aside of pendingAsides.splice(0)) orderedRows.push(aside);
+    if (pendingSideNotes.length > 0 && !isSameSentence(orderedRows.at(-1), row)) {
+      for (const sideNote of pendingSideNotes.splice(0)) orderedRows.push(sideNote);
     }
     orderedRows.push(row);
   }
-  return orderedRows.concat(pendingAsides);
+  return orderedRows.concat(pendingSideNotes);
 }
 
 /** Groups `rows` into speeches and paragraphs of directions. Every row but a standalone label is in one block. */
@@ -73,7 +73,7 @@ export function buildBlocks(
     const label = labelsByRow.get(row);
     return label?.row === row && !label.isInline;
   };
-  const textRows = deferAsides(rows, labelsByRow).filter((row) => !isStandaloneLabel(row));
+  const textRows = deferSideNotes(rows, labelsByRow).filter((row) => !isStandaloneLabel(row));
   return groupAdjacent(textRows, isSameBlock).map((blockRows) => ({
     label: labelsByRow.get(blockRows[0]),
     rows: blockRows,

@@ -1,8 +1,10 @@
 import { collectCharacters } from '../layout/label-candidates';
 import type { ScriptBody } from '../layout/script-body';
-import { continuesSentence, isAdjacent, isAligned } from '../layout/typography';
+import { inferSpeechRight } from '../layout/speech-width';
+import { isAdjacent, isAligned } from '../layout/typography';
 import { getRowGap, type TextRow } from '../rows/text-row';
-import { findQuantile, getFraction } from '../statistics';
+import { getFraction } from '../statistics';
+import { isNarration } from '../syntax/narration';
 import { isProductionCue, isSceneBoundary, isSlugline } from '../syntax/text-patterns';
 import type { Section } from './sections';
 
@@ -18,23 +20,8 @@ export interface Conventions {
 
 // `isNarration` recognizes only some directions, so a small share of matches is enough.
 const MIN_NARRATION_FRACTION = 0.25;
-const STAGE_ACTION =
-  /^(?:(?:Enter|Exit|Exeunt|Re-enter|Lights)\b|(?:A |Long |A long )?(?:[Bb]eat|[Pp]ause|[Ss]ilence)(?:\.(?!\.)|$))/;
-/** A subject and a verb in the present tense: "Mara opens", "She slowly turns". */
-const THIRD_PERSON_CLAUSE =
-  /^(?<subject>\p{Lu}[\p{L}.'’]*(?: \p{Lu}[\p{L}'’]+)?)(?: \([^()]*\))?(?: \p{Ll}+ly)? (?<verb>\p{Ll}+s)\b/u;
-const CONVERSATIONAL_VERB =
-  /^(?:is|was|has|does|says|knows|thinks|wants|needs|likes|loves|hates|means|lives|works|always|sometimes)$/;
 
-/** Returns whether `text` reads like a stage direction. */
-export function isNarration(text: string, characters: ReadonlySet<string>): boolean {
-  if (STAGE_ACTION.test(text)) return true;
-  const { subject, verb } = THIRD_PERSON_CLAUSE.exec(text)?.groups ?? {};
-  if (subject === undefined || verb === undefined || CONVERSATIONAL_VERB.test(verb)) return false;
-  return subject === 'He' || subject === 'She' || characters.has(subject.toUpperCase());
-}
-
-/** Plain paragraphs are speech in a document that marks most unlabelled paragraphs with brackets, italics or an indent. */
+/** Plain paragraphs are speech if most unlabelled paragraphs have brackets, italics or an indent. */
 function inferPlainParagraphType(
   sections: readonly Section[],
   body: ScriptBody,
@@ -60,22 +47,13 @@ function inferPlainParagraphType(
   return markedCount >= plainRows.length && !hasNarration ? 'speech' : 'direction';
 }
 
-function inferSpeechRight(sections: readonly Section[]): number | undefined {
-  if (getFraction(sections, ({ label }) => label.startsParagraph || label.isInline) > 0.5) return undefined;
-  const wrappedSections = sections.filter(({ label, rows }) => {
-    const secondRow = rows[rows.indexOf(label.speechRow) + 1];
-    return secondRow && continuesSentence(label.speechRow, secondRow);
-  });
-  if (wrappedSections.length === 0) return undefined;
-  return findQuantile(sections, 0.98, ({ label }) => label.speechRow.right);
-}
-
 export function inferConventions(sections: readonly Section[], body: ScriptBody): Conventions {
-  const characters = collectCharacters(sections.map((section) => section.label));
+  const labels = sections.map((section) => section.label);
+  const characters = collectCharacters(labels);
   return {
     characters,
     plainParagraphType: inferPlainParagraphType(sections, body, characters),
-    speechRight: inferSpeechRight(sections),
+    speechRight: inferSpeechRight(labels, body.rows),
     hasSluglines: body.rows.some((row) => isSlugline(row.text)),
   };
 }

@@ -1,7 +1,7 @@
+import { groupAdjacent } from '../grouping';
 import type { ScriptBody } from '../layout/script-body';
 import { isAdjacent } from '../layout/typography';
 import type { TextRow } from '../rows/text-row';
-import { groupAdjacent } from '../statistics';
 import { isProductionCue, isSceneBoundary } from '../syntax/text-patterns';
 import type { BlockLabel } from './build-blocks';
 

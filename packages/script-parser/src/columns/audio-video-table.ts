@@ -1,6 +1,7 @@
+import { groupAdjacent } from '../grouping';
 import { getCenterX, type TextSpan } from '../positioned-text';
-import { convertToAside, filterRowSpans, isSingleSpaced, type TextRow } from '../rows/text-row';
-import { getFraction, groupAdjacent } from '../statistics';
+import { convertToSideNote, filterRowSpans, isSingleSpaced, type TextRow } from '../rows/text-row';
+import { getFraction } from '../statistics';
 import { crossesGutter, findGutter, listCellLefts } from './gutter';
 
 /** The horizontal extent of the column that holds the dialogue. */
@@ -45,11 +46,11 @@ export function continuesTable(rows: readonly TextRow[], { left, right }: AudioC
   return getFraction(rows, (row) => crossesGutter(row, left) || crossesGutter(row, right)) <= MAX_CROSSING_ROW_FRACTION;
 }
 
-/** Orders the paragraphs of a table from top to bottom. Text outside `audioColumn` becomes asides. */
+/** Orders the paragraphs of a table from top to bottom. Text outside `audioColumn` becomes side notes. */
 export function orderTableRows(rows: readonly TextRow[], audioColumn: AudioColumn): TextRow[] {
   const isAudio = (span: TextSpan): boolean => span.left >= audioColumn.left && span.left < audioColumn.right;
   const audioRows = rows.flatMap((row) => filterRowSpans(row, isAudio));
-  const videoRows = rows.flatMap((row) => filterRowSpans(row, (span) => !isAudio(span))).map(convertToAside);
+  const videoRows = rows.flatMap((row) => filterRowSpans(row, (span) => !isAudio(span))).map(convertToSideNote);
   return [...groupAdjacent(videoRows, isSingleSpaced), ...groupAdjacent(audioRows, isSingleSpaced)]
     .sort(([first], [second]) => Math.round((first.baseline - second.baseline) / first.fontSize))
     .flat();

@@ -1,5 +1,6 @@
+import { groupAdjacent } from '../grouping';
 import { filterRowSpans, isSingleSpaced, type TextRow } from '../rows/text-row';
-import { findQuantile, groupAdjacent } from '../statistics';
+import { findMin } from '../statistics';
 import { parseStandaloneLabel } from '../syntax/speaker-label';
 import { listCellLefts, splitColumns } from './gutter';
 
@@ -20,7 +21,7 @@ function orderParagraph(rows: TextRow[]): TextRow[] {
   if (boundary === undefined) return rows;
   // The left speech can extend past `boundary`, so the right column starts at its own leftmost cell.
   const rightCellLefts = rows.flatMap(listCellLefts).filter((left) => left >= boundary);
-  const columns = splitColumns(rows, findQuantile(rightCellLefts, 0, (left) => left) ?? boundary);
+  const columns = splitColumns(rows, findMin(rightCellLefts));
   if (columns.some((column) => column.length < 2)) return rows;
   // "MARA <tab> STOP IT" also looks like two labels, but the rows below it start with labels too.
   if (columns[0].every((row) => parseStandaloneLabel(row.text)?.isUpperCase && row.left === rows[0]?.left)) return rows;

@@ -1,5 +1,6 @@
+import { groupAdjacent } from '../grouping';
 import type { TextRow } from '../rows/text-row';
-import { findMaxBy, findQuantile, getFraction, groupAdjacent } from '../statistics';
+import { findMaxBy, findMin, getFraction } from '../statistics';
 import { parseSpeakerLabels, parseStandaloneLabel } from '../syntax/speaker-label';
 import { isUpperCase } from '../syntax/text-patterns';
 import { findDualLabelBoundary } from './dual-dialogue';
@@ -26,12 +27,13 @@ const MAX_DUAL_LABEL_FRACTION = 0.75;
 function countLabels(rows: readonly TextRow[]): number {
   const hasLabel = (row: TextRow): boolean =>
     parseSpeakerLabels(row.text).some((label) => label.isUpperCase || label.separator === 'colon');
+  // In a video column that is typed in capitals, any short row reads as a label.
   const isInCapitals = getFraction(rows, (row) => isUpperCase(row.text)) > MAX_LABEL_ROW_FRACTION;
   return isInCapitals ? 0 : rows.filter(hasLabel).length;
 }
 
 function findLeftEdge(rows: readonly TextRow[]): number {
-  return findQuantile(rows, 0, (row) => row.left) ?? 0;
+  return findMin(rows.map((row) => row.left));
 }
 
 /** Returns whether the right column has dialogue of its own, as opposed to the speeches of labels on the left. */
@@ -39,8 +41,9 @@ function hasDialogueOnRight(rows: readonly TextRow[], gutter: number): boolean {
   const rightLabelCount = countLabels(splitColumns(rows, gutter)[1]);
   const sharedRows = rows.filter((row) => row.left < gutter && row.right > gutter);
   const dualLabelCount = sharedRows.filter((row) => findDualLabelBoundary(row) !== undefined).length;
-  if (rightLabelCount < MIN_COLUMN_LABEL_COUNT || dualLabelCount > MAX_DUAL_LABEL_FRACTION * rightLabelCount)
+  if (rightLabelCount < MIN_COLUMN_LABEL_COUNT || dualLabelCount > MAX_DUAL_LABEL_FRACTION * rightLabelCount) {
     return false;
+  }
 
   const [leftCells] = splitColumns(sharedRows, gutter);
   const labelCellFraction = getFraction(leftCells, (cell) => parseStandaloneLabel(cell.text) !== undefined);
@@ -52,8 +55,7 @@ export function findPageColumns(rows: readonly TextRow[]): PageColumns | undefin
   const tabStops = rows.filter((row) => row.spans.length > 1).flatMap(listTabStops);
   if (tabStops.length < MIN_SHARED_ROW_COUNT) return undefined;
   // The right column starts at its most common indent or, if it has several, at its smallest.
-  const firstTabStop = findQuantile(tabStops, 0, (x) => x) ?? 0;
-  const gutters = [findGutter(tabStops), findGutter([firstTabStop])].filter((x) => x !== undefined);
+  const gutters = [findGutter(tabStops), findGutter([findMin(tabStops)])].filter((x) => x !== undefined);
   const gutter = findMaxBy(gutters, (x) => getFraction(rows, (row) => !crossesGutter(row, x))) ?? 0;
 
   const runs = groupAdjacent(

@@ -1,4 +1,4 @@
-import { convertToAside, type TextRow } from '../rows/text-row';
+import { convertToSideNote, type TextRow } from '../rows/text-row';
 import { continuesTable, findAudioColumn, isTableHeader, orderTableRows, type AudioColumn } from './audio-video-table';
 import { orderDualDialogue } from './dual-dialogue';
 import { findPageColumns, orderTextColumns } from './page-columns';
@@ -11,7 +11,10 @@ export function applyReadingOrder(rowsByPage: readonly (readonly TextRow[])[]): 
     if (headerRow) {
       const bodyIndex = rows.indexOf(headerRow) + 1;
       audioColumn = findAudioColumn(headerRow, rows.slice(bodyIndex));
-      return [...rows.slice(0, bodyIndex).map(convertToAside), ...orderTableRows(rows.slice(bodyIndex), audioColumn)];
+      return [
+        ...rows.slice(0, bodyIndex).map(convertToSideNote),
+        ...orderTableRows(rows.slice(bodyIndex), audioColumn),
+      ];
     }
     if (audioColumn && continuesTable(rows, audioColumn)) return orderTableRows(rows, audioColumn);
 

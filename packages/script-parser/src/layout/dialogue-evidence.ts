@@ -1,10 +1,12 @@
 // Forms and notices also have rows such as "DATE: Friday". These rules tell them from dialogue.
 import { getFraction, sumBy } from '../statistics';
 import { isFieldName } from '../syntax/reserved-names';
+import { isConversational } from '../syntax/text-patterns';
 import { areMostlyPunctuated } from './front-matter';
 import { collectCharacters, filterRecurring, hasWeakFormat, type LabelCandidate } from './label-candidates';
 import { isIndentedLabel } from './label-layout';
 
+// In a conversation, these fractions of the labels name a character that recurs, and precede a sentence.
 const MIN_RECURRING_FRACTION = 0.4;
 const MIN_SPEECH_FRACTION = 0.25;
 // A longer list of names that never recur is a cast list or a set of section headings.
@@ -33,25 +35,23 @@ export function isConversation(labels: readonly LabelCandidate[]): boolean {
   );
 }
 
-/** The sections of a notice have no question, exclamation or personal pronoun. */
-function soundsSpoken({ speechRow }: LabelCandidate): boolean {
-  return /[?!？！]|\b(?:I|me|my|you|it['’]s)\b/i.test(speechRow.text);
-}
-
 /** Returns whether `labels`, which are not a conversation, are a short scene, a monologue or unpunctuated dialogue. */
 export function isShortScene(
   labels: readonly LabelCandidate[],
   fieldCount: number,
   hasScriptElements: boolean,
 ): boolean {
-  if (labels.length === 0) return false;
+  if (labels.every((label) => label.endsParagraph)) return false;
   const isPunctuated = areMostlyPunctuated(labels);
   const hasRecurringCharacter = countRecurringCharacters(labels) > 0;
   if (labels.every(hasWeakFormat)) return isPunctuated && hasRecurringCharacter && labels.length > 2;
-  if (hasRecurringCharacter || hasScriptElements || labels.every(isIndentedLabel))
+  if (hasRecurringCharacter || hasScriptElements || labels.every(isIndentedLabel)) {
     return isPunctuated || fieldCount === 0;
+  }
   if (fieldCount >= labels.length || labels.length > MAX_SHORT_EXCHANGE_LABEL_COUNT) return false;
   const opensDocument = labels[0]?.rowIndex === 0;
   if (!isPunctuated) return fieldCount === 0 && labels.length > 1 && opensDocument;
-  return fieldCount <= 1 && (opensDocument || labels.length === 1 || labels.some(soundsSpoken));
+  // The sections of a notice follow a title, and are not conversational.
+  const hasConversationalSpeech = labels.some(({ speechRow }) => isConversational(speechRow.text));
+  return fieldCount <= 1 && (opensDocument || labels.length === 1 || hasConversationalSpeech);
 }

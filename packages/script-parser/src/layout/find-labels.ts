@@ -1,11 +1,16 @@
-import { findMaxBy, groupBy } from '../statistics';
+import { groupBy } from '../grouping';
+import { findMaxBy } from '../statistics';
+import { parseSpeakerLabels } from '../syntax/speaker-label';
+import { findAmbiguousLabels } from './ambiguous-labels';
 import { isConversation, isShortScene, scoreFormat } from './dialogue-evidence';
-import { removeCastList, removeFields, trimFrontAndBackMatter } from './front-matter';
+import { removeFields } from './form-fields';
+import { removeCastList, trimFrontAndBackMatter } from './front-matter';
 import { findIrregularLabels } from './irregular-labels';
 import { filterRecurring, findLabelCandidates, type LabelCandidate } from './label-candidates';
 import { inferLabelLayout, matchesLayout, type LabelLayout } from './label-layout';
 import { unifyMisreadNames } from './misread-names';
 import type { ScriptBody } from './script-body';
+import { removeShotHeadings } from './speech-width';
 
 /** The labels that result from assuming one format. */
 interface Hypothesis {
@@ -25,7 +30,8 @@ function findBestHypothesis(
     const speakerCandidates = removeFields(formatCandidates, body.rows);
     const fieldCount = formatCandidates.length - speakerCandidates.length;
     const layout = inferLabelLayout(speakerCandidates);
-    const labels = trimFrontAndBackMatter(speakerCandidates.filter((candidate) => matchesLayout(candidate, layout)));
+    const matchingCandidates = speakerCandidates.filter((candidate) => matchesLayout(candidate, layout));
+    const labels = trimFrontAndBackMatter(matchingCandidates, layout);
     const isDialogue =
       isConversation(labels) || (allowShortScene && isShortScene(labels, fieldCount, body.hasScriptElements));
     return isDialogue ? [{ layout, labels }] : [];
@@ -53,21 +59,24 @@ function removeOverlaps(labels: readonly LabelCandidate[]): LabelCandidate[] {
   return keptLabels;
 }
 
-/** Returns the speaker labels of `body` in reading order. */
-export function findLabels(body: ScriptBody): LabelCandidate[] {
-  const allCandidates = removeCastList(findLabelCandidates(body), body.rows);
+function findNamedLabels(body: ScriptBody): LabelCandidate[] {
+  const allCandidates = removeCastList(findLabelCandidates(body, parseSpeakerLabels), body.rows);
   let candidates = body.isRecognized ? unifyMisreadNames(allCandidates, body.rows) : allCandidates;
-  const labels = new Set(candidates.filter((candidate) => candidate.row.role === 'dualLabel' && !candidate.isInline));
+  let labels = candidates.filter((candidate) => candidate.row.role === 'dualLabel' && !candidate.isInline);
   for (let layoutIndex = 0; layoutIndex < MAX_LAYOUT_COUNT; layoutIndex++) {
     const hypothesis = findBestHypothesis(candidates, body, layoutIndex === 0);
     if (!hypothesis) break;
-    for (const label of [
-      ...hypothesis.labels,
-      ...findIrregularLabels(candidates, hypothesis.labels, hypothesis.layout),
-    ])
-      labels.add(label);
+    labels = labels.concat(hypothesis.labels, findIrregularLabels(candidates, hypothesis.labels, hypothesis.layout));
     const explainedPageIndexes = new Set(hypothesis.labels.map((label) => label.row.pageIndex));
     candidates = candidates.filter((candidate) => !explainedPageIndexes.has(candidate.row.pageIndex));
   }
-  return removeOverlaps([...labels]);
+  return removeOverlaps([...new Set(labels)]);
+}
+
+/** Returns the speaker labels of `body` in reading order. */
+export function findLabels(body: ScriptBody): readonly LabelCandidate[] {
+  const namedLabels = removeShotHeadings(findNamedLabels(body), body.rows);
+  if (isConversation(namedLabels)) return namedLabels;
+  const ambiguousLabels = findAmbiguousLabels(body);
+  return ambiguousLabels.length > namedLabels.length ? ambiguousLabels : namedLabels;
 }

@@ -1,5 +1,5 @@
 import { collectCharacters, hasWeakFormat, type LabelCandidate } from './label-candidates';
-import { hasUsualGap, isIndentedLabel, isShifted, type LabelLayout } from './label-layout';
+import { matchesGapBelowLabel, isIndentedLabel, isShifted, type LabelLayout } from './label-layout';
 import { isAligned } from './typography';
 
 const UNCLOSED_BRACKET = /^[([][^)\]]*$/;
@@ -15,7 +15,7 @@ function isIrregularLabel(candidate: LabelCandidate, layout: LabelLayout): boole
       !isInline &&
       isRightOfSpeech &&
       (candidate.isUpperCase || isAtLabelIndent) &&
-      (isIndentedLabel(candidate) || hasUsualGap(candidate, layout))
+      (isIndentedLabel(candidate) || matchesGapBelowLabel(candidate, layout))
     );
   }
   if (hasWeakFormat(candidate)) {
@@ -56,8 +56,9 @@ export function findIrregularLabels(
   return candidates.filter((candidate) => {
     const { row, rowIndex, speechRow, character, isPunctuated } = candidate;
     if (labelRows.has(row) || labelRows.has(speechRow)) return false;
-    if (characters.has(character))
+    if (characters.has(character)) {
       return (isPunctuated || rowIndex > firstRowIndex) && isIrregularLabel(candidate, layout);
+    }
     return rowIndex > firstRowIndex && rowIndex < lastRowIndex && isLayoutVariant(candidate, layout);
   });
 }

@@ -2,7 +2,13 @@ import { getCenterX } from '../positioned-text';
 import type { TextRow } from '../rows/text-row';
 import { findMedian, findMode, getFraction } from '../statistics';
 import { startsInLowerCase } from '../syntax/text-patterns';
-import { collectCharacters, filterRecurring, hasWeakFormat, type LabelCandidate } from './label-candidates';
+import {
+  collectCharacters,
+  filterRecurring,
+  getFirstSpeechText,
+  hasWeakFormat,
+  type LabelCandidate,
+} from './label-candidates';
 import { isAligned } from './typography';
 
 /** How a document positions its speaker labels. Lengths are in points. */
@@ -22,12 +28,14 @@ export interface LabelLayout {
   recurringCharacters: ReadonlySet<string>;
 }
 
+// In points. Positions within one window count as the same indent.
 const POSITION_WINDOW_WIDTH = 6;
 // A property belongs to the layout if this fraction of the labels has it.
 const MIN_CONVENTION_FRACTION = 0.8;
 const MIN_CONVENTION_LABEL_COUNT = 3;
 // Capitalized action rows can outnumber the labels of a screenplay, but they are never indented.
 const MIN_INDENTED_FRACTION = 0.3;
+// Relative to the median gap below a label. A heading is further from the text below it.
 const MAX_GAP_RATIO = 1.4;
 // A row of action that fills the width of the page looks centered too.
 const MAX_CENTERED_LABEL_LENGTH = 36;
@@ -54,7 +62,7 @@ export function inferLabelLayout(candidates: readonly LabelCandidate[]): LabelLa
     isIndented,
     hasWeakFormat: sample.every(hasWeakFormat),
     hasInlineLabels: sample.some((label) => label.isInline),
-    capitalizesSpeeches: isConvention(({ speechRow }) => !startsInLowerCase(speechRow.text)),
+    capitalizesSpeeches: isConvention((label) => !startsInLowerCase(getFirstSpeechText(label))),
     separator: sample[0]?.separator,
     isUpperCase: isConvention((label) => label.isUpperCase),
     startsParagraph: isConvention((label) => label.startsParagraph),
@@ -62,7 +70,7 @@ export function inferLabelLayout(candidates: readonly LabelCandidate[]): LabelLa
   };
 }
 
-export function hasUsualGap({ gapBelow }: LabelCandidate, { gapBelowLabel }: LabelLayout): boolean {
+export function matchesGapBelowLabel({ gapBelow }: LabelCandidate, { gapBelowLabel }: LabelLayout): boolean {
   return gapBelow === undefined || gapBelowLabel === undefined || gapBelow <= MAX_GAP_RATIO * gapBelowLabel;
 }
 
@@ -74,8 +82,9 @@ export function isShifted({ row, speechRow }: LabelCandidate, { labelLeft = 0, s
 function matchesInlineLayout(candidate: LabelCandidate, layout: LabelLayout): boolean {
   const { row, character, isUpperCase, startsParagraph, followsOpenSentence } = candidate;
   const isAtLabelIndent = isAligned(row.left, layout.labelLeft, row.fontSize);
-  if ((isUpperCase && !hasWeakFormat(candidate)) || (candidate.isSetApart && !layout.isUpperCase))
-    return isAtLabelIndent || !followsOpenSentence;
+  const isDistinctFromProse =
+    (isUpperCase && !hasWeakFormat(candidate)) || (candidate.isDelimitedByStyle && !layout.isUpperCase);
+  if (isDistinctFromProse) return isAtLabelIndent || !followsOpenSentence;
   if (!isAtLabelIndent) return false;
   if (layout.recurringCharacters.has(character) && !hasWeakFormat(candidate)) return true;
   if (layout.isUpperCase && !isUpperCase) return false;
@@ -110,6 +119,6 @@ function matchesUnindentedLayout(candidate: LabelCandidate, layout: LabelLayout)
 /** Returns whether `candidate`, which has the layout's format, is positioned like its labels. */
 export function matchesLayout(candidate: LabelCandidate, layout: LabelLayout): boolean {
   if (candidate.isInline) return matchesInlineLayout(candidate, layout);
-  if (!hasUsualGap(candidate, layout) || (layout.isUpperCase && hasWeakFormat(candidate))) return false;
+  if (!matchesGapBelowLabel(candidate, layout) || (layout.isUpperCase && hasWeakFormat(candidate))) return false;
   return layout.isIndented ? matchesIndentedLayout(candidate, layout) : matchesUnindentedLayout(candidate, layout);
 }

@@ -9,10 +9,8 @@ const LEADING_SEPARATOR = /^[:.–—-]/;
 
 /** Returns the text of `row`, with a tab after an opening phrase that is bold or precedes the row's only gap. */
 export function getSeparatedText(row: TextRow): string {
-  const {
-    text,
-    spans: [firstSpan, secondSpan],
-  } = row;
+  const { text } = row;
+  const [firstSpan, secondSpan] = row.spans;
   if (!secondSpan || LEADING_SEPARATOR.test(secondSpan.text)) return text;
   const name = firstSpan.text.trimEnd();
   if (text[name.length] !== ' ' || !NAME_END.test(name) || parseStandaloneLabel(text)?.isUpperCase) return text;
@@ -27,7 +25,7 @@ function hasSmallCapitals({ spans: [initial, rest] }: TextRow): boolean {
   return rest !== undefined && rest.style.fontSize < initial.style.fontSize && NAME_INITIAL.test(initial.text);
 }
 
-export function isLabelSetApart({ isInline, endOffset }: SpeakerLabel, row: TextRow, speechRow: TextRow): boolean {
+export function hasStyleDelimiter({ isInline, endOffset }: SpeakerLabel, row: TextRow, speechRow: TextRow): boolean {
   const labelStyle = row.spans[0].style;
   const speechStyle = speechRow.spans.at(-1)?.style ?? labelStyle;
   if ((labelStyle.isBold && !speechStyle.isBold) || hasSmallCapitals(row)) return true;

@@ -1,10 +1,11 @@
+import { groupBy } from '../grouping';
 import type { TextRow } from '../rows/text-row';
-import { groupBy } from '../statistics';
 import type { LabelCandidate } from './label-candidates';
 
 // Characters that OCR confuses, mostly in small capitals. Other differences, as in JOAN and JOHN, are real.
 const CONFUSABLE_GROUPS = ['I1LT', 'O0QD', 'DPB', 'GC6', 'S5', 'LR', 'B8', 'UV', 'EF'];
 const MAX_MISREAD_LETTER_COUNT = 2;
+// These labels take precedence over a misreading that is as frequent.
 const GROUP_NAMES = ['ALL', 'BOTH'];
 const CAPITALIZED_MENTION = /(?<=[ (])\p{Lu}\p{L}{3,}/gu;
 
@@ -28,7 +29,7 @@ function isMisreading(recognizedName: string, referenceName: string): boolean {
   return differenceCount <= MAX_MISREAD_LETTER_COUNT;
 }
 
-/** Unifies the spellings that OCR gives one name ("LISA", "L1SA"): as the text mentions it, or else the most frequent. */
+/** Unifies OCR's spellings of a name ("LISA", "L1SA"): as the text mentions it, or else the most frequent. */
 export function unifyMisreadNames(candidates: readonly LabelCandidate[], rows: readonly TextRow[]): LabelCandidate[] {
   const sortByFrequency = (names: readonly string[]): string[] =>
     [...groupBy(names, (name) => name.toUpperCase())]

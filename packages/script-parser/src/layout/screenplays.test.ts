@@ -3,33 +3,26 @@ import { createPage, parseGeneratedPages, parseRows } from '../../dev/parse-gene
 import { SCENE_ROWS, SCENE_SPEECHES } from '../../dev/sample-scene';
 import { formatLines, formatSpeeches } from '../../dev/script-summary';
 
-test('reads headings, action, parentheticals and transitions as stage directions', async () => {
-  const script = await parseRows([
-    'INT. GARAGE - NIGHT',
-    '',
-    'MARA waits by the car.',
-    '',
-    '                    MARA',
-    '          You kept the key',
-    '          all this time?',
-    '               (turning)',
-    '          Why?',
-    '',
-    "                    DEV (O.S.) (CONT'D)",
-    '          Nobody asked.',
-    '',
-    '                                              CUT TO:',
-  ]);
+test.each([
+  ['a scene heading', 'INT. GARAGE - NIGHT'],
+  ['action', 'MARA waits by the car.'],
+  ['a transition', '                                              CUT TO:'],
+])('reads %s as a stage direction', async (_, row) => {
+  expect(formatLines(await parseRows([...SCENE_ROWS, row]))).toEqual([...SCENE_SPEECHES, row.trim()]);
+});
 
-  expect(formatLines(script)).toEqual([
-    'INT. GARAGE - NIGHT',
-    'MARA waits by the car.',
-    'MARA > You kept the key all this time?',
-    '(turning)',
-    'MARA > Why?',
-    'DEV > Nobody asked.',
-    'CUT TO:',
-  ]);
+test('splits a speech at a parenthetical', async () => {
+  const speechRows = ['                    DEV', '          It was.', '               (turning)', '          Why?'];
+
+  const script = await parseRows([...SCENE_ROWS, ...speechRows]);
+
+  expect(formatLines(script).slice(-3)).toEqual(['DEV > It was.', '(turning)', 'DEV > Why?']);
+});
+
+test('removes the extensions of a label', async () => {
+  const script = await parseRows([...SCENE_ROWS, "                    DEV (O.S.) (CONT'D)", '          It was.']);
+
+  expect(formatLines(script)).toEqual([...SCENE_SPEECHES, 'DEV > It was.']);
 });
 
 test('does not take action in capitals for a speaker label', async () => {
@@ -59,6 +52,14 @@ test('reads a label that has a double space', async () => {
   const script = await parseRows([...SCENE_ROWS, '                    GUARD  4', '          Who goes there?']);
 
   expect(formatSpeeches(script).at(-1)).toBe('GUARD 4 > Who goes there?');
+});
+
+test('reads characters that are named 1 and 2', async () => {
+  const rows = SCENE_ROWS.map((row) => row.replace('MARA', '1').replace('DEV', '2'));
+
+  const { lines } = await parseRows(rows);
+
+  expect(lines.map((line) => line.character)).toEqual(['1', '2', '1', '2', '1']);
 });
 
 test('reads dual dialogue from left to right', async () => {

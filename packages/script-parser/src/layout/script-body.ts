@@ -16,7 +16,7 @@ export interface ScriptBody {
 }
 
 export function createScriptBody(allRows: readonly TextRow[], isRecognized: boolean): ScriptBody {
-  const rows = allRows.filter((row) => row.role !== 'aside');
+  const rows = allRows.filter((row) => row.role !== 'sideNote');
   return {
     rows,
     bracketedRows: findBracketedRows(rows),

@@ -78,6 +78,24 @@ test('reads the numbered cues of an audio script', async () => {
   ]);
 });
 
+test('removes the hyphen with which justified text splits a word', async () => {
+  const script = await parseRows([
+    'ANA: I left the key on the win-',
+    'dow ledge, just as you asked me',
+    'to, and then I went back to the',
+    'car.',
+    'BO: It is not there.',
+  ]);
+
+  expect(script.lines[0].text).toContain('window ledge');
+});
+
+test('does not take the opening of a sentence before the scene for a speaker label', async () => {
+  const script = await parseRows(['Good news: they want a tape.', '', ...INLINE_ROWS]);
+
+  expect(formatSpeeches(script)).toEqual(SCENE_SPEECHES);
+});
+
 test('reads only the scene of a printed email as dialogue', async () => {
   const browserHeader = { text: '3/5/27, 9:14 PM', x: 24, y: 22, font: 'Helvetica', fontSize: 8 };
   const rows = [

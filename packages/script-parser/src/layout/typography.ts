@@ -12,12 +12,17 @@ export interface Typography {
   isJustified: boolean;
 }
 
+// Relative to the line spacing.
 const MIN_PARAGRAPH_GAP_RATIO = 1.28;
 // Scans and optical margins shift a row by less than this.
 const ALIGNMENT_TOLERANCE_EM = 0.75;
-const MIN_JUSTIFIED_ROW_COUNT = 5;
+// Text is justified if enough of its wrapped rows end within JUSTIFICATION_TOLERANCE points of each other.
+const MIN_JUSTIFIED_ROW_COUNT = 3;
 const MIN_JUSTIFIED_ROW_FRACTION = 0.7;
 const JUSTIFICATION_TOLERANCE = 2;
+// The margins are quantiles, because a few rows can extend past them.
+const LEFT_MARGIN_QUANTILE = 0.03;
+const RIGHT_MARGIN_QUANTILE = 0.98;
 
 /** Returns whether a sentence runs from `previousRow` into `row`. */
 export function continuesSentence(previousRow: TextRow, row: TextRow): boolean {
@@ -52,8 +57,8 @@ export function measureTypography(rows: readonly TextRow[]): Typography {
     (right) => Math.abs(right - commonRight) <= JUSTIFICATION_TOLERANCE,
   );
   return {
-    leftMargin: findQuantile(rows, 0.03, (row) => row.left) ?? 0,
-    rightMargin: findQuantile(rows, 0.98, (row) => row.right) ?? 0,
+    leftMargin: findQuantile(rows, LEFT_MARGIN_QUANTILE, (row) => row.left) ?? 0,
+    rightMargin: findQuantile(rows, RIGHT_MARGIN_QUANTILE, (row) => row.right) ?? 0,
     lineSpacing: findMedian(wrapGaps),
     isJustified: wrapRights.length >= MIN_JUSTIFIED_ROW_COUNT && justifiedFraction >= MIN_JUSTIFIED_ROW_FRACTION,
   };

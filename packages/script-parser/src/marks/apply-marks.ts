@@ -1,17 +1,53 @@
 import type { Block } from '../blocks/build-blocks';
+import { groupAdjacent } from '../grouping';
 import type { PositionedPage } from '../positioned-text';
 import type { TextRow } from '../rows/text-row';
-import { getFraction, groupAdjacent } from '../statistics';
+import { getFraction } from '../statistics';
 import { endsSentence } from '../syntax/text-patterns';
 import { findCrossedOutRows } from './cross-outs';
-import type { Mark } from './extract-marks';
-import { findFyiRanges, findPerformedRanges, findRangeIndex } from './marked-ranges';
+import type { Mark } from './page-marks';
+import { findFyiRanges, findPerformedRanges, findRangeIndex, type MarkedRange } from './marked-ranges';
 import { isHorizontal } from './strike-through';
 
 export interface MarkedBlock extends Block {
   isExcluded: boolean;
   /** The index of the START/END range that contains the block. */
   rangeIndex: number | undefined;
+}
+
+interface Exclusions {
+  performedRanges: readonly MarkedRange[];
+  fyiRanges: readonly MarkedRange[];
+  crossedOutRows: ReadonlySet<TextRow>;
+}
+
+// A cross-out can stop short of the first or the last row of a sentence.
+const MIN_EXCLUDED_ROW_FRACTION = 0.5;
+
+function isInRanges(ranges: readonly MarkedRange[], row: TextRow): boolean {
+  return findRangeIndex(ranges, row) !== undefined;
+}
+
+/** Returns the ranges of `marks`, unless they would exclude every speech, as a cover note or a watermark can. */
+function findEffectiveRanges(marks: readonly Mark[], blocks: readonly Block[]): Omit<Exclusions, 'crossedOutRows'> {
+  const speechRows = blocks.flatMap((block) => (block.label ? block.rows : []));
+  const performedRanges = findPerformedRanges(marks);
+  const fyiRanges = findFyiRanges(marks);
+  return {
+    performedRanges: speechRows.some((row) => isInRanges(performedRanges, row)) ? performedRanges : [],
+    fyiRanges: speechRows.every((row) => isInRanges(fyiRanges, row)) ? [] : fyiRanges,
+  };
+}
+
+function markBlock({ label, rows }: Block, { performedRanges, fyiRanges, crossedOutRows }: Exclusions): MarkedBlock {
+  const rangeIndex = rows.map((row) => findRangeIndex(performedRanges, row)).find((index) => index !== undefined);
+  const isOutsideRanges = performedRanges.length > 0 && rangeIndex === undefined;
+  const excludedFraction = getFraction(rows, (row) => crossedOutRows.has(row) || isInRanges(fyiRanges, row));
+  return { label, rows, isExcluded: isOutsideRanges || excludedFraction >= MIN_EXCLUDED_ROW_FRACTION, rangeIndex };
+}
+
+function haveSameMarking(first: MarkedBlock, second: MarkedBlock): boolean {
+  return first.isExcluded === second.isExcluded && first.rangeIndex === second.rangeIndex;
 }
 
 /** Decides which blocks are performed. A mark inside a block splits it, but only where a row ends a sentence. */
@@ -23,43 +59,13 @@ export function applyMarks(
   if (marks.length === 0 && pages.every((page) => page.strokes.every(isHorizontal))) {
     return blocks.map(({ label, rows }) => ({ label, rows, isExcluded: false, rangeIndex: undefined }));
   }
-  const rows = new Set(blocks.flatMap((block) => (block.label ? [block.label.row, ...block.rows] : block.rows)));
-  const crossedOutRows = findCrossedOutRows([...rows], pages);
-  const speechRows = blocks.flatMap((block) => (block.label ? block.rows : []));
+  const allRows = new Set(blocks.flatMap((block) => (block.label ? [block.label.row, ...block.rows] : block.rows)));
+  const exclusions = { ...findEffectiveRanges(marks, blocks), crossedOutRows: findCrossedOutRows([...allRows], pages) };
 
-  // Marks that would exclude every speech are a cover note or a watermark.
-  const allPerformedRanges = findPerformedRanges(marks);
-  const performedRanges = speechRows.some((row) => findRangeIndex(allPerformedRanges, row) !== undefined)
-    ? allPerformedRanges
-    : [];
-  const allFyiRanges = findFyiRanges(marks);
-  const fyiRanges = speechRows.some((row) => findRangeIndex(allFyiRanges, row) === undefined) ? allFyiRanges : [];
-
-  const isRowExcluded = (row: TextRow): boolean =>
-    crossedOutRows.has(row) || findRangeIndex(fyiRanges, row) !== undefined;
-  const markSentence = (sentenceRows: TextRow[]): Pick<MarkedBlock, 'rows' | 'isExcluded' | 'rangeIndex'> => {
-    const rangeIndex = sentenceRows
-      .map((row) => findRangeIndex(performedRanges, row))
-      .find((index) => index !== undefined);
-    const isOutsideRanges = performedRanges.length > 0 && rangeIndex === undefined;
-    return {
-      rows: sentenceRows,
-      rangeIndex,
-      isExcluded: isOutsideRanges || getFraction(sentenceRows, isRowExcluded) >= 0.5,
-    };
-  };
-
-  return blocks.flatMap(({ label, rows: blockRows }) => {
-    const sentences = groupAdjacent(blockRows, (previousRow) => !endsSentence(previousRow.text)).map(markSentence);
-    const runs = groupAdjacent(
-      sentences,
-      (previous, next) => previous.isExcluded === next.isExcluded && previous.rangeIndex === next.rangeIndex,
-    );
-    return runs.map((run) => ({
-      label,
-      rows: run.flatMap((sentence) => sentence.rows),
-      isExcluded: run[0].isExcluded,
-      rangeIndex: run[0].rangeIndex,
-    }));
+  return blocks.flatMap(({ label, rows }) => {
+    const rowsBySentence = groupAdjacent(rows, (previousRow) => !endsSentence(previousRow.text));
+    const sentences = rowsBySentence.map((sentenceRows) => markBlock({ label, rows: sentenceRows }, exclusions));
+    const runs = groupAdjacent(sentences, haveSameMarking);
+    return runs.map((run) => ({ ...run[0], rows: run.flatMap((sentence) => sentence.rows) }));
   });
 }

@@ -19,6 +19,11 @@ const SCRIBBLE = Array.from({ length: 13 }, (_, index) => ({
   y: TOP + ((BOTTOM - TOP) * index) / 12,
 }));
 const BOX = [...createHorizontalLine(TOP), ...createHorizontalLine(BOTTOM, RIGHT, LEFT), { x: LEFT, y: TOP }];
+const FREEHAND_BRACKET = [
+  ...createLine(100, getRowY(4) + 3, 101, getRowY(3)),
+  ...createLine(100, TOP, 250, TOP + 1),
+  ...createLine(400, TOP, 540, TOP + 1),
+];
 const SECOND_SPEECH_CORNERS = createLine(LEFT, getRowY(4) - 10, RIGHT, getRowY(4) + 3);
 
 test.each([
@@ -38,6 +43,13 @@ test.each([
   expect(formatSpeeches(await parseRows(SCENE_ROWS, overlay))).toEqual(SCENE_SPEECHES.toSpliced(1, 1));
 });
 
+test('excludes a short speech that a curved slash passes beside', async () => {
+  const rows = SCENE_ROWS.with(4, '          No.');
+  const curve = [...createLine(RIGHT, TOP, 350, getRowY(5)), ...createLine(270, getRowY(7) - 4, LEFT, getRowY(8) + 2)];
+
+  expect(formatSpeeches(await parseRows(rows, { polylines: [curve] }))).toEqual(SCENE_SPEECHES.toSpliced(1, 2));
+});
+
 test('excludes only the struck words of a speech', async () => {
   const script = await parseRows(SCENE_ROWS, { polylines: [createHorizontalLine(getRowY(1) - 3, 300)] });
 
@@ -49,6 +61,7 @@ test('excludes only the struck words of a speech', async () => {
 
 test.each([
   ['an underline', { polylines: [createHorizontalLine(getRowY(4) + 1)] }],
+  ['a freehand bracket', { annotations: [{ subtype: 'Ink', points: FREEHAND_BRACKET }] }],
   ['a box', { polylines: [BOX] }],
   ['an arrow in the margin', { polylines: [createLine(40, TOP, 160, BOTTOM)] }],
   ['a highlight', { annotations: [{ subtype: 'Highlight', points: SECOND_SPEECH_CORNERS }] }],

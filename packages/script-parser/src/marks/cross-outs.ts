@@ -1,6 +1,6 @@
+import { groupBy } from '../grouping';
 import type { PositionedPage, Stroke } from '../positioned-text';
 import type { TextRow } from '../rows/text-row';
-import { groupBy } from '../statistics';
 import { isHorizontal } from './strike-through';
 
 // An arrow in the margin touches at most one row. A cross-out passes through several.
@@ -19,9 +19,9 @@ function findRowsUnderStroke({ start, end }: Stroke, pageRows: readonly TextRow[
       baseline - fontSize / 2 <= Math.max(start.y, end.y) &&
       spans.some((span) => span.right > left - HORIZONTAL_TOLERANCE && span.left < right + HORIZONTAL_TOLERANCE),
   );
-  const getX = (y: number): number => start.x + ((y - start.y) / (end.y - start.y)) * (end.x - start.x);
+  const getCrossingX = (y: number): number => start.x + ((y - start.y) / (end.y - start.y)) * (end.x - start.x);
   const intersectedRows = coveredRows.filter(({ baseline, fontSize, spans }) => {
-    const crossingXs = [getX(baseline), getX(baseline - fontSize / 2)];
+    const crossingXs = [getCrossingX(baseline), getCrossingX(baseline - fontSize / 2)];
     return spans.some(
       (span) =>
         Math.max(...crossingXs) > span.left + fontSize / 2 && Math.min(...crossingXs) < span.right - fontSize / 2,

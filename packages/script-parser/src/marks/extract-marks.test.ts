@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { createPage, parseGeneratedPages, parseRows } from '../../dev/parse-generated';
-import { SCENE_ROWS, SCENE_SPEECHES } from '../../dev/sample-scene';
-import { getRowY } from '../../dev/script-layout';
+import { SCENE_ELEMENTS, SCENE_ROWS, SCENE_SPEECHES } from '../../dev/sample-scene';
+import { getRowY, layOutScript } from '../../dev/script-layout';
 import { formatLines, formatSpeeches } from '../../dev/script-summary';
 
 const RED_STYLE = { font: 'HelveticaBold', fontSize: 10, color: [0.9, 0, 0] };
@@ -29,6 +29,12 @@ test.each([
   ['MARA START', 'MARA FINISH'],
   ['FROM HERE', 'TO HERE'],
   ['S T A R T', 'E N D'],
+  ['IN', 'OUT'],
+  ['SC. 2 IN -->', '<-- OUT'],
+  ['START', 'CUT'],
+  ['START2', 'END2'],
+  ['Starting here', 'Ending here'],
+  ['START - ACT 1', 'END - ACT 1'],
 ])('performs only the speeches from "%s" to "%s"', async (startText, endText) => {
   const script = await parseRows(SCENE_ROWS, { texts: [createLeftMark(startText, 3), createRightMark(endText, 10)] });
 
@@ -51,7 +57,7 @@ test.each([
   expect(formatSpeeches(await parseRows(SCENE_ROWS, overlay))).toEqual(SCENE_SPEECHES.slice(1, 4));
 });
 
-test('keeps the text outside the marks, and not the marks themselves', async () => {
+test('gives the same lines with marks as without them', async () => {
   const script = await parseRows(SCENE_ROWS, { texts: [createLeftMark('START', 3), createRightMark('END', 10)] });
 
   expect(formatLines(script)).toEqual(SCENE_SPEECHES);
@@ -73,6 +79,33 @@ test('makes a scene of each pair of marks', async () => {
   ]);
 });
 
+test('starts a second scene at "END 1 / START 2"', async () => {
+  const texts = [createLeftMark('START 1', 0), createLeftMark('END 1 / START 2', 5), createRightMark('END 2', 13)];
+
+  const { scenes } = await parseRows(SCENE_ROWS, { texts });
+
+  expect(scenes.map((scene) => scene.startOrder)).toEqual([1, 3]);
+});
+
+test('excludes the speeches between STOP and CONTINUE', async () => {
+  const texts = [
+    createLeftMark('START', 0),
+    createRightMark('STOP', 4),
+    createLeftMark('CONTINUE', 9),
+    createRightMark('END', 13),
+  ];
+
+  expect(formatSpeeches(await parseRows(SCENE_ROWS, { texts }))).toEqual(SCENE_SPEECHES.toSpliced(2, 1));
+});
+
+test('does not take the heading "END OF ACT ONE" for a mark', async () => {
+  const heading = { text: 'END OF ACT ONE', x: 250, y: getRowY(5), font: 'HelveticaBold' };
+
+  const script = await parseRows(SCENE_ROWS, { texts: [createLeftMark('START', 0), heading] });
+
+  expect(formatSpeeches(script)).toEqual(SCENE_SPEECHES);
+});
+
 test('performs to the end of the document after a START without an END', async () => {
   const script = await parseRows(SCENE_ROWS, { texts: [createLeftMark('START', 6)] });
 
@@ -83,6 +116,31 @@ test('does not take a shouted STOP for a mark', async () => {
   const script = await parseRows(['                    DEV', '          STOP', '', ...SCENE_ROWS]);
 
   expect(formatSpeeches(script)).toEqual(['DEV > STOP', ...SCENE_SPEECHES]);
+});
+
+test.each(['IN', 'OUT', 'CUT'])('excludes nothing for "%s" in the margin without its counterpart', async (text) => {
+  const script = await parseRows(SCENE_ROWS, { texts: [createLeftMark(text, 6)] });
+
+  expect(formatSpeeches(script)).toEqual(SCENE_SPEECHES);
+});
+
+test.each(['IN', 'OUT', 'CUT'])('ignores "%s" in the margin between START and END', async (text) => {
+  const texts = [createLeftMark('START', 3), createLeftMark(text, 6), createRightMark('END', 10)];
+
+  const script = await parseRows(SCENE_ROWS, { texts });
+
+  expect(script.scenes).toMatchObject([{ startOrder: 2, endOrder: 5 }]);
+});
+
+test.each([
+  ['START', 'STOP'],
+  ['IN', 'OUT'],
+])('does not take the speeches "%s" and "%s" for a pair of marks', async (firstText, secondText) => {
+  const elements = [...SCENE_ELEMENTS, { character: 'DEV', text: firstText }, { character: 'MARA', text: secondText }];
+
+  const script = await parseGeneratedPages(...layOutScript(elements));
+
+  expect(formatSpeeches(script)).toEqual([...SCENE_SPEECHES, `DEV > ${firstText}`, `MARA > ${secondText}`]);
 });
 
 test.each(['FYI', 'F.Y.I.', 'For context only', 'INFO ONLY - DO NOT PREPARE', 'Not needed for the tape'])(

@@ -1,6 +1,6 @@
+import { groupBy } from '../grouping';
 import type { TextRow } from '../rows/text-row';
-import { groupBy } from '../statistics';
-import type { Mark } from './extract-marks';
+import type { Mark } from './page-marks';
 
 type Position = Pick<Mark, 'pageIndex' | 'y'>;
 
@@ -9,6 +9,9 @@ export interface MarkedRange {
   end: Position;
 }
 
+// The extent of a row above and below its baseline.
+const ASCENT_EM = 0.8;
+const DESCENT_EM = 0.2;
 const DOCUMENT_START: Position = { pageIndex: 0, y: -Infinity };
 const DOCUMENT_END: Position = { pageIndex: Infinity, y: Infinity };
 
@@ -39,11 +42,11 @@ export function findFyiRanges(marks: readonly Mark[]): MarkedRange[] {
 }
 
 function isAtOrAfter(row: TextRow, { pageIndex, y }: Position): boolean {
-  return row.pageIndex === pageIndex ? row.baseline + 0.2 * row.fontSize >= y : row.pageIndex > pageIndex;
+  return row.pageIndex === pageIndex ? row.baseline + DESCENT_EM * row.fontSize >= y : row.pageIndex > pageIndex;
 }
 
 function isAtOrBefore(row: TextRow, { pageIndex, y }: Position): boolean {
-  return row.pageIndex === pageIndex ? row.baseline - 0.8 * row.fontSize <= y : row.pageIndex < pageIndex;
+  return row.pageIndex === pageIndex ? row.baseline - ASCENT_EM * row.fontSize <= y : row.pageIndex < pageIndex;
 }
 
 /** Binary search for the range that contains `row`. `ranges` are in reading order. */

@@ -1,12 +1,27 @@
 // Text that casting added to a finished page differs from the script in style or in position.
+import { groupBy } from '../grouping';
 import type { TextSpan } from '../positioned-text';
 import { findBodyStyle } from '../spans/body-style';
 import { isSameStyle, MAX_SPACE_WIDTH_EM, MIN_TAB_WIDTH_EM } from '../spans/phrases';
-import { findQuantile, groupBy } from '../statistics';
+import { findQuantile } from '../statistics';
 import { parseStandaloneLabel } from '../syntax/speaker-label';
+import { hasLetter } from '../syntax/text-patterns';
 
 // A style that more spans of a page use belongs to the script's design.
 const MAX_OVERLAY_SPAN_COUNT = 8;
+// The edges of the script are quantiles, because headers and other marks extend into the margins.
+const BODY_LEFT_QUANTILE = 0.05;
+const BODY_RIGHT_QUANTILE = 0.7;
+const MIN_MARGIN_OFFSET_EM = 2;
+const MAX_LABEL_DISTANCE_EM = 1.6;
+
+function isSpeakerLabel(span: TextSpan | undefined): boolean {
+  return span !== undefined && parseStandaloneLabel(span.text.trim()) !== undefined;
+}
+
+function isRightOfBody(span: TextSpan, bodySpans: readonly TextSpan[]): boolean {
+  return span.left > (findQuantile(bodySpans, BODY_RIGHT_QUANTILE, (other) => other.right) ?? Infinity);
+}
 
 function findRowNeighbors(span: TextSpan, pageSpans: readonly TextSpan[]): TextSpan[] {
   return pageSpans.filter(
@@ -15,7 +30,7 @@ function findRowNeighbors(span: TextSpan, pageSpans: readonly TextSpan[]): TextS
       other !== span &&
       !other.style.isFaint &&
       !other.style.isRotated &&
-      /\p{L}/u.test(other.text),
+      hasLetter(other.text),
   );
 }
 
@@ -34,10 +49,23 @@ export function isIsolated(span: TextSpan, pageSpans: readonly TextSpan[]): bool
 /** Returns whether `span` is in the left margin, or next to a row of which it cannot be the speech. */
 export function isBesideScript(span: TextSpan, pageSpans: readonly TextSpan[]): boolean {
   const neighbors = findRowNeighbors(span, pageSpans);
-  if (neighbors.some((other) => other.left > span.left || !parseStandaloneLabel(other.text.trim()))) return true;
+  if (neighbors.some((other) => other.left > span.left || !isSpeakerLabel(other))) return true;
   const otherSpans = pageSpans.filter((other) => other !== span);
-  const bodyLeft = findQuantile(otherSpans, 0.05, (other) => other.left) ?? -Infinity;
-  return span.left + 2 * span.style.fontSize < bodyLeft || (neighbors.length > 0 && isRightOfBody(span, otherSpans));
+  const bodyLeft = findQuantile(otherSpans, BODY_LEFT_QUANTILE, (other) => other.left) ?? -Infinity;
+  const isInLeftMargin = span.left + MIN_MARGIN_OFFSET_EM * span.style.fontSize < bodyLeft;
+  return isInLeftMargin || (neighbors.length > 0 && isRightOfBody(span, otherSpans));
+}
+
+/** Returns whether `span` is where a speech starts: beside a speaker label, or directly below one. */
+export function followsSpeakerLabel(span: TextSpan, pageSpans: readonly TextSpan[]): boolean {
+  if (findRowNeighbors(span, pageSpans).some(isSpeakerLabel)) return true;
+  const minBaseline = span.baseline - MAX_LABEL_DISTANCE_EM * span.style.fontSize;
+  const label = pageSpans.find(
+    (other) => other.baseline >= minBaseline && other.baseline < span.baseline && isSpeakerLabel(other),
+  );
+  if (!label) return false;
+  // A title also reads as a label, but it is not indented and does not recur.
+  return label.left > span.left || pageSpans.some((other) => other !== label && other.text === label.text);
 }
 
 /** Returns the isolated spans of one page that have a rare font or color. */
@@ -56,11 +84,7 @@ export function isMarginNote(span: TextSpan, bodySpans: readonly TextSpan[]): bo
   const neighbors = findRowNeighbors(span, bodySpans);
   const [firstSpan, secondSpan] = [span, ...neighbors].sort((first, second) => first.left - second.left);
   // A label and its speech can share a row in different fonts.
-  const isLabel = (rowSpan: TextSpan | undefined): boolean =>
-    parseStandaloneLabel(rowSpan?.text.trim() ?? '') !== undefined;
-  return neighbors.length > 0 && (!isLabel(firstSpan) || isLabel(secondSpan) || isRightOfBody(span, bodySpans));
-}
-
-function isRightOfBody(span: TextSpan, bodySpans: readonly TextSpan[]): boolean {
-  return span.left > (findQuantile(bodySpans, 0.7, (other) => other.right) ?? Infinity);
+  return (
+    neighbors.length > 0 && (!isSpeakerLabel(firstSpan) || isSpeakerLabel(secondSpan) || isRightOfBody(span, bodySpans))
+  );
 }

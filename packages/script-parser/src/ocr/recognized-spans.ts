@@ -1,6 +1,6 @@
 import type { Line, Word } from 'tesseract.js';
 import { DEFAULT_TEXT_STYLE, type TextSpan } from '../positioned-text';
-import { findQuantile } from '../statistics';
+import { findMedian } from '../statistics';
 
 // Tesseract reports no reliable font size, so it is estimated from the width of a character.
 const CHARACTER_WIDTH_EM = 0.52;
@@ -13,14 +13,15 @@ function getSlope({ baseline }: Line): number {
 
 /** Returns the slope of the rows. Short rows give unreliable slopes, so only the longer half counts. */
 function estimateSkew(lines: readonly Line[]): number {
-  const medianLength = findQuantile(lines, 0.5, (line) => line.text.length) ?? 0;
+  const medianLength = findMedian(lines.map((line) => line.text.length)) ?? 0;
   const longLines = lines.filter((line) => line.text.length >= medianLength);
-  return findQuantile(longLines, 0.5, getSlope) ?? 0;
+  return findMedian(longLines.map(getSlope)) ?? 0;
 }
 
 function estimateFontSize(lines: readonly Line[]): number {
   const words = lines.flatMap((line) => line.words);
-  return (findQuantile(words, 0.5, ({ bbox, text }) => (bbox.x1 - bbox.x0) / text.length) ?? 0) / CHARACTER_WIDTH_EM;
+  const characterWidths = words.map(({ bbox, text }) => (bbox.x1 - bbox.x0) / text.length);
+  return (findMedian(characterWidths) ?? 0) / CHARACTER_WIDTH_EM;
 }
 
 function isNoise({ text, confidence }: Word): boolean {

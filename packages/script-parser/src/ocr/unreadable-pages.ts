@@ -3,6 +3,8 @@ import { removeWatermarks } from '../spans/watermarks';
 
 // A casting site stamps a header, a footer and a few marks on a scan. They are not its text layer.
 const MIN_BODY_ROW_COUNT = 4;
+// An image under this many rows is a background or a letterhead, so a short page with the same image is no scan.
+const MIN_FULL_PAGE_ROW_COUNT = 12;
 const MIN_SCAN_IMAGE_COVERAGE = 0.3;
 // A font without a Unicode mapping yields mostly symbols and control characters.
 const MIN_ALPHANUMERIC_FRACTION = 0.6;
@@ -36,7 +38,7 @@ export function findUnreadablePageIndexes(extractedPages: readonly PositionedPag
   if (pages.every((page) => countBodyRows(page) === 0)) return [...pages.keys()];
 
   const hasBackgroundImages = pages.some(
-    (page) => hasLargeImage(page) && countBodyRows(page) >= 3 * MIN_BODY_ROW_COUNT,
+    (page) => hasLargeImage(page) && countBodyRows(page) >= MIN_FULL_PAGE_ROW_COUNT,
   );
   const minRowCount = hasBackgroundImages ? 1 : MIN_BODY_ROW_COUNT;
   const isScan = (page: PositionedPage): boolean => hasLargeImage(page) && countBodyRows(page) < minRowCount;

@@ -2,12 +2,12 @@ import { DEFAULT_TEXT_STYLE, getMiddleY, type Point, type TextSpan } from '../po
 import { transformPoint, type Matrix } from './matrix';
 import { MAX_POINT_COUNT, readFloat, readPoint, readPoints, readString } from './output-parameters';
 import { MAX_PEN_WIDTH } from './paths';
-import { OUTPUT_BYTE_COUNT, type Pdfium } from './pdfium-instance';
+import { copyToHeap, OUTPUT_BYTE_COUNT, type Pdfium } from './pdfium-instance';
 import { getDistance, getMidpoint } from './strokes';
 
 const SUBTYPES = { stickyNote: 1, freeText: 3, line: 4, polyline: 8, strikeOut: 12, stamp: 13, ink: 15 };
 const TEXT_SUBTYPES = [SUBTYPES.stickyNote, SUBTYPES.freeText, SUBTYPES.stamp];
-const CONTENTS_KEY = Buffer.from('Contents\0');
+const CONTENTS_KEY = Buffer.from('Contents');
 
 function flatMapAnnotations<Item>({ api }: Pdfium, page: number, read: (annotation: number) => Item[]): Item[] {
   return Array.from({ length: api.FPDFPage_GetAnnotCount(page) }, (_, index) => {
@@ -19,9 +19,8 @@ function flatMapAnnotations<Item>({ api }: Pdfium, page: number, read: (annotati
 }
 
 function readContents(pdfium: Pdfium, annotation: number): string {
-  const { api, heap, outputPointer } = pdfium;
-  const keyPointer = api.malloc(CONTENTS_KEY.length);
-  heap.HEAPU8.set(CONTENTS_KEY, keyPointer);
+  const { api, outputPointer } = pdfium;
+  const keyPointer = copyToHeap(pdfium, CONTENTS_KEY);
   const byteCount = api.FPDFAnnot_GetStringValue(annotation, keyPointer, outputPointer, OUTPUT_BYTE_COUNT);
   api.free(keyPointer);
   return readString(pdfium, byteCount, 'utf16le');
@@ -40,12 +39,18 @@ function readStrikeOutLines(pdfium: Pdfium, annotation: number): Point[][] {
   });
 }
 
+/** An annotation declares its line width in either its /Border array or its /BS dictionary. */
+function isHighlighterLine(pdfium: Pdfium, annotation: number): boolean {
+  const { api, outputPointer } = pdfium;
+  const hasBorder = api.FPDFAnnot_GetBorder(annotation, outputPointer, outputPointer + 4, outputPointer + 8) !== 0;
+  if (hasBorder && readFloat(pdfium, 2) > MAX_PEN_WIDTH) return true;
+  const hasBorderStyle = api.EPDFAnnot_GetBorderStyle(annotation, outputPointer) !== 0;
+  return hasBorderStyle && readFloat(pdfium, 0) > MAX_PEN_WIDTH;
+}
+
 function readPolylines(pdfium: Pdfium, annotation: number): Point[][] {
   const { api, outputPointer } = pdfium;
-  const hasBorder = api.FPDFAnnot_GetBorder(annotation, outputPointer, outputPointer + 4, outputPointer + 8);
-  if (hasBorder && readFloat(pdfium, 2) > MAX_PEN_WIDTH) return [];
-  if (api.EPDFAnnot_GetBorderStyle(annotation, outputPointer) && readFloat(pdfium, 0) > MAX_PEN_WIDTH) return [];
-
+  if (isHighlighterLine(pdfium, annotation)) return [];
   switch (api.FPDFAnnot_GetSubtype(annotation)) {
     case SUBTYPES.line:
       return api.FPDFAnnot_GetLine(annotation, outputPointer, outputPointer + 8) ? [readPoints(pdfium, 2)] : [];

@@ -1,5 +1,5 @@
 import { ImportError } from '../import-error';
-import { runWithPdfium, type Pdfium } from './pdfium-instance';
+import { copyToHeap, runWithPdfium, type Pdfium } from './pdfium-instance';
 
 export interface PdfFile {
   bytes: Uint8Array;
@@ -9,14 +9,6 @@ export interface PdfFile {
 
 const FPDF_ERR_PASSWORD = 4;
 const NULL_HANDLE = 0;
-
-/** Copies `bytes` and a zero terminator to the heap. The caller frees the returned pointer. */
-function copyToHeap({ api, heap }: Pdfium, bytes: Uint8Array): number {
-  const pointer = api.malloc(bytes.length + 1);
-  heap.HEAPU8.set(bytes, pointer);
-  heap.HEAPU8[pointer + bytes.length] = 0;
-  return pointer;
-}
 
 function createLoadError(errorCode: number, { bytes, password }: PdfFile): ImportError {
   if (errorCode !== FPDF_ERR_PASSWORD) {

@@ -13,6 +13,12 @@ test('separates text that one operator draws right and then left', async () => {
   expect(spans.map((span) => span.text)).toEqual(['MARA', '7']);
 });
 
+test('does not split a word at a space that has no width', async () => {
+  const { spans } = await extractPage('BT /Courier 12 Tf -7.2 Tw 200 700 Td (hav e) Tj ET');
+
+  expect(spans.map((span) => span.text)).toEqual(['have']);
+});
+
 test('reads sheared text as italic', async () => {
   const { spans } = await extractPage('BT /Courier 12 Tf 1 0 0.25 1 200 700 Tm (She leaves.) Tj ET');
 

@@ -28,8 +28,9 @@ export function listPageObjects(pdfium: Pdfium, page: number): PageObject[] {
     }
     const childMatrices = [getObjectMatrix(pdfium, handle), ...formMatrices];
     const childCount = api.FPDFFormObj_CountObjects(handle);
-    for (let index = 0; index < childCount; index++)
+    for (let index = 0; index < childCount; index++) {
       visitObject(api.FPDFFormObj_GetObject(handle, index), childMatrices);
+    }
   };
   const objectCount = api.FPDFPage_CountObjects(page);
   for (let index = 0; index < objectCount; index++) visitObject(api.FPDFPage_GetObject(page, index), []);

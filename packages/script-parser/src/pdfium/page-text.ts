@@ -1,68 +1,14 @@
-import type { TextSpan } from '../positioned-text';
+import type { Point, TextSpan } from '../positioned-text';
 import { findWeightedMode } from '../statistics';
 import { getViewport, readMatrix, transformPoint } from './matrix';
 import { readDouble, readPoint } from './output-parameters';
 import type { Pdfium } from './pdfium-instance';
 import { createStyleReader, getColor, getQuarterTurnCount, isDiagonal } from './text-style';
-
-/** Consecutive non-space characters of one text object. Both indexes are inclusive. */
-interface Token {
-  text: string;
-  firstIndex: number;
-  lastIndex: number;
-}
+import { readTokens, splitIntoCharacters, type Token } from './tokens';
 
 const ORIENTATION_SAMPLE_COUNT = 24;
-const SPACE = 0x20;
-const MAX_ASCII_CODE_POINT = 0x7e;
-// PDFium substitutes this code for a hyphen at the end of a row.
-const LINE_END_HYPHEN = 0x02;
-const MAX_CODE_POINT = 0x10ffff;
-
-function isWhitespace(codePoint: number): boolean {
-  if (codePoint <= MAX_ASCII_CODE_POINT) return codePoint === SPACE || (codePoint >= 0x09 && codePoint <= 0x0d);
-  return /\s/.test(decodeCodePoint(codePoint));
-}
-
-function decodeCodePoint(codePoint: number): string {
-  if (codePoint >= SPACE && codePoint <= MAX_CODE_POINT) return String.fromCodePoint(codePoint);
-  return codePoint === LINE_END_HYPHEN ? '-' : '\uFFFD';
-}
-
-// FPDFText_GetText omits unmapped characters, so its offsets are not character indexes.
-function readTokens({ api }: Pdfium, textPage: number): Token[] {
-  const { FPDFText_GetUnicode, FPDFText_GetTextObject, FPDFText_IsGenerated } = api;
-  const charCount = api.FPDFText_CountChars(textPage);
-  const tokens: Token[] = [];
-  let token: Token | undefined;
-  let previousTextObject = 0;
-  for (let charIndex = 0; charIndex < charCount; charIndex++) {
-    const codePoint = FPDFText_GetUnicode(textPage, charIndex);
-    if (isWhitespace(codePoint)) {
-      // PDFium generates spaces in drawing order. Those are inferred again later, in reading order.
-      if (token && !FPDFText_IsGenerated(textPage, charIndex)) token.text += ' ';
-      token = undefined;
-      continue;
-    }
-    const textObject = FPDFText_GetTextObject(textPage, charIndex);
-    if (!token || textObject !== previousTextObject) {
-      token = { text: '', firstIndex: charIndex, lastIndex: charIndex };
-      tokens.push(token);
-    }
-    token.text += decodeCodePoint(codePoint);
-    token.lastIndex = charIndex;
-    previousTextObject = textObject;
-  }
-  return tokens;
-}
-
-function splitIntoCharacters({ text, firstIndex }: Token): Token[] {
-  return Array.from(text.matchAll(/\S ?/g), ({ 0: character, index }) => ({
-    text: character,
-    firstIndex: firstIndex + index,
-    lastIndex: firstIndex + index,
-  }));
-}
+// The narrowest word space of justified text is about twice as wide.
+const MAX_KERNING_SPACE_WIDTH_EM = 0.06;
 
 /** Returns the clockwise quarter turns that make most of the text upright, or undefined for a page without text. */
 export function detectQuarterTurnCount(pdfium: Pdfium, textPage: number): number | undefined {
@@ -85,9 +31,12 @@ export function readSpans(pdfium: Pdfium, page: number, textPage: number, quarte
   const { matrix, height } = getViewport(pdfium, page, quarterTurnCount);
   const readStyle = createStyleReader(pdfium, textPage, quarterTurnCount);
 
+  const readOrigin = (charIndex: number): Point => {
+    api.FPDFText_GetCharOrigin(textPage, charIndex, outputPointer, outputPointer + 8);
+    return transformPoint(matrix, { x: readDouble(pdfium, 0), y: readDouble(pdfium, 1) });
+  };
   const readSpan = ({ text, firstIndex, lastIndex }: Token): TextSpan => {
-    api.FPDFText_GetCharOrigin(textPage, firstIndex, outputPointer, outputPointer + 8);
-    const origin = transformPoint(matrix, { x: readDouble(pdfium, 0), y: readDouble(pdfium, 1) });
+    const origin = readOrigin(firstIndex);
     api.FPDFText_GetLooseCharBox(textPage, lastIndex, outputPointer);
     const right = Math.max(
       transformPoint(matrix, readPoint(pdfium, 0)).x,
@@ -95,11 +44,19 @@ export function readSpans(pdfium: Pdfium, page: number, textPage: number, quarte
     );
     return { text, left: origin.x, right, baseline: origin.y, style: readStyle(firstIndex), isStruck: false };
   };
+  /** Ghostscript kerns two letters of one word with a space character of no width. */
+  const followsKerningSpace = (previousSpan: TextSpan, span: TextSpan, { firstIndex }: Token): boolean => {
+    const maxWidth = MAX_KERNING_SPACE_WIDTH_EM * span.style.fontSize;
+    if (span.left - previousSpan.right > maxWidth || span.baseline !== previousSpan.baseline) return false;
+    return previousSpan.text.endsWith(' ') && Math.abs(span.left - readOrigin(firstIndex - 1).x) <= maxWidth;
+  };
 
   const spans: TextSpan[] = [];
   for (const token of readTokens(pdfium, textPage)) {
     const span = readSpan(token);
     if (span.baseline < 0 || span.baseline > height) continue;
+    const previousSpan = spans.at(-1);
+    if (previousSpan && followsKerningSpace(previousSpan, span, token)) previousSpan.text = previousSpan.text.trimEnd();
     // Ghostscript moves back along a row without a space, for example to print a scene number in the margin.
     const movesBackwards = span.right <= span.left && !span.style.isRotated;
     if (!movesBackwards) spans.push(span);

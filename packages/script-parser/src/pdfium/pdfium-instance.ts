@@ -48,6 +48,7 @@ async function compileWasmModule(): Promise<object> {
 
 function limitHeapGrowth(imports: WasmImports): WasmImports {
   const resizeHeap = (byteCount: number): boolean => {
+    // WebAssembly passes the unsigned size as a signed integer.
     assertWithinLimit('heapByteCount', byteCount >>> 0, MAX_HEAP_BYTE_COUNT);
     return imports.env.emscripten_resize_heap(byteCount);
   };
@@ -68,6 +69,14 @@ async function createPdfium(): Promise<Pdfium> {
   return { api, heap: runtime, outputPointer: api.malloc(OUTPUT_BYTE_COUNT) };
 }
 
+/** Copies `bytes` and a zero terminator to the heap. The caller frees the returned pointer. */
+export function copyToHeap({ api, heap }: Pdfium, bytes: Uint8Array): number {
+  const pointer = api.malloc(bytes.length + 1);
+  heap.HEAPU8.set(bytes, pointer);
+  heap.HEAPU8[pointer + bytes.length] = 0;
+  return pointer;
+}
+
 /** Compiles and instantiates PDFium, so that the first `parsePdf` call does not have to. */
 export async function loadPdfium(): Promise<void> {
   idlePdfium ??= await createPdfium();
@@ -85,8 +94,9 @@ export async function runWithPdfium<Result>(operation: (pdfium: Pdfium) => Resul
     idlePdfium = pdfium;
     return result;
   } catch (error) {
-    if (error instanceof WebAssembly.RuntimeError)
+    if (error instanceof WebAssembly.RuntimeError) {
       throw new ImportError('invalid_pdf', `PDFium trapped: ${error.message}`);
+    }
     throw error;
   }
 }

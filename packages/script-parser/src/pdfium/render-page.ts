@@ -18,7 +18,7 @@ const FPDF_BITMAP_GRAY = 1;
 const OPAQUE_WHITE = 0xffffffff;
 
 /** Returns whether `object` is a watermark or a drawn line, which would corrupt the recognized text under it. */
-function isOverprint(pdfium: Pdfium, object: PageObject): boolean {
+function isOverlay(pdfium: Pdfium, object: PageObject): boolean {
   if (object.type !== OBJECT_TYPES.text) return isStrokedPath(pdfium, object);
   const matrices = [getObjectMatrix(pdfium, object.handle), ...object.formMatrices];
   return matrices.some(isDiagonal) || getColor(pdfium, object.handle, 'fill').isFaint;
@@ -40,12 +40,12 @@ function renderBitmap({ api, heap }: Pdfium, page: number, quarterTurnCount: num
   return { width, height, pixels, pixelsPerPoint };
 }
 
-/** Renders a page without its annotations and overprints, after `quarterTurnCount` clockwise quarter turns. */
+/** Renders a page without its annotations and overlays, after `quarterTurnCount` clockwise quarter turns. */
 export function renderPage(file: PdfFile, pageIndex: number, quarterTurnCount: number): Promise<GrayscaleImage> {
   return readDocument(file, (pdfium, document) =>
     readPage(pdfium, document, pageIndex, (page) => {
       for (const object of listPageObjects(pdfium, page)) {
-        if (isOverprint(pdfium, object)) pdfium.api.FPDFPageObj_SetIsActive(object.handle, 0);
+        if (isOverlay(pdfium, object)) pdfium.api.FPDFPageObj_SetIsActive(object.handle, 0);
       }
       return renderBitmap(pdfium, page, quarterTurnCount);
     }),

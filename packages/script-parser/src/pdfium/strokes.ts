@@ -1,14 +1,16 @@
 import type { Point, Stroke } from '../positioned-text';
-import { findMaxBy, findQuantile, sumBy } from '../statistics';
+import { findMax, findMaxBy, findMin, sumBy } from '../statistics';
 
-// A freehand line may deviate from its chord by this fraction of the chord's length, plus MIN_TOLERANCE points.
-const RELATIVE_TOLERANCE = 0.08;
+// A point of a straight line may deviate from the chord by this fraction of its distance to the nearer end, plus
+// MIN_TOLERANCE points. A gentle curve stays within that, and the corner of a bracket does not.
+const RELATIVE_TOLERANCE = 0.2;
 const MIN_TOLERANCE = 2;
-const MAX_DEPTH = 12;
+const MAX_RECURSION_DEPTH = 12;
+// The distance between the two ends of a loop, relative to the diagonal of its bounding box.
 const MAX_LOOP_GAP_RATIO = 0.2;
 // A line that circles a name twice crosses its own width four times.
 const MIN_SCRIBBLE_PASS_COUNT = 4.5;
-// A polyline with more vertices is freehand. One with fewer, such as a box around a row, is already exact.
+// A polyline with more vertices is freehand. One with fewer is a line, a curve, a bracket or a box.
 const MAX_SHAPE_VERTEX_COUNT = 5;
 
 /** Ramer-Douglas-Peucker simplification of `points` into straight strokes. */
@@ -23,8 +25,9 @@ function simplifyPolyline(points: readonly Point[], depth = 0): Stroke[] {
       ? Math.hypot(x - start.x, y - start.y)
       : Math.abs((end.x - start.x) * (y - start.y) - (end.y - start.y) * (x - start.x)) / chordLength;
   const farthestPoint = findMaxBy(points, getDeviation) ?? start;
-  if (getDeviation(farthestPoint) <= MIN_TOLERANCE + RELATIVE_TOLERANCE * chordLength) return [{ start, end }];
-  if (depth === MAX_DEPTH) return [];
+  const endDistance = Math.min(getDistance(start, farthestPoint), getDistance(farthestPoint, end));
+  if (getDeviation(farthestPoint) <= MIN_TOLERANCE + RELATIVE_TOLERANCE * endDistance) return [{ start, end }];
+  if (depth === MAX_RECURSION_DEPTH) return [];
 
   const splitIndex = points.indexOf(farthestPoint);
   return [points.slice(0, splitIndex + 1), points.slice(splitIndex)].flatMap((part) =>
@@ -56,21 +59,18 @@ function listSegments(points: readonly Point[]): Stroke[] {
 }
 
 function getBoundingDiagonal(points: readonly Point[]): Stroke {
-  const findCorner = (quantile: number): Point => ({
-    x: findQuantile(points, quantile, ({ x }) => x) ?? 0,
-    y: findQuantile(points, quantile, ({ y }) => y) ?? 0,
-  });
-  return { start: findCorner(0), end: findCorner(1) };
+  const xs = points.map((point) => point.x);
+  const ys = points.map((point) => point.y);
+  return { start: { x: findMin(xs), y: findMin(ys) }, end: { x: findMax(xs), y: findMax(ys) } };
 }
 
 /** A loop, such as a circle around a name, yields no stroke. A scribble yields the diagonal of its bounding box. */
 export function convertToStrokes(points: readonly Point[]): Stroke[] {
-  const segments = listSegments(points);
-  if (points.length <= MAX_SHAPE_VERTEX_COUNT) return segments;
+  if (points.length <= MAX_SHAPE_VERTEX_COUNT) return simplifyPolyline(points);
   const diagonal = getBoundingDiagonal(points);
   const loopGap = getDistance(points[0] ?? diagonal.start, points.at(-1) ?? diagonal.end);
   const passCount =
-    sumBy(segments, ({ start, end }) => Math.abs(end.x - start.x)) / (diagonal.end.x - diagonal.start.x);
+    sumBy(listSegments(points), ({ start, end }) => Math.abs(end.x - start.x)) / (diagonal.end.x - diagonal.start.x);
   if (passCount >= MIN_SCRIBBLE_PASS_COUNT) return [diagonal];
   return loopGap < MAX_LOOP_GAP_RATIO * getDistance(diagonal.start, diagonal.end) ? [] : simplifyPolyline(points);
 }

@@ -1,5 +1,6 @@
 import { assertWithinLimit, MAX_PHRASE_COUNT } from '../limits';
 import { DEFAULT_TEXT_STYLE, type PositionedPage, type TextSpan } from '../positioned-text';
+import { removePageNumberRows } from './page-numbers';
 
 // Text is laid out as 12-point Courier.
 const COLUMN_WIDTH = 7.2;
@@ -25,7 +26,7 @@ function normalizeRow(rowText: string): string {
 
 /** Lays out `text` in the middle third of one page, so that no row is taken for a header or a footer. */
 export function readPlainText(text: string): PositionedPage {
-  const rowTexts = text.replaceAll('\uFEFF', '').split(LINE_ENDING);
+  const rowTexts = removePageNumberRows(text.replaceAll('\uFEFF', '').split(LINE_ENDING));
   const textHeight = rowTexts.length * ROW_HEIGHT;
   const spans: TextSpan[] = [];
   rowTexts.forEach((rowText, rowIndex) => {

@@ -6,6 +6,9 @@ import { filterRowSpans, type TextRow } from './text-row';
 const REVISION_MARK_OR_ARROW = /^(?:\*{1,3}|[-=]*[<>←-⇿➔-➾▶►◀◄]+[-=]*) ?$/;
 /** FTLN prefixes the line numbers of the Folger Shakespeare editions. */
 const SCENE_OR_LINE_NUMBER = /^(?:[A-Z]{0,2}|FTLN )\d{1,4}[A-Z]{0,2}\.?(?: \*)? ?$/;
+// The edges of the body are quantiles, because a header or a footer can extend into the margin.
+const BODY_LEFT_QUANTILE = 0.1;
+const BODY_RIGHT_QUANTILE = 0.8;
 
 function isSymbol({ text }: TextSpan): boolean {
   return REVISION_MARK_OR_ARROW.test(text) || SCENE_OR_LINE_NUMBER.test(text);
@@ -15,9 +18,8 @@ function isSymbol({ text }: TextSpan): boolean {
 export function removeMarginSymbols(rows: readonly TextRow[]): readonly TextRow[] {
   if (!rows.some((row) => row.spans.some(isSymbol))) return rows;
   const bodySpans = rows.flatMap((row) => row.spans).filter((span) => !isSymbol(span));
-  // Quantiles, because a header or a footer can extend into the margin.
-  const bodyLeft = findQuantile(bodySpans, 0.1, (span) => span.left) ?? -Infinity;
-  const bodyRight = findQuantile(bodySpans, 0.8, (span) => span.right) ?? Infinity;
+  const bodyLeft = findQuantile(bodySpans, BODY_LEFT_QUANTILE, (span) => span.left) ?? -Infinity;
+  const bodyRight = findQuantile(bodySpans, BODY_RIGHT_QUANTILE, (span) => span.right) ?? Infinity;
 
   return rows.flatMap((row) => {
     const cells = row.text.split('\t');

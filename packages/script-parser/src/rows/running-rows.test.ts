@@ -42,10 +42,14 @@ test('keeps a first row that ends with a line number', async () => {
   expect(formatLines(script)).toEqual(['DEV > The key is lost.', 'MARA > Then look for it.']);
 });
 
-test('removes scene numbers and revision asterisks', async () => {
-  const revisedRows = SCENE_ROWS.map((row) => `${row.padEnd(60)}*`);
-
-  const script = await parseRows(['12A   INT. GARAGE - NIGHT                    12A', '', ...revisedRows]);
+test('removes the scene numbers beside a heading', async () => {
+  const script = await parseRows(['12A   INT. GARAGE - NIGHT                    12A', '', ...SCENE_ROWS]);
 
   expect(formatLines(script)).toEqual(['INT. GARAGE - NIGHT', ...SCENE_SPEECHES]);
+});
+
+test('removes revision asterisks', async () => {
+  const script = await parseRows(SCENE_ROWS.map((row) => `${row.padEnd(60)}*`));
+
+  expect(formatLines(script)).toEqual(SCENE_SPEECHES);
 });

@@ -1,16 +1,21 @@
+import { groupBy } from '../grouping';
 import type { PositionedPage } from '../positioned-text';
-import { groupBy } from '../statistics';
-import { isSceneHeading, isSlugline } from '../syntax/text-patterns';
+import { hasLetter, isSceneHeading, isSlugline } from '../syntax/text-patterns';
 import { isSingleSpaced, type TextRow } from './text-row';
 
 // A header or footer has at most MAX_ROW_COUNT rows, within MARGIN_FRACTION of the page height from the edge.
 const MAX_ROW_COUNT = 4;
 const MARGIN_FRACTION = 0.16;
 const MIN_REPEATED_PAGE_FRACTION = 0.3;
+const MIN_COPY_COUNT = 2;
+// Two pages can end with the same sentence by chance.
+const MIN_SENTENCE_COPY_COUNT = 3;
+/** The last cell of a row: "12.", "- 12 -", "p. 12A", "2/4". */
 const PAGE_NUMBER = /(?:^|\t)(?:(?:page|pg\.?|p\.) ?)?[-–([]? ?\d{1,3}[A-Z]?(?: ?(?:of|\/) ?\d{1,3})? ?[-–.)\]]?$/i;
 const PAGE_COUNT = /\bpage \d+ of \d+/i;
 /** The end of a speaker label or of a clause. A title has neither. */
 const DIALOGUE_END = /(?:[:,;]|\s\p{Ll}+[.!?]?)$/u;
+/** "(MORE)", or "CONTINUED: (2)" with a scene number on either side. */
 const CONTINUATION_MARKER =
   /^(?:\w{0,2}\d\w{0,3}\s+)?(?:\((?:MORE|[Mm]ore|CONTINUED|[Cc]ontinued|CONT['’]D)\)|CONTINUED:?)(?:\s*\(\d+\))?(?:\s+\w{0,2}\d\w{0,3}\.?)?(?:\s\*)?$/;
 
@@ -50,13 +55,16 @@ function areAttached(row: TextRow, innerRow: TextRow | undefined): boolean {
 /** Returns the margin rows that recur at the same height on many pages, and nowhere between the margins. */
 function findRepeatedRows(marginRows: ReadonlySet<TextRow>, rowsByPage: readonly TextRow[][]): Set<TextRow> {
   const repeatedRows = [...groupBy([...marginRows], getRepetitionKey)].flatMap(([key, copies]) => {
-    // Two pages can end with the same sentence by chance.
-    const minCopyCount = Math.max(/\p{Ll}[.!?]$/u.test(key) ? 3 : 2, MIN_REPEATED_PAGE_FRACTION * rowsByPage.length);
+    const isSentence = /\p{Ll}[.!?]$/u.test(key);
+    const minCopyCount = Math.max(
+      isSentence ? MIN_SENTENCE_COPY_COUNT : MIN_COPY_COUNT,
+      MIN_REPEATED_PAGE_FRACTION * rowsByPage.length,
+    );
     const alignedCopies = copies.filter(
       (row) => copies.filter((copy) => Math.abs(copy.baseline - row.baseline) < row.fontSize).length >= minCopyCount,
     );
     const [firstCopy] = alignedCopies;
-    if (!firstCopy || !/\p{L}/u.test(key)) return alignedCopies;
+    if (!firstCopy || !hasLetter(key)) return alignedCopies;
     // A speaker label can open several pages, but it also occurs inside them.
     const isBodyCopy = (row: TextRow): boolean =>
       row.left === firstCopy.left && !marginRows.has(row) && getRepetitionKey(row) === key;

@@ -1,6 +1,7 @@
-import type { PositionedPage, TextSpan } from '../positioned-text';
+import { type NonEmptyArray } from '../grouping';
+import type { TextSpan } from '../positioned-text';
 import { getSeparator } from '../spans/phrases';
-import { findMaxBy, groupAdjacent, type NonEmptyArray } from '../statistics';
+import { findMaxBy } from '../statistics';
 
 /** One printed row of a page, or of one column of it. */
 export interface TextRow {
@@ -15,16 +16,15 @@ export interface TextRow {
   spans: NonEmptyArray<TextSpan>;
   /** Offsets into `text`; `end` is exclusive. */
   struckRanges: { start: number; end: number }[];
-  /** Set where the row's position alone decides its meaning. An aside is a direction beside the dialogue. */
-  role: 'aside' | 'dualLabel' | undefined;
+  /** Set where the row's position alone decides its meaning. A side note is a direction beside the dialogue. */
+  role: 'sideNote' | 'dualLabel' | undefined;
 }
 
-const MAX_BASELINE_DIFFERENCE_EM = 0.4;
 // Single line spacing stays below this in every common font.
 const MAX_SINGLE_SPACING_EM = 1.6;
 
 /** `spans` are ordered from left to right. */
-function createRow(spans: NonEmptyArray<TextSpan>, pageIndex: number): TextRow {
+export function createRow(spans: NonEmptyArray<TextSpan>, pageIndex: number): TextRow {
   const struckRanges = [];
   let text = '';
   let lastSpan = spans[0];
@@ -57,39 +57,8 @@ export function filterRowSpans(row: TextRow, predicate: (span: TextSpan) => bool
   return firstSpan ? [createRow([firstSpan, ...otherSpans], row.pageIndex)] : [];
 }
 
-export function convertToAside(row: TextRow): TextRow {
-  return { ...row, role: 'aside' };
-}
-
-/** Older software imitates bold by printing twice, and underlines with underscores. */
-function isOverprint(span: TextSpan, previousSpan: TextSpan): boolean {
-  const overlaps = span.left < previousSpan.right - span.style.fontSize / 2;
-  return overlaps && (span.text.trim() === previousSpan.text.trim() || /^[_ ]+$/.test(span.text));
-}
-
-/** Groups the spans of `page` by baseline, whatever order they were drawn in. */
-export function groupRows(page: PositionedPage, pageIndex: number): TextRow[] {
-  const sortedSpans = page.spans.toSorted((first, second) => first.baseline - second.baseline);
-  const isSameRow = (previousSpan: TextSpan, span: TextSpan): boolean =>
-    span.baseline - previousSpan.baseline <=
-    MAX_BASELINE_DIFFERENCE_EM * Math.min(previousSpan.style.fontSize, span.style.fontSize);
-  return groupAdjacent(sortedSpans, isSameRow).map((spans) => {
-    const [firstSpan, ...otherSpans] = spans.sort((first, second) => first.left - second.left);
-    return createRow(
-      [firstSpan, ...otherSpans.filter((span, index) => !isOverprint(span, spans[index] ?? firstSpan))],
-      pageIndex,
-    );
-  });
-}
-
-/** Inserts each note of `page` as an aside, before the first row that is not above it. */
-export function insertNotes(rows: readonly TextRow[], page: PositionedPage, pageIndex: number): TextRow[] {
-  const mergedRows = [...rows];
-  for (const note of page.notes) {
-    const rowIndex = mergedRows.findIndex((row) => row.baseline >= note.baseline - row.fontSize / 2);
-    mergedRows.splice(rowIndex < 0 ? mergedRows.length : rowIndex, 0, convertToAside(createRow([note], pageIndex)));
-  }
-  return mergedRows;
+export function convertToSideNote(row: TextRow): TextRow {
+  return { ...row, role: 'sideNote' };
 }
 
 /** Returns the distance between two baselines, or undefined if `row` starts a page or a column. */

@@ -1,6 +1,6 @@
 import type { Block } from '../blocks/build-blocks';
+import { groupAdjacent } from '../grouping';
 import type { TextRow } from '../rows/text-row';
-import { groupAdjacent } from '../statistics';
 import { startsInLowerCase } from '../syntax/text-patterns';
 
 interface Fragment {

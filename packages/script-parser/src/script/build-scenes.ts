@@ -1,8 +1,8 @@
 import { MAX_TITLE_LENGTH, type ParsedScene } from '@rehearsal-reader/contracts';
-import { groupAdjacent } from '../statistics';
+import { groupAdjacent } from '../grouping';
 import { isSceneHeading } from '../syntax/text-patterns';
 import type { MarkedLine } from './build-lines';
-import { takePrefix } from './split-text';
+import { truncateText } from './split-text';
 
 function isHeading(line: MarkedLine): boolean {
   return line.character === null && isSceneHeading(line.text);
@@ -13,7 +13,7 @@ function isPerformed(line: MarkedLine): boolean {
 }
 
 function createTitle(heading: MarkedLine | undefined, sceneIndex: number): string {
-  return heading ? takePrefix(heading.text, MAX_TITLE_LENGTH) : `Scene ${sceneIndex + 1}`;
+  return heading ? truncateText(heading.text, MAX_TITLE_LENGTH) : `Scene ${sceneIndex + 1}`;
 }
 
 /** A range takes the title of the last heading before its first speech, unless an earlier range has taken it. */

@@ -3,7 +3,7 @@ const SENTENCE_BOUNDARY = /[.!?…]["'”’)]*\s|[。！？]/g;
 const PARENTHETICAL = /((?:\([^()]*(?:\([^()]*\)[^()]*){0,8}\)|\[[^[\]]*(?:\]|$))(?:[.,:;](?!\.))?)/;
 
 /** Returns the longest prefix of at most `maxLength` code units that ends a sentence, else a word, else a character. */
-export function takePrefix(text: string, maxLength: number): string {
+export function truncateText(text: string, maxLength: number): string {
   if (text.length <= maxLength) return text;
   const window = text.slice(0, maxLength).replace(/[\uD800-\uDBFF]$/, '');
   const lastBoundary = [...window.matchAll(SENTENCE_BOUNDARY)].findLast(
@@ -19,7 +19,7 @@ export function splitLongText(text: string, maxLength: number): string[] {
   const parts = [];
   let remainingText = text;
   while (remainingText !== '') {
-    const part = takePrefix(remainingText, maxLength);
+    const part = truncateText(remainingText, maxLength);
     parts.push(part);
     remainingText = remainingText.slice(part.length).trimStart();
   }

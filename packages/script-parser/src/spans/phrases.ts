@@ -1,23 +1,29 @@
+import { groupAdjacent, type NonEmptyArray } from '../grouping';
 import { markStruckSpans } from '../marks/strike-through';
 import type { PositionedPage, TextSpan, TextStyle } from '../positioned-text';
-import { groupAdjacent, type NonEmptyArray } from '../statistics';
 
+// Wider than kerning, and narrower than the tightest word space.
 const MIN_SPACE_WIDTH_EM = 0.14;
 // Slightly more than one Courier space, and less than the padding between two table cells.
 export const MAX_SPACE_WIDTH_EM = 0.75;
 // Wider than two Courier spaces, which typists put between sentences.
 export const MIN_TAB_WIDTH_EM = 1.35;
-const MAX_OVERLAP_EM = 0.5;
+// Kerning overlaps two letters by less than this.
+const MAX_PHRASE_OVERLAP_EM = 0.5;
+// An accent that is drawn separately overlaps its letter by less than this.
+const MAX_WORD_OVERLAP_EM = 1;
 const MAX_BASELINE_SHIFT_EM = 0.2;
+/** Anything but single-spaced ASCII with typographic punctuation. */
 const NEEDS_NORMALIZATION = /[^ -~‘’“”–—…]| {2}/;
 const LIGATURE = /[\uFB00-\uFB06]/g;
+/** Control and directional characters, and a soft hyphen that is not at the end of its row. */
 const INVISIBLE_CHARACTER = /[\p{Cc}\p{Cs}\u200B\u200E\u200F\u202A-\u202E\u2060]|\u00AD(?!$)/gu;
 
 /** Returns the whitespace between two neighbors on a row: none, a space, or a tab for a wide gap. */
 export function getSeparator(previousSpan: TextSpan, span: TextSpan): '' | ' ' | '\t' {
   const gapEm = (span.left - previousSpan.right) / span.style.fontSize;
   if (gapEm >= MIN_TAB_WIDTH_EM) return '\t';
-  return gapEm >= MIN_SPACE_WIDTH_EM || gapEm < -1 || previousSpan.text.endsWith(' ') ? ' ' : '';
+  return gapEm >= MIN_SPACE_WIDTH_EM || gapEm < -MAX_WORD_OVERLAP_EM || previousSpan.text.endsWith(' ') ? ' ' : '';
 }
 
 function normalizeText(text: string): string {
@@ -48,10 +54,13 @@ function isSamePhrase(previousSpan: TextSpan, span: TextSpan): boolean {
   if (previousSpan.isStruck !== span.isStruck || !isSameStyle(previousSpan.style, span.style)) return false;
   const { fontSize, isRotated } = span.style;
   const baselineShift = Math.abs(span.baseline - previousSpan.baseline);
-  if (isRotated)
+  if (isRotated) {
     return Math.hypot(span.left - previousSpan.left, baselineShift) <= (previousSpan.text.length + 1) * fontSize;
+  }
   const gapEm = (span.left - previousSpan.right) / fontSize;
-  return baselineShift <= MAX_BASELINE_SHIFT_EM * fontSize && gapEm > -MAX_OVERLAP_EM && gapEm < MAX_SPACE_WIDTH_EM;
+  return (
+    baselineShift <= MAX_BASELINE_SHIFT_EM * fontSize && gapEm > -MAX_PHRASE_OVERLAP_EM && gapEm < MAX_SPACE_WIDTH_EM
+  );
 }
 
 function joinSpans(spans: NonEmptyArray<TextSpan>): TextSpan {

@@ -1,13 +1,16 @@
+import { groupBy, type NonEmptyArray } from '../grouping';
 import type { PositionedPage, TextSpan } from '../positioned-text';
-import { groupBy } from '../statistics';
 import { findBodyStyle, type BodyStyle } from './body-style';
 
+// Relative to the font size of the body.
 const MIN_OVERSIZE_RATIO = 1.8;
 const MIN_TILE_COUNT = 3;
+// Shorter text, such as a speaker label, repeats in any script.
 const MIN_STAMP_LENGTH = 8;
+const CAP_HEIGHT_EM = 0.7;
 
 function overlapsOtherText(span: TextSpan, pageSpans: readonly TextSpan[]): boolean {
-  const getTop = ({ baseline, style }: TextSpan): number => baseline - 0.7 * style.fontSize;
+  const getTop = ({ baseline, style }: TextSpan): number => baseline - CAP_HEIGHT_EM * style.fontSize;
   return pageSpans.some(
     (other) =>
       other.text !== span.text &&
@@ -20,13 +23,12 @@ function overlapsOtherText(span: TextSpan, pageSpans: readonly TextSpan[]): bool
 
 /** `copies` are the spans of one page that have the same text and are not in the body style. */
 function isStamp(
-  copies: readonly TextSpan[],
+  copies: NonEmptyArray<TextSpan>,
   page: PositionedPage,
   bodyStyle: BodyStyle,
   isOnEveryPage: boolean,
 ): boolean {
   const [span] = copies;
-  if (!span) return false;
   const { isFaint, fontSize } = span.style;
   const isOversized = fontSize >= MIN_OVERSIZE_RATIO * bodyStyle.fontSize;
   const isLong = span.text.length >= MIN_STAMP_LENGTH;

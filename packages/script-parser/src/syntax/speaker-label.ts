@@ -1,6 +1,14 @@
 import { MAX_CHARACTER_NAME_LENGTH } from '@rehearsal-reader/contracts';
-import { isReservedName } from './reserved-names';
-import { isProductionCue, isSceneBoundary, isUpperCase as isUpperCaseText } from './text-patterns';
+import {
+  INLINE_LABEL,
+  LONG_STANDALONE_LABEL,
+  NUMBER_LABEL,
+  STANDALONE_LABEL,
+  UNSEPARATED_LABEL,
+  UNSTYLED_LABEL,
+} from './label-patterns';
+import { isFunctionWord, isReservedName } from './reserved-names';
+import { hasLetter, isProductionCue, isSceneBoundary, isUpperCase as isUpperCaseText } from './text-patterns';
 
 /** One way to read the start of a row as a speaker label. The document's layout decides whether it is one. */
 export interface SpeakerLabel {
@@ -19,40 +27,13 @@ export interface SpeakerLabel {
 const MAX_LABEL_LENGTH = 160;
 const MAX_MIXED_CASE_WORD_COUNT = 4;
 
-const BULLET = String.raw`(?:[•-]\s)?`;
-const DASH = String.raw`\.\s?[-–—]\s?|\s?[-–]{1,2}\s|\s?—\s?`;
-const CUE_NUMBER = String.raw`(?:\d{1,4}[.):]?\s+(?:[-–]\s+)?)?`;
-const ABBREVIATION = String.raw`(?:M[RrSsXx]|M[Rr][Ss]|D[Rr]|S[TtRr]|S[Rr][Aa]|J[Rr]|L[Tt]|F[Rr]|N[Oo](?=\. ?\d)|SGT|Sgt|CAPT|Capt|DET|Det|PROF|Prof|REV|Rev|COL|Col|GEN|Gen|MME|Mme)`;
-const NAME_WORD = String.raw`(?:${ABBREVIATION}\.|(?:\p{Lu}\.){1,3}|[\p{L}\p{N}#][\p{L}\p{M}\p{N}'’/#-]*(?<!-)(?:,(?! \p{Ll}))?|[&/+])`;
-const NAME = String.raw`(?<name>${NAME_WORD}(?: ${NAME_WORD}){0,5}?)(?<!(?:^| )${ABBREVIATION}(?=\.))`;
-const UPPER_CASE_WORD = String.raw`(?:${ABBREVIATION}\. )?\p{Lu}[\p{Lu}'’-]+`;
-const PARENTHETICALS = String.raw`(?:,?\s?[(\[][^()\[\]]*[)\]])*`;
-const BARE_EXTENSION = String.raw` (?:V\.O\.?|V\/?O|O\.[SC]\.?|CONT['’]D\.?|[Vv]oice[- ]?[Oo]ver[^:]*|VOICE[- ]?OVER)`;
-/** "MARA, softly:" */
-const BARE_DIRECTION = String.raw`(?<=\p{Lu}), \p{Ll}[\p{L} ]{0,40}(?=:)`;
-const QUALIFIER = String.raw`(?<qualifier>(?:${BARE_EXTENSION}|${BARE_DIRECTION})?${PARENTHETICALS})`;
-const LABEL_END = String.raw`${QUALIFIER}\s?(?<separator>[.:：]?)(?<suffix>${PARENTHETICALS})(?: \*)?$`;
-
-const STANDALONE_LABEL = new RegExp(`^${CUE_NUMBER}${NAME}${LABEL_END}`, 'u');
-/** A label in capitals can be longer and have any punctuation inside: ASST. D.A. "RED" O'NEIL - AGE 9. */
-const LONG_STANDALONE_LABEL = new RegExp(
-  String.raw`^${CUE_NUMBER}(?<name>["“]?[\p{Lu}\d][^\p{Ll}()\[\]:!?\t]*?[\p{Lu}\d"”])${LABEL_END}`,
-  'u',
-);
-const INLINE_LABEL = new RegExp(
-  String.raw`^${BULLET}${CUE_NUMBER}${NAME}${QUALIFIER}(?<separator>\s?[:：](?!\d\d|\/)\s?|${DASH}|[.;]\s|\t| (?=[(\[][^)\]]*$))(?=\S)`,
-  'u',
-);
-/** "MARA Where were you?" */
-const UNSEPARATED_LABEL = new RegExp(
-  String.raw`^(?<name>${UPPER_CASE_WORD}(?: ${UPPER_CASE_WORD}){0,2}(?: \d)?) (?=[(\["“‘'¿¡.…]|\p{Lu}(?!\p{Lu}))`,
-  'u',
-);
+/** A note on how a voice is heard, or that it continues: "(V.O.)", "(O.S./CONT'D)", " VO". */
 const EXTENSION =
   /\((?:[\s/,;.]|V\.?\/?O|O\.?[SC]|CONT(?:['’`]?D|INUED|INUING)?|OFF(?:[- ]?(?:SCREEN|STAGE|CAMERA))?|VOICE[- ]?OVER)*\)|^ (?:V\.?\/?O|O\.[SC]|CONT['’]D|VOICE[- ]?OVER)\.?/gi;
 /** Lower-case parts of a name in capitals: McKAY, MARA and DEV, 2nd GUARD. */
 const LOWER_CASE_AFFIX =
   /\b(?:Ma?c|D[aeiu]|L[ae]|Mrs?\.?|Ms\.?|Dr\.?) ?(?=\p{Lu}{2})| (?:and|und|et|y|og|de|van|von) |(?<=\d)(?:st|nd|rd|th)|['’]s\b|ß/gu;
+/** A word in lower case, other than the particles of a name such as "Joan of Arc". */
 const UNCAPITALIZED_WORD = /(?:^| )(?!(?:and|of|the|de|van|von) )\p{Ll}/u;
 
 /** Most rows start like this, which is quicker to test than the label patterns. */
@@ -75,30 +56,42 @@ function createLabel(match: RegExpExecArray | null, isInline: boolean): SpeakerL
   if (!isUpperCase && name.split(' ').length > MAX_MIXED_CASE_WORD_COUNT) return undefined;
 
   const character = name.toUpperCase().replaceAll('’', "'");
-  if (
-    !/\p{L}/u.test(name) ||
-    name.endsWith(',') ||
-    character.length > MAX_CHARACTER_NAME_LENGTH ||
-    isReservedName(character)
-  )
-    return undefined;
+  if (name.endsWith(',') || character.length > MAX_CHARACTER_NAME_LENGTH || isReservedName(character)) return undefined;
   const direction = (qualifier + suffix).replace(EXTENSION, '').replace(/^,/, '').trim();
   return { character, direction, separator, isUpperCase, isInline, endOffset: match[0].length };
+}
+
+function createNamedLabel(match: RegExpExecArray | null, isInline: boolean): SpeakerLabel | undefined {
+  const label = createLabel(match, isInline);
+  return label && hasLetter(label.character) ? label : undefined;
 }
 
 /** Returns the label that fills the whole of `text`. */
 export function parseStandaloneLabel(text: string): SpeakerLabel | undefined {
   if (text.length > MAX_LABEL_LENGTH) return undefined;
-  const label = createLabel(STANDALONE_LABEL.exec(text) ?? LONG_STANDALONE_LABEL.exec(text), false);
+  const label = createNamedLabel(STANDALONE_LABEL.exec(text) ?? LONG_STANDALONE_LABEL.exec(text), false);
   return label && !isSceneBoundary(text) && !isProductionCue(text) ? label : undefined;
 }
 
 function parseInlineLabel(text: string): SpeakerLabel | undefined {
   const prefix = text.slice(0, MAX_LABEL_LENGTH);
-  const separatedLabel = createLabel(INLINE_LABEL.exec(prefix), true);
+  const separatedLabel = createNamedLabel(INLINE_LABEL.exec(prefix), true);
   const isCertain = separatedLabel?.isUpperCase === true || separatedLabel?.separator === 'colon';
-  const label = isCertain ? separatedLabel : (createLabel(UNSEPARATED_LABEL.exec(prefix), true) ?? separatedLabel);
+  const label = isCertain ? separatedLabel : (createNamedLabel(UNSEPARATED_LABEL.exec(prefix), true) ?? separatedLabel);
   return label && !isSceneBoundary(text) && !isProductionCue(text) ? label : undefined;
+}
+
+/** Returns the label at the start of `text` whose character is a digit. It is as distinct as a name in capitals. */
+export function parseNumberLabels(text: string): SpeakerLabel[] {
+  const match = NUMBER_LABEL.exec(text.slice(0, MAX_LABEL_LENGTH));
+  const label = createLabel(match, match?.[0] !== text);
+  return label ? [{ ...label, isUpperCase: true }] : [];
+}
+
+/** Returns the label of `text` that only the next capital letter delimits, as in "Mara Where were you?". */
+export function parseUnstyledLabels(text: string): SpeakerLabel[] {
+  const label = createLabel(UNSTYLED_LABEL.exec(text), true);
+  return label && !isFunctionWord(label.character) ? [label] : [];
 }
 
 /** Returns every reading of `text` as a row that has a speaker label. "MARA. NO." has two. */
