@@ -19,6 +19,12 @@ test('does not split a word at a space that has no width', async () => {
   expect(spans.map((span) => span.text)).toEqual(['have']);
 });
 
+test('separates words whose spaces are drawn as character spacing', async () => {
+  const { spans } = await extractPage('BT /Courier 12 Tf 200 700 Td (i) Tj 4 Tc (saf) Tj 0 Tc 36.8 0 Td (orm) Tj ET');
+
+  expect(spans.map((span) => span.text)).toEqual(['is a form']);
+});
+
 test('reads sheared text as italic', async () => {
   const { spans } = await extractPage('BT /Courier 12 Tf 1 0 0.25 1 200 700 Tm (She leaves.) Tj ET');
 

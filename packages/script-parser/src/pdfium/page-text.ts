@@ -4,11 +4,10 @@ import { getViewport, readMatrix, transformPoint } from './matrix';
 import { readDouble, readPoint } from './output-parameters';
 import type { Pdfium } from './pdfium-instance';
 import { createStyleReader, getColor, getQuarterTurnCount, isDiagonal } from './text-style';
-import { readTokens, splitIntoCharacters, type Token } from './tokens';
+import { readTokens, type Token } from './tokens';
+import { readSpacedSpans } from './word-spacing';
 
 const ORIENTATION_SAMPLE_COUNT = 24;
-// The narrowest word space of justified text is about twice as wide.
-const MAX_KERNING_SPACE_WIDTH_EM = 0.06;
 
 /** Returns the clockwise quarter turns that make most of the text upright, or undefined for a page without text. */
 export function detectQuarterTurnCount(pdfium: Pdfium, textPage: number): number | undefined {
@@ -44,23 +43,8 @@ export function readSpans(pdfium: Pdfium, page: number, textPage: number, quarte
     );
     return { text, left: origin.x, right, baseline: origin.y, style: readStyle(firstIndex), isStruck: false };
   };
-  /** Ghostscript kerns two letters of one word with a space character of no width. */
-  const followsKerningSpace = (previousSpan: TextSpan, span: TextSpan, { firstIndex }: Token): boolean => {
-    const maxWidth = MAX_KERNING_SPACE_WIDTH_EM * span.style.fontSize;
-    if (span.left - previousSpan.right > maxWidth || span.baseline !== previousSpan.baseline) return false;
-    return previousSpan.text.endsWith(' ') && Math.abs(span.left - readOrigin(firstIndex - 1).x) <= maxWidth;
-  };
 
-  const spans: TextSpan[] = [];
-  for (const token of readTokens(pdfium, textPage)) {
-    const span = readSpan(token);
-    if (span.baseline < 0 || span.baseline > height) continue;
-    const previousSpan = spans.at(-1);
-    if (previousSpan && followsKerningSpace(previousSpan, span, token)) previousSpan.text = previousSpan.text.trimEnd();
-    // Ghostscript moves back along a row without a space, for example to print a scene number in the margin.
-    const movesBackwards = span.right <= span.left && !span.style.isRotated;
-    if (!movesBackwards) spans.push(span);
-    else for (const character of splitIntoCharacters(token)) spans.push(readSpan(character));
-  }
-  return spans;
+  const readOriginX = (charIndex: number): number => readOrigin(charIndex).x;
+  const spans = readSpacedSpans(readTokens(pdfium, textPage), { readSpan, readOriginX });
+  return spans.filter(({ baseline }) => baseline >= 0 && baseline <= height);
 }
