@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 import { z } from 'zod';
 import { databaseUrlSchema, parseEnvironment } from '../src/configuration/parse-environment';
-import { connectPool } from '../src/database/database';
+import { connectPool } from '../src/database/connection-pool';
 
 const databaseVariablesSchema = z.object({
   DATABASE_URL: databaseUrlSchema.default('postgres://postgres:postgres@127.0.0.1:5432/rehearsal_reader_dev'),
@@ -43,10 +43,14 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
   }
 }
 
-/** Creates a uniquely named database on the development PostgreSQL server, and returns its URL. */
+/** Names a database that does not exist yet, on the development PostgreSQL server. */
+export function createTemporaryDatabaseUrl(): string {
+  return replaceDatabaseName(getDevDatabaseUrl(), `rehearsal_reader_test_${randomUUID().replaceAll('-', '')}`);
+}
+
+/** Returns the URL of the new database. */
 export async function createTemporaryDatabase(): Promise<string> {
-  const databaseName = `rehearsal_reader_test_${randomUUID().replaceAll('-', '')}`;
-  const databaseUrl = replaceDatabaseName(getDevDatabaseUrl(), databaseName);
+  const databaseUrl = createTemporaryDatabaseUrl();
   await createDatabaseIfMissing(databaseUrl);
   return databaseUrl;
 }

@@ -1,13 +1,14 @@
 import { emailCodeRequestSchema } from '@rehearsal-reader/contracts';
 import { z } from 'zod';
-import { getAuthentication, requireAuthentication } from '../src/auth/require-authentication';
+import { getAuthentication, registerAuthenticatedScope } from '../src/auth/require-authentication';
 import { ApiError } from '../src/http/api-error';
+import { instantSchema } from '../src/http/instant-schema';
 import { ERROR_RESPONSES, NO_CONTENT_RESPONSES, type ApiServer } from '../src/http/route-schemas';
 import type { ServerDependencies } from '../src/server-dependencies';
 import type { FakeMailer } from './fake-mailer';
 
 const emailCodeSchema = z.object({ code: z.string() });
-const subscriptionGrantSchema = z.object({ expiresAt: z.iso.datetime().nullable() });
+const subscriptionGrantSchema = z.object({ expiresAt: instantSchema.nullable() });
 
 export function registerDevRoutes(server: ApiServer, dependencies: ServerDependencies & { mailer: FakeMailer }): void {
   server.get(
@@ -20,8 +21,7 @@ export function registerDevRoutes(server: ApiServer, dependencies: ServerDepende
     },
   );
 
-  server.register((scope: ApiServer, _options, done) => {
-    requireAuthentication(scope, dependencies);
+  registerAuthenticatedScope(server, dependencies, (scope) => {
     scope.put(
       '/dev/subscription',
       { schema: { body: subscriptionGrantSchema, response: NO_CONTENT_RESPONSES } },
@@ -35,6 +35,5 @@ export function registerDevRoutes(server: ApiServer, dependencies: ServerDepende
         return reply.status(204).send(null);
       },
     );
-    done();
   });
 }

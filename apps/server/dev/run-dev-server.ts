@@ -5,11 +5,11 @@ import { commonVariablesSchema, parseEnvironment } from '../src/configuration/pa
 import { createServer } from '../src/create-server';
 import { openDatabase } from '../src/database/database';
 import { HOUR_MS, SECOND_MS } from '../src/durations';
-import type { ApiServer } from '../src/http/route-schemas';
 import { startParserPool } from '../src/imports/parser-pool';
 import { deriveKeys } from '../src/keys';
 import { DEFAULT_RATE_LIMITS, type RateLimits } from '../src/limits/rate-limits';
 import { serveUntilShutdown } from '../src/process-lifecycle';
+import { formatLogLine } from './dev-log';
 import { registerDevRoutes } from './dev-routes';
 import { createFakeAppleIdentityProvider } from './fake-apple-identity-provider';
 import { createFakeMailer } from './fake-mailer';
@@ -35,25 +35,31 @@ function createDevRateLimits(resendIntervalSec: number): RateLimits {
   };
 }
 
+interface DevServerOptions {
+  databaseUrl: string;
+  environment: NodeJS.ProcessEnv;
+  shutdownSignal: AbortSignal;
+  onCodeSent?: (email: string, code: string) => void;
+  onListening?: (serverUrl: string) => void;
+}
+
 /** Runs the server with fake providers, CORS and the `/dev` routes. Resolves after it has shut down. */
-export async function runDevServer(
-  databaseUrl: string,
-  environment: NodeJS.ProcessEnv,
-  shutdownSignal: AbortSignal,
-): Promise<void> {
+export async function runDevServer(options: DevServerOptions): Promise<void> {
+  const { databaseUrl, environment, shutdownSignal, onCodeSent, onListening } = options;
   const variables = parseEnvironment(devVariablesSchema, environment);
   const dependencies = {
     database: await openDatabase(databaseUrl),
     keys: deriveKeys(DEV_SERVER_SECRET),
     parserPool: await startParserPool({ workerCount: variables.IMPORT_WORKER_COUNT }),
     rateLimits: createDevRateLimits(variables.EMAIL_CODE_RESEND_INTERVAL_SEC),
-    mailer: createFakeMailer((email, code) => server.log.info(`Sign-in code for ${email}: ${code}`)),
+    mailer: createFakeMailer(onCodeSent),
     appleIdentityProvider: createFakeAppleIdentityProvider(),
     storeVerifiers: createFakeStoreVerifiers(),
   };
-  const server: ApiServer = createServer(dependencies, { logger: { level: variables.LOG_LEVEL } });
+  const logStream = { write: (line: string) => process.stdout.write(formatLogLine(line)) };
+  const server = createServer(dependencies, { logger: { level: variables.LOG_LEVEL, stream: logStream } });
   await server.register(cors, {
-    methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    methods: ['GET', 'HEAD', 'POST', 'PUT', 'DELETE'],
     exposedHeaders: ['ETag', 'Retry-After'],
   });
   registerDevRoutes(server, dependencies);
@@ -62,6 +68,6 @@ export async function runDevServer(
     host: variables.HOST,
     port: variables.PORT,
     shutdownSignal,
-    onListening: (port) => console.log(`Server listening at http://127.0.0.1:${port}`),
+    onListening,
   });
 }

@@ -18,7 +18,12 @@ async function main(): Promise<void> {
   const databaseUrl = await createTemporaryDatabase();
   process.stdin.once('end', () => shutdownController.abort()).resume();
   try {
-    await runDevServer(databaseUrl, ENVIRONMENT, shutdownController.signal);
+    await runDevServer({
+      databaseUrl,
+      environment: ENVIRONMENT,
+      shutdownSignal: shutdownController.signal,
+      onListening: (serverUrl) => console.log(`Server listening at ${serverUrl}`),
+    });
   } finally {
     process.stdin.destroy();
     await dropDatabase(databaseUrl);

@@ -2,7 +2,7 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 import { registerAccountRoutes } from './account/account-routes';
 import { registerAuditionRoutes } from './auditions/audition-routes';
 import { registerSignInRoutes, registerSignOutRoute } from './auth/auth-routes';
-import { requireAuthentication } from './auth/require-authentication';
+import { registerAuthenticatedScope } from './auth/require-authentication';
 import { registerHealthRoute } from './http/health-route';
 import type { ApiServer } from './http/route-schemas';
 import { registerImportRoute } from './imports/import-route';
@@ -21,12 +21,8 @@ const AUTHENTICATED_ROUTE_GROUPS = [
 export function registerApiRoutes(server: ApiServer, dependencies: ServerDependencies): void {
   server.setValidatorCompiler(validatorCompiler);
   server.setSerializerCompiler(serializerCompiler);
-  // Each group has its own scope, which encapsulates its hooks and body parsers.
-  for (const registerRoutes of [...PUBLIC_ROUTE_GROUPS, ...AUTHENTICATED_ROUTE_GROUPS]) {
-    server.register((scope: ApiServer, _options, done) => {
-      if (!PUBLIC_ROUTE_GROUPS.includes(registerRoutes)) requireAuthentication(scope, dependencies);
-      registerRoutes(scope, dependencies);
-      done();
-    });
+  for (const registerRoutes of PUBLIC_ROUTE_GROUPS) registerRoutes(server, dependencies);
+  for (const registerRoutes of AUTHENTICATED_ROUTE_GROUPS) {
+    registerAuthenticatedScope(server, dependencies, (scope) => registerRoutes(scope, dependencies));
   }
 }

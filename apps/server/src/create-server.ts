@@ -4,6 +4,7 @@ import { registerApiRoutes } from './api-routes';
 import { scheduleExpiredRowDeletion } from './database/delete-expired-rows';
 import { MINUTE_MS } from './durations';
 import { ApiError } from './http/api-error';
+import { handleClientError } from './http/handle-client-error';
 import { handleError } from './http/handle-error';
 import type { ApiServer } from './http/route-schemas';
 import type { ServerDependencies } from './server-dependencies';
@@ -25,9 +26,13 @@ export function createServer(
     // `handleError` logs each failure, without the URL, headers or body.
     logController: new LogController({ disableRequestLogging: true }),
     frameworkErrors: handleError,
+    clientErrorHandler: handleClientError,
+    // A request on a connection that is open at shutdown is served. Fastify's refusal would have another error format.
     return503OnClosing: false,
   }).withTypeProvider<ZodTypeProvider>();
 
+  // Many clients send `Content-Type` with every request, and Fastify would then refuse the empty body.
+  server.addHttpMethod('DELETE', { hasBody: false, overrideExisting: true });
   server.setErrorHandler(handleError);
   server.setNotFoundHandler((request) => {
     throw new ApiError('not_found', `No route matches ${request.method} ${request.url}`);

@@ -1,9 +1,8 @@
 import { once } from 'node:events';
 import type { FastifyInstance } from 'fastify';
 import { ConfigurationError } from './configuration/parse-environment';
+import { drainServer } from './http/drain-server';
 import type { ServerDependencies } from './server-dependencies';
-
-const IDLE_CONNECTION_POLL_INTERVAL_MS = 100;
 
 /** Returns a controller that SIGINT and SIGTERM abort. Repeats are ignored: a terminal and npm each send one. */
 export function createShutdownController(): AbortController {
@@ -12,19 +11,11 @@ export function createShutdownController(): AbortController {
   return controller;
 }
 
-/** Stops accepting connections and resolves when every started request has its response. */
-async function drainServer(server: FastifyInstance): Promise<void> {
-  // A keep-alive connection that becomes idle after `close` would otherwise stay open until its timeout.
-  const timer = setInterval(() => server.server.closeIdleConnections(), IDLE_CONNECTION_POLL_INTERVAL_MS);
-  await server.close();
-  clearInterval(timer);
-}
-
 interface ServeOptions {
   host: string;
   port: number;
   shutdownSignal: AbortSignal;
-  onListening?: (port: string) => void;
+  onListening?: (serverUrl: string) => void;
 }
 
 /** Listens until `shutdownSignal` aborts, then drains `server` and closes `dependencies`. */
@@ -34,8 +25,10 @@ export async function serveUntilShutdown(
   { host, port, shutdownSignal, onListening }: ServeOptions,
 ): Promise<void> {
   try {
-    const serverUrl = await server.listen({ host, port });
-    onListening?.(new URL(serverUrl).port);
+    const serverUrl = await server.listen({ host, port }).catch((error: unknown) => {
+      throw new ConfigurationError(`Cannot listen at ${host}:${port} (HOST, PORT): ${String(error)}`);
+    });
+    onListening?.(serverUrl);
     if (!shutdownSignal.aborted) await once(shutdownSignal, 'abort');
   } finally {
     await drainServer(server);

@@ -24,6 +24,10 @@ export function putAudition(client: TestClient, { id, ...body }: Audition): Prom
   return sendRequest(client, `PUT /auditions/${id}`, body);
 }
 
+export function sendDeletion(client: TestClient, id: string, deletedAt: string): Promise<LightMyRequestResponse> {
+  return sendRequest(client, `DELETE /auditions/${id}?deletedAt=${encodeURIComponent(deletedAt)}`);
+}
+
 export async function pullAuditions(client: TestClient): Promise<AuditionList> {
   return (await sendRequest(client, 'GET /auditions')).json();
 }

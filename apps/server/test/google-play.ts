@@ -1,10 +1,10 @@
-import { generateKeyPairSync } from 'node:crypto';
+import { generateKeyPairSync, randomUUID } from 'node:crypto';
 import Fastify, { type FastifyInstance, type LightMyRequestResponse } from 'fastify';
 import { jwtVerify, type JWTPayload } from 'jose';
 import { DAY_MS, getDateAfter } from '../src/durations';
 import { createGoogleStoreVerifier } from '../src/subscriptions/google-store-verifier';
 import { createLoopbackFetch } from './loopback-fetch';
-import { createClient, sendRequest, type TestClient } from './test-client';
+import { createClient, sendRequest, signInByEmail, type TestClient } from './test-client';
 import { createTestServer, type TestServer } from './test-server';
 import { PUBLISHED_KEY_SET, signProviderToken } from './token-issuer';
 
@@ -67,6 +67,26 @@ export function createGooglePurchase({
 
 export function submitGooglePurchase(client: TestClient, purchaseToken: string): Promise<LightMyRequestResponse> {
   return sendRequest(client, 'POST /subscriptions/purchases', { store: 'google', purchaseToken });
+}
+
+interface PurchaseFixture {
+  server: TestServer & { googlePlay: GooglePlay };
+  client: TestClient;
+  purchaseToken: string;
+}
+
+/** A purchase that Google Play knows, and that the signed-in `client` has not yet submitted. */
+export async function buyOnGooglePlay(fields?: object): Promise<PurchaseFixture> {
+  const server = await createGoogleOnlyServer();
+  const purchaseToken = randomUUID();
+  server.googlePlay.purchasesByToken.set(purchaseToken, createGooglePurchase(fields));
+  return { server, client: await signInByEmail(server), purchaseToken };
+}
+
+export async function createGoogleSubscriber(): Promise<PurchaseFixture> {
+  const purchase = await buyOnGooglePlay();
+  await submitGooglePurchase(purchase.client, purchase.purchaseToken);
+  return purchase;
 }
 
 export async function sendGoogleNotification(

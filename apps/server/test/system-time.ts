@@ -7,3 +7,11 @@ export function advanceSystemTime(durationMs: number): void {
     vi.useRealTimers();
   });
 }
+
+/** Until the current test finishes, a timeout elapses only through `vi.advanceTimersByTime`. */
+export function installFakeTimeouts(): void {
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+  onTestFinished(() => {
+    vi.useRealTimers();
+  });
+}

@@ -67,6 +67,12 @@ export async function signInByEmail(server: TestServer, email = createEmail()): 
   return { ...client, ...signInResponseSchema.parse(response.json()) };
 }
 
+/** Signs in as a new Apple subject whose verified address is `email`. */
+export function signInWithFakeApple(client: TestClient, email: string): Promise<LightMyRequestResponse> {
+  const identityToken = `sandbox:${randomUUID()}:${email}`;
+  return sendRequest(client, 'POST /auth/apple', { identityToken, authorizationCode: 'code', nonce: 'nonce' });
+}
+
 export async function fetchAccount(client: TestClient): Promise<User> {
   return userSchema.parse((await sendRequest(client, 'GET /account')).json());
 }

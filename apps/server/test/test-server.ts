@@ -45,10 +45,16 @@ export async function createTestServer({ databaseUrl, ...overrides }: TestServer
     { logger: { level: 'debug', stream: { write: (line) => logLines.push(line) } } },
   );
   onTestFinished(async () => {
+    instance.server.closeAllConnections();
     await instance.close();
     await database.destroy();
   });
   return { instance, database, mailer, logLines };
+}
+
+/** For a test that needs a real connection. Returns the URL. */
+export function listenOnLoopback({ instance }: TestServer): Promise<string> {
+  return instance.listen({ host: '127.0.0.1', port: 0 });
 }
 
 /** For a test that would disturb other users of the shared database. Returns the URL. */

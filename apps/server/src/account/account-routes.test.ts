@@ -3,7 +3,7 @@ import { UnsecuredJWT } from 'jose';
 import { expect, test } from 'vitest';
 import { createAudition, pullAuditions, putAudition } from '../../test/auditions';
 import { advanceSystemTime } from '../../test/system-time';
-import { countOutcomes, getOutcome, sendRequest, signInByEmail } from '../../test/test-client';
+import { getOutcome, sendRequest, signInByEmail, signInWithFakeApple } from '../../test/test-client';
 import { createExclusiveDatabase, createTestServer } from '../../test/test-server';
 import { deleteExpiredRows } from '../database/delete-expired-rows';
 import { DAY_MS, MINUTE_MS } from '../durations';
@@ -11,8 +11,7 @@ import { recordImport } from '../imports/import-records';
 
 async function createUsedAccount(server) {
   const client = await signInByEmail(server);
-  const identityToken = `sandbox:${randomUUID()}:${client.user.email}`;
-  await sendRequest(client, 'POST /auth/apple', { identityToken, authorizationCode: 'code', nonce: 'nonce' });
+  await signInWithFakeApple(client, client.user.email);
   await putAudition(client, createAudition());
   await recordImport(server.database, client.user.id, { id: randomUUID(), contentHash: 'hash' });
   return client;
@@ -77,16 +76,4 @@ test("keeps another user's data", async () => {
   await sendRequest(await createUsedAccount(server), 'DELETE /account');
 
   expect((await pullAuditions(otherClient)).auditions).toHaveLength(1);
-});
-
-test('completes or refuses each write that is concurrent with the deletion', async () => {
-  const client = await signInByEmail(await createTestServer());
-
-  const [outcomeCounts, deletionResponse] = await Promise.all([
-    countOutcomes(8, () => putAudition(client, createAudition())),
-    sendRequest(client, 'DELETE /account'),
-  ]);
-
-  expect(getOutcome(deletionResponse)).toBe('204');
-  expect(['204', '401 account_deleted']).toEqual(expect.arrayContaining(Object.keys(outcomeCounts)));
 });

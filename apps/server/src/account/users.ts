@@ -1,5 +1,6 @@
 import type { User } from '@rehearsal-reader/contracts';
 import type { Database } from '../database/database';
+import { runTransaction } from '../database/run-transaction';
 import type { UserRow } from '../database/tables';
 import { ApiError } from '../http/api-error';
 
@@ -18,7 +19,7 @@ export function serializeUser(user: UserRow): User {
   };
 }
 
-/** A null `email` always creates a user. */
+/** A null `email` always creates a user. The redundant update returns and locks an existing row. */
 export function findOrCreateUser(database: Database, email: string | null): Promise<UserRow> {
   return database
     .insertInto('users')
@@ -44,8 +45,8 @@ export function lockUser(transaction: Database, userId: string): Promise<UserRow
 
 /** Deletes every row of the user, and keeps the id so that the user's tokens receive `account_deleted`. */
 export async function deleteUser(database: Database, userId: string): Promise<void> {
-  await database.transaction().execute(async (transaction) => {
-    // A subscription is locked before its user everywhere, which prevents a deadlock.
+  await runTransaction(database, async (transaction) => {
+    // A subscription is locked before its user everywhere, which makes a deadlock rare.
     await transaction.updateTable('subscriptions').set({ user_id: null }).where('user_id', '=', userId).execute();
     await transaction.deleteFrom('users').where('id', '=', userId).execute();
     await transaction

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { auditionSchema } from '@rehearsal-reader/contracts';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { createAudition, pullAuditions, putAudition } from '../../test/auditions';
-import { sendRequest, signInByEmail } from '../../test/test-client';
+import { createAudition, pullAuditions, putAudition, sendDeletion } from '../../test/auditions';
+import { signInByEmail } from '../../test/test-client';
 import { createTestServer } from '../../test/test-server';
 
 const instantArbitrary = fc
@@ -41,15 +41,14 @@ test('returns every schema-valid audition as the schema parses it', async () => 
 
 test('keeps only the latest of concurrent edits and deletions', async () => {
   const client = await signInByEmail(await createTestServer());
-  const sendEdit = (id, instant) => putAudition(client, createAudition({ id, updatedAt: instant }));
-  const sendDeletion = (id, instant) => sendRequest(client, `DELETE /auditions/${id}?deletedAt=${instant}`);
+  const sendEdit = (sender, id, instant) => putAudition(sender, createAudition({ id, updatedAt: instant }));
   const writeArbitrary = fc.record({ sendWrite: fc.constantFrom(sendEdit, sendDeletion), instant: instantArbitrary });
 
   await fc.assert(
     fc.asyncProperty(fc.array(writeArbitrary, { minLength: 1, maxLength: 5 }), async (writes) => {
       const id = randomUUID();
 
-      await Promise.all(writes.map(({ sendWrite, instant }) => sendWrite(id, instant)));
+      await Promise.all(writes.map(({ sendWrite, instant }) => sendWrite(client, id, instant)));
 
       const { auditions, deletions } = await pullAuditions(client);
       const records = [...auditions, ...deletions].filter((record) => record.id === id);

@@ -1,11 +1,6 @@
 // The server never queries an audition's fields, so it stores the validated record as JSON. No `date` or
 // `timestamptz` conversion applies: a date cannot shift with a time zone or fall outside PostgreSQL's range.
-import {
-  MAX_AUDITION_RECORD_COUNT,
-  type Audition,
-  type AuditionDeletion,
-  type AuditionList,
-} from '@rehearsal-reader/contracts';
+import { MAX_AUDITION_RECORD_COUNT, type Audition, type AuditionDeletion } from '@rehearsal-reader/contracts';
 import { sql } from 'kysely';
 import pg from 'pg';
 import { createAccountDeletedError } from '../account/users';
@@ -17,6 +12,8 @@ interface AuditionRecord {
   updatedAt: string;
   content: Audition | null;
 }
+
+type Tombstone = [id: string, deletedAtMs: number];
 
 function convertWriteError(error: unknown, userId: string): unknown {
   if (!(error instanceof pg.DatabaseError)) return error;
@@ -59,34 +56,26 @@ async function upsertRecord(database: Database, userId: string, record: Audition
   }
 }
 
-/** ISO 8601 allows any number of fractional digits. Sync compares milliseconds. */
-function normalizeInstant(instant: string): string {
-  return new Date(instant).toISOString();
-}
-
 export function saveAudition(database: Database, userId: string, audition: Audition): Promise<void> {
-  const content = {
-    ...audition,
-    createdAt: normalizeInstant(audition.createdAt),
-    updatedAt: normalizeInstant(audition.updatedAt),
-  };
-  return upsertRecord(database, userId, { id: audition.id, updatedAt: audition.updatedAt, content });
+  return upsertRecord(database, userId, { id: audition.id, updatedAt: audition.updatedAt, content: audition });
 }
 
 export function deleteAudition(database: Database, userId: string, { id, deletedAt }: AuditionDeletion): Promise<void> {
   return upsertRecord(database, userId, { id, updatedAt: deletedAt, content: null });
 }
 
-export async function listAuditions(database: Database, userId: string): Promise<AuditionList> {
-  const rows = await database
+/** Returns an `AuditionList` as JSON text. The stored auditions are concatenated, and never parsed. */
+export async function readAuditionListJson(database: Database, userId: string): Promise<string> {
+  const { joinedAuditions, tombstones } = await database
     .selectFrom('auditions')
-    .select(['id', 'updated_at_ms', 'content'])
+    .select([
+      sql<string | null>`string_agg(content::text, ',')`.as('joinedAuditions'),
+      sql<Tombstone[] | null>`json_agg(json_build_array(id, updated_at_ms)) filter (where content is null)`.as(
+        'tombstones',
+      ),
+    ])
     .where('user_id', '=', userId)
-    .execute();
-  const list: AuditionList = { auditions: [], deletions: [] };
-  for (const { id, updated_at_ms: updatedAtMs, content } of rows) {
-    if (content) list.auditions.push(content);
-    else list.deletions.push({ id, deletedAt: new Date(Number(updatedAtMs)).toISOString() });
-  }
-  return list;
+    .executeTakeFirstOrThrow();
+  const deletions = (tombstones ?? []).map(([id, deletedAtMs]) => ({ id, deletedAt: new Date(deletedAtMs) }));
+  return `{"auditions":[${joinedAuditions ?? ''}],"deletions":${JSON.stringify(deletions)}}`;
 }

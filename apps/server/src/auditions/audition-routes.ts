@@ -1,22 +1,28 @@
-import { auditionDeletionSchema, auditionListSchema, auditionWriteSchema } from '@rehearsal-reader/contracts';
+import { auditionListSchema, auditionWriteSchema } from '@rehearsal-reader/contracts';
 import { z } from 'zod';
 import { getAuthentication } from '../auth/require-authentication';
+import { instantSchema } from '../http/instant-schema';
 import { emptyResponseSchema, ERROR_RESPONSES, NO_CONTENT_RESPONSES, type ApiServer } from '../http/route-schemas';
+import { sendJsonText } from '../http/send-json-text';
 import type { ServerDependencies } from '../server-dependencies';
-import { deleteAudition, listAuditions, saveAudition } from './audition-records';
+import { deleteAudition, readAuditionListJson, saveAudition } from './audition-records';
 
 const auditionParamsSchema = z.object({ id: z.uuid().toLowerCase() });
+const auditionBodySchema = auditionWriteSchema.extend({
+  dueAt: instantSchema.nullish(),
+  createdAt: instantSchema,
+  updatedAt: instantSchema,
+});
 
 export function registerAuditionRoutes(server: ApiServer, { database }: ServerDependencies): void {
   server.get(
     '/auditions',
     {
       schema: {
+        summary: 'List auditions and deletions',
         headers: z.looseObject({ 'if-none-match': z.string().optional() }),
         response: { 200: auditionListSchema, 304: emptyResponseSchema, ...ERROR_RESPONSES },
       },
-      // Each record was validated when it was written. Validating it again would double the duration of a pull.
-      serializerCompiler: () => JSON.stringify,
     },
     async (request, reply) => {
       const { user } = getAuthentication(request);
@@ -25,13 +31,20 @@ export function registerAuditionRoutes(server: ApiServer, { database }: ServerDe
       reply.header('etag', entityTag);
       // The header can list several tags, and a compressing proxy prefixes `W/`.
       if (request.headers['if-none-match']?.includes(entityTag)) return reply.status(304).send(null);
-      return listAuditions(database, user.id);
+      return sendJsonText(reply, await readAuditionListJson(database, user.id));
     },
   );
 
   server.put(
     '/auditions/:id',
-    { schema: { params: auditionParamsSchema, body: auditionWriteSchema, response: NO_CONTENT_RESPONSES } },
+    {
+      schema: {
+        summary: 'Create or replace an audition',
+        params: auditionParamsSchema,
+        body: auditionBodySchema,
+        response: NO_CONTENT_RESPONSES,
+      },
+    },
     async (request, reply) => {
       await saveAudition(database, getAuthentication(request).user.id, { ...request.body, ...request.params });
       return reply.status(204).send(null);
@@ -42,8 +55,9 @@ export function registerAuditionRoutes(server: ApiServer, { database }: ServerDe
     '/auditions/:id',
     {
       schema: {
+        summary: 'Delete an audition',
         params: auditionParamsSchema,
-        querystring: auditionDeletionSchema.pick({ deletedAt: true }),
+        querystring: z.object({ deletedAt: instantSchema }),
         response: NO_CONTENT_RESPONSES,
       },
     },

@@ -14,15 +14,18 @@ export async function storeAppleGrant(
   subject: string,
   authorizationCode: string,
 ): Promise<void> {
-  const refreshToken = await getAppleIdentityProvider(dependencies).exchangeAuthorizationCode(authorizationCode);
+  const identityProvider = getAppleIdentityProvider(dependencies);
+  const refreshToken = await identityProvider.exchangeAuthorizationCode(authorizationCode);
   const encryptedRefreshToken = await new CompactEncrypt(Buffer.from(refreshToken))
     .setProtectedHeader({ alg: 'dir', enc: 'A256GCM' })
     .encrypt(dependencies.keys.encryptionKey);
-  await dependencies.database
+  const { numUpdatedRows: updatedRowCount } = await dependencies.database
     .updateTable('apple_identities')
     .set({ encrypted_refresh_token: encryptedRefreshToken })
     .where('subject', '=', subject)
-    .execute();
+    .executeTakeFirstOrThrow();
+  // The account was deleted during the exchange, so its deletion could not revoke this grant.
+  if (updatedRowCount === 0n) await identityProvider.revokeRefreshToken(refreshToken);
 }
 
 export async function listAppleGrants(database: Database, userId: string): Promise<string[]> {

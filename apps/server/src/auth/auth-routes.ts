@@ -3,29 +3,22 @@ import {
   emailCodeRequestSchema,
   emailCodeVerificationSchema,
   signInResponseSchema,
-  type SignInResponse,
 } from '@rehearsal-reader/contracts';
-import { findOrCreateUser, serializeUser } from '../account/users';
-import type { UserRow } from '../database/tables';
+import { findOrCreateUser } from '../account/users';
 import { ERROR_RESPONSES, NO_CONTENT_RESPONSES, type ApiServer } from '../http/route-schemas';
 import { getClientNetwork } from '../limits/client-network';
 import { consumeRateLimit } from '../limits/rate-limiter';
 import type { ServerDependencies } from '../server-dependencies';
 import { getAppleIdentityProvider, storeAppleGrant } from './apple-grants';
 import { redeemAppleIdentity } from './apple-users';
-import { issueToken, revokeToken } from './auth-tokens';
+import { revokeToken } from './auth-tokens';
 import { redeemEmailCode, sendEmailCode } from './email-codes';
 import { getAuthentication } from './require-authentication';
+import { signInUser } from './sign-in';
 
 const SIGN_IN_RESPONSES = { 200: signInResponseSchema, ...ERROR_RESPONSES };
 
-async function signInUser(dependencies: ServerDependencies, user: UserRow): Promise<SignInResponse> {
-  return { token: await issueToken(dependencies, user.id), user: serializeUser(user) };
-}
-
 export function registerSignInRoutes(server: ApiServer, dependencies: ServerDependencies): void {
-  const { database } = dependencies;
-
   server.post(
     '/auth/email/request',
     { schema: { summary: 'Email a sign-in code', body: emailCodeRequestSchema, response: NO_CONTENT_RESPONSES } },
@@ -42,7 +35,7 @@ export function registerSignInRoutes(server: ApiServer, dependencies: ServerDepe
     async (request) => {
       await consumeRateLimit(dependencies, 'signInsPerIp', getClientNetwork(request.ip));
       await redeemEmailCode(dependencies, request.body);
-      return signInUser(dependencies, await findOrCreateUser(database, request.body.email));
+      return signInUser(dependencies, (transaction) => findOrCreateUser(transaction, request.body.email));
     },
   );
 
@@ -52,11 +45,11 @@ export function registerSignInRoutes(server: ApiServer, dependencies: ServerDepe
     async (request) => {
       await consumeRateLimit(dependencies, 'signInsPerIp', getClientNetwork(request.ip));
       const identity = await getAppleIdentityProvider(dependencies).verifyIdentity(request.body);
-      const user = await redeemAppleIdentity(database, identity);
+      const response = await signInUser(dependencies, (transaction) => redeemAppleIdentity(transaction, identity));
       await storeAppleGrant(dependencies, identity.subject, request.body.authorizationCode).catch((error: unknown) => {
         request.log.warn(error, 'Storing the Apple grant failed');
       });
-      return signInUser(dependencies, user);
+      return response;
     },
   );
 }

@@ -28,6 +28,14 @@ test('accepts a token that another instance issued', async () => {
   expect(await fetchAccount({ ...client, server: await createTestServer() })).toEqual(client.user);
 });
 
+test.each(['bearer ', 'Bearer  '])('accepts the scheme %j', async (scheme) => {
+  const client = await signInByEmail(await createTestServer());
+
+  const response = await sendRequest(client, 'GET /account', undefined, { authorization: scheme + client.token });
+
+  expect(getOutcome(response)).toBe('200');
+});
+
 test('refuses a token after the server secret changes', async () => {
   const client = await signInByEmail(await createTestServer());
   const server = await createTestServer({ keys: deriveKeys(randomUUID()) });

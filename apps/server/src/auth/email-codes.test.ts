@@ -140,16 +140,6 @@ test('resets the limit on failures after a day', async () => {
   expect(getOutcome(await verifyCode(server, email, await requestEmailCode(server, email)))).toBe('200');
 });
 
-test('sends at most 60 codes an hour for one IP address', async () => {
-  const client = createClient(await createTestServer());
-
-  const outcomeCounts = await countOutcomes(62, () =>
-    sendRequest(client, 'POST /auth/email/request', { email: createEmail() }),
-  );
-
-  expect(outcomeCounts).toEqual({ 204: 60, '429 rate_limited': 2 });
-});
-
 test('responds identically for an address with an account and one without', async () => {
   const server = await createTestServer();
   const { user } = await signInByEmail(server);

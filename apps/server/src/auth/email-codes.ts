@@ -28,7 +28,9 @@ export async function sendEmailCode(dependencies: ServerDependencies, email: str
   } catch (error) {
     await refundRateLimit(dependencies, 'emailCodeResend', email);
     await refundRateLimit(dependencies, 'emailCodesPerAddress', email);
-    throw new ApiError('email_not_sent', 'The mail server did not accept the message', { cause: error });
+    // `cause` is logged, and an SMTP server's refusal can quote the recipient.
+    const cause = new Error(String(error).replaceAll(email, '[recipient]'));
+    throw new ApiError('email_not_sent', 'The mail server did not accept the message', { cause });
   }
 
   // Stored after sending, so that a failed resend leaves the previous code valid.

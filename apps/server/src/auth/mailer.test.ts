@@ -42,6 +42,15 @@ test("logs the SMTP server's reason for a failure", async () => {
   expect(client.server.logLines.join('')).toContain('Queue is full');
 });
 
+test("does not log an address that the SMTP server's reason quotes", async () => {
+  const email = createEmail();
+  const client = await createSmtpClient(vi.fn().mockRejectedValue(new Error(`<${email}> is unknown`)));
+
+  await sendRequest(client, 'POST /auth/email/request', { email });
+
+  expect(client.server.logLines.join('')).not.toContain(email);
+});
+
 test('refuses to use a password with an SMTP server that has no TLS', async () => {
   const smtpUrl = (await startSmtpServer(vi.fn())).replace('//', '//user:password@');
 

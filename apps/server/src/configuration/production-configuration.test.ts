@@ -57,10 +57,17 @@ test('configures Google without Apple', async () => {
   });
 });
 
+test('reads a list of trusted proxies', () => {
+  const configuration = readConfiguration({ TRUSTED_PROXIES: 'loopback, 10.0.0.0/8,2001:db8::1' });
+
+  expect(configuration.TRUSTED_PROXIES).toEqual(['loopback', '10.0.0.0/8', '2001:db8::1']);
+});
+
 test.each([
   ['SERVER_SECRET is missing', { SERVER_SECRET: '' }],
   ['SERVER_SECRET is invalid', { SERVER_SECRET: 'short' }],
   ['LOG_LEVEL is invalid', { LOG_LEVEL: 'trace' }],
+  ['TRUSTED_PROXIES is invalid', { TRUSTED_PROXIES: '10.0.0.0/8, proxy.example.com' }],
   ['PORT is invalid', { PORT: 'http' }],
   ['APPLE_PRIVATE_KEY_FILE is missing', { APPLE_BUNDLE_ID: 'com.example.reader' }],
   ['GOOGLE_PACKAGE_NAME is missing', { GOOGLE_PUSH_AUDIENCE: 'rehearsal-reader' }],

@@ -19,6 +19,11 @@ function createFileSchema<Value>(formatName: string, parseFile: (content: Buffer
     .nonoptional(`expected the path of a readable ${formatName}`);
 }
 
+const commaSeparatedListSchema = z.string().transform((list) => list.split(',').map((item) => item.trim()));
+const proxyAddressSchema = z.union(
+  [z.literal('loopback'), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  'expected loopback, an IP address or a CIDR range',
+);
 const certificateFileSchema = createFileSchema('X.509 certificate', (content) => new X509Certificate(content).raw);
 const serviceAccountKeySchema = z.object({ client_email: z.email(), private_key: z.string() });
 
@@ -28,10 +33,7 @@ const appleVariablesSchema = z.object({
   APPLE_TEAM_ID: z.string(),
   APPLE_KEY_ID: z.string(),
   APPLE_PRIVATE_KEY_FILE: createFileSchema('PEM private key', createPrivateKey),
-  APPLE_ROOT_CERTIFICATE_FILES: z
-    .string()
-    .transform((paths) => paths.split(/\s*,\s*/))
-    .pipe(z.array(certificateFileSchema)),
+  APPLE_ROOT_CERTIFICATE_FILES: commaSeparatedListSchema.pipe(z.array(certificateFileSchema)),
 });
 
 const googleVariablesSchema = z.object({
@@ -48,7 +50,7 @@ const productionVariablesSchema = commonVariablesSchema.extend({
   SERVER_SECRET: z.string().min(MIN_SECRET_LENGTH),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().includes('@'),
-  TRUSTED_PROXIES: z.string().default('loopback'),
+  TRUSTED_PROXIES: commaSeparatedListSchema.pipe(z.array(proxyAddressSchema)).default(['loopback']),
   apple: appleVariablesSchema.nullable(),
   google: googleVariablesSchema.nullable(),
 });

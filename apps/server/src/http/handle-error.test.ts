@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { createClient, getOutcome, sendRequest } from '../../test/test-client';
-import { createTestServer } from '../../test/test-server';
+import { createClient, getOutcome, sendRequest, signInByEmail } from '../../test/test-client';
+import { createTestServer, listenOnLoopback } from '../../test/test-server';
 
 test.each([
   ['an unknown route', 'GET /unknown', undefined, '404 not_found'],
@@ -23,4 +23,21 @@ test('keeps the connection open for the rest of a refused body', async () => {
   const response = await sendRequest(client, 'POST /auth/email/request', { email: ' '.repeat(200_000) });
 
   expect(response.headers.connection).not.toBe('close');
+});
+
+test('answers oversized headers in the error format', async () => {
+  const serverUrl = await listenOnLoopback(await createTestServer());
+
+  const response = await fetch(`${serverUrl}/health`, { headers: { 'x-pdf-password': 'a'.repeat(20_000) } });
+
+  expect(await response.json()).toEqual({ error: { code: 'invalid_request', message: expect.any(String) } });
+});
+
+test('reports a database outage as an internal error without details', async () => {
+  const client = await signInByEmail(await createTestServer());
+  await client.server.database.destroy();
+
+  const response = await sendRequest(client, 'GET /account');
+
+  expect(response.json()).toEqual({ error: { code: 'internal_error', message: 'Unexpected server error' } });
 });

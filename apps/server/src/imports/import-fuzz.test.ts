@@ -1,10 +1,10 @@
 import { createScreenplayPdf } from '@rehearsal-reader/script-parser/dev';
 import fc from 'fast-check';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { importPdf, importText, SCENE_LINES } from '../../test/imports';
+import { startTestParserPool } from '../../test/parser-pool';
 import { getOutcome, signInByEmail } from '../../test/test-client';
 import { createTestServer } from '../../test/test-server';
-import { startParserPool } from './parser-pool';
 
 const originalPdfBytes = await createScreenplayPdf(SCENE_LINES);
 const byteIndexArbitrary = fc.noBias(fc.nat(originalPdfBytes.length - 1));
@@ -30,11 +30,7 @@ const randomTextArbitrary = fc.string({
   size: 'medium',
 });
 
-let parserPool;
-beforeAll(async () => {
-  parserPool = await startParserPool({ workerCount: 1 });
-});
-afterAll(() => parserPool.close());
+const parserPool = await startTestParserPool();
 
 test.each([
   ['mutated PDF', mutatedPdfArbitrary, importPdf],

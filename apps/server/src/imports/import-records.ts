@@ -1,21 +1,14 @@
-import { subtle } from 'node:crypto';
 import { FREE_IMPORT_LIMIT } from '@rehearsal-reader/contracts';
 import { isSubscriber, lockUser } from '../account/users';
 import type { Database } from '../database/database';
+import { runTransaction } from '../database/run-transaction';
 import type { UserRow } from '../database/tables';
 import { ApiError } from '../http/api-error';
-import { computeKeyedHash, type ServerKeys } from '../keys';
 
 interface ImportAttempt {
   /** The request's `Idempotency-Key`. */
   id: string;
   contentHash: string;
-}
-
-export async function computeContentHash(keys: ServerKeys, content: Uint8Array | string): Promise<string> {
-  // `subtle.digest` runs in the thread pool, so a 25 MB file does not block the event loop.
-  const digest = await subtle.digest('SHA-256', typeof content === 'string' ? Buffer.from(content) : content);
-  return computeKeyedHash(keys, new Uint8Array(digest));
 }
 
 /** Throws if `user` may not make `attempt`. The retry of a recorded import is allowed even at the limit. */
@@ -40,7 +33,7 @@ export async function authorizeImport(
 
 /** Records a successful import and returns `freeImportsUsed`. The user's row lock serializes concurrent imports. */
 export function recordImport(database: Database, userId: string, attempt: ImportAttempt): Promise<number> {
-  return database.transaction().execute(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     const user = await lockUser(transaction, userId);
     const { isRetry } = await authorizeImport(transaction, user, attempt);
     if (isRetry) return user.free_imports_used;

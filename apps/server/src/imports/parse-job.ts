@@ -1,4 +1,4 @@
-import type { ErrorCode, ParsedScript } from '@rehearsal-reader/contracts';
+import type { ErrorCode } from '@rehearsal-reader/contracts';
 
 /** The message that the pool sends to a worker. */
 export interface ParseJob {
@@ -9,5 +9,8 @@ export interface ParseJob {
   allowSingleCharacter: boolean;
 }
 
-/** A refusal is a value, because the structured clone of an `Error` loses its `code`. */
-export type ParseResult = { script: ParsedScript } | { errorCode: ErrorCode; message: string };
+/**
+ * `scriptJson` is a serialized `ParsedScript`, so the main thread neither clones nor serializes thousands of lines. A
+ * refusal is a value, because the structured clone of an `Error` loses its `code`.
+ */
+export type ParseResult = { scriptJson: string } | { errorCode: ErrorCode; message: string };

@@ -1,20 +1,18 @@
 import { once } from 'node:events';
 import { MAX_TEXT_BYTE_COUNT, PARSE_TIMEOUT_MS } from '@rehearsal-reader/contracts';
-import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { importText, SCENE_TEXT } from '../../test/imports';
+import { startTestParserPool } from '../../test/parser-pool';
+import { installFakeTimeouts } from '../../test/system-time';
 import { countOutcomes, getOutcome, signInByEmail } from '../../test/test-client';
-import { createTestServer } from '../../test/test-server';
-import { startParserPool } from './parser-pool';
+import { createTestServer, listenOnLoopback } from '../../test/test-server';
+import { WARM_UP_PDF } from './warm-up-pdf';
 
 const WORKER_COUNT = 2;
 const MAX_PENDING_JOB_COUNT = 16;
 
-let parserPool;
-beforeAll(async () => {
-  const workerUrl = new URL('../../test/faulty-parser-worker.js', import.meta.url);
-  parserPool = await startParserPool({ workerCount: WORKER_COUNT, workerUrl });
-});
-afterAll(() => parserPool.close());
+const workerUrl = new URL('../../test/faulty-parser-worker.js', import.meta.url);
+const parserPool = await startTestParserPool(WORKER_COUNT, workerUrl);
 
 const createImportClient = async () => signInByEmail(await createTestServer({ parserPool }));
 
@@ -55,6 +53,14 @@ test('replaces a worker that retains memory after refusing an oversized input', 
   expect(outcomeCounts).toEqual({ '413 too_large': WORKER_COUNT + 1 });
 });
 
+test('moves the bytes of a PDF to the worker without a copy', async () => {
+  const content = WARM_UP_PDF.slice();
+
+  await parserPool.parseScript({ content }, new AbortController().signal);
+
+  expect(content.byteLength).toBe(0);
+});
+
 test('reports an unexpected error of the real parser as parse_failed', async () => {
   const job = parserPool.parseScript({ content: null }, new AbortController().signal);
 
@@ -72,8 +78,7 @@ test('logs the type of a parser error without the script, file name or password'
 
 test('times out a hung parse and does not count it', async () => {
   const client = await createImportClient();
-  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
-  onTestFinished(() => vi.useRealTimers());
+  installFakeTimeouts();
   const responsePromise = importText(client, 'HANG');
   await waitForHang();
 
@@ -85,7 +90,7 @@ test('times out a hung parse and does not count it', async () => {
 
 test('aborts the parse of a client that disconnects and does not count it', async () => {
   const client = await createImportClient();
-  const serverUrl = await client.server.instance.listen({ host: '127.0.0.1', port: 0 });
+  const serverUrl = await listenOnLoopback(client.server);
   const controller = new AbortController();
 
   await Promise.allSettled([

@@ -1,9 +1,10 @@
-import { PARSE_TIMEOUT_MS, type ParsedScript } from '@rehearsal-reader/contracts';
+import { PARSE_TIMEOUT_MS } from '@rehearsal-reader/contracts';
 import { Piscina } from 'piscina';
 import { ApiError, createServerBusyError } from '../http/api-error';
 import type { ParseJob, ParseResult } from './parse-job';
 import { limitThreadMemory } from './thread-memory-limits';
 import { WARM_UP_PDF } from './warm-up-pdf';
+import { convertWorkerError, removeErrorMessage } from './worker-errors';
 
 // Time in the queue counts towards PARSE_TIMEOUT_MS, so a longer queue would mostly add timeouts.
 const MAX_PENDING_JOBS_PER_WORKER = 8;
@@ -11,13 +12,15 @@ const MAX_PENDING_JOBS_PER_WORKER = 8;
 const WORKER_NICE_INCREMENT = 5;
 const PARSER_WORKER_URL = new URL('./parser-worker.ts', import.meta.url);
 const WARM_UP_JOB: ParseJob = { content: WARM_UP_PDF, password: undefined, useOcr: false, allowSingleCharacter: false };
-const MEMORY_ERROR_CODES: unknown[] = ['ERR_WORKER_OUT_OF_MEMORY', 'too_large'];
 
 type Workers = Piscina<ParseJob, ParseResult>;
 
 export interface ParserPool {
-  /** Rejects with an `ApiError`. Aborting `signal` dequeues the job or terminates its worker. */
-  parseScript(job: ParseJob, signal: AbortSignal): Promise<ParsedScript>;
+  /**
+   * Resolves to a `ParsedScript` as JSON text, or rejects with an `ApiError`. The bytes of `job.content` move to the
+   * worker, so the caller must not read them again. Aborting `signal` dequeues the job or terminates its worker.
+   */
+  parseScript(job: ParseJob, signal: AbortSignal): Promise<string>;
   close(): Promise<void>;
 }
 
@@ -26,21 +29,11 @@ interface ParserPoolOptions {
   workerUrl?: URL;
 }
 
-/** Keeps the type and the stack frames. A message can quote the script, which must never be logged. */
-function removeErrorMessage(error: unknown): Error {
-  const redactedError = new Error(error instanceof Error ? error.name : typeof error);
-  if (error instanceof Error) {
-    const stackFrames = error.stack?.replace(error.message, '').match(/^ {4}at .*$/gm) ?? [];
-    redactedError.stack = [error.name, ...stackFrames].join('\n');
-  }
-  return redactedError;
-}
-
-function convertWorkerError(error: unknown): ApiError {
-  if (error instanceof Error && 'code' in error && MEMORY_ERROR_CODES.includes(error.code)) {
-    return new ApiError('too_large', error.message);
-  }
-  return new ApiError('parse_failed', 'The parser failed unexpectedly', { cause: removeErrorMessage(error) });
+/** A transfer avoids a copy. A small `Buffer` shares its memory with others, and cannot be transferred. */
+function getTransferList({ content }: ParseJob): ArrayBuffer[] {
+  if (!(content instanceof Uint8Array)) return [];
+  const { buffer } = content;
+  return buffer instanceof ArrayBuffer && buffer.byteLength === content.byteLength ? [buffer] : [];
 }
 
 async function runJob(workers: Workers, job: ParseJob, signal: AbortSignal): Promise<ParseResult> {
@@ -50,7 +43,7 @@ async function runJob(workers: Workers, job: ParseJob, signal: AbortSignal): Pro
   }, PARSE_TIMEOUT_MS);
   const jobSignal = AbortSignal.any([signal, timeoutController.signal]);
   try {
-    return await workers.run(job, { signal: jobSignal });
+    return await workers.run(job, { signal: jobSignal, transferList: getTransferList(job) });
   } catch (error) {
     jobSignal.throwIfAborted();
     throw convertWorkerError(error);
@@ -98,7 +91,7 @@ export async function startParserPool(options: ParserPoolOptions): Promise<Parse
       pendingJobCount += 1;
       const result = await runJob(workers, job, signal).finally(() => (pendingJobCount -= 1));
       if ('errorCode' in result) throw new ApiError(result.errorCode, result.message);
-      return result.script;
+      return result.scriptJson;
     },
     close: () => workers.destroy(),
   };

@@ -19,8 +19,8 @@ function crashWorker(error: unknown): Promise<never> {
 export default async function runParseJob({ content, ...options }: ParseJob): Promise<ParseResult> {
   try {
     const script = typeof content === 'string' ? parseText(content, options) : await parsePdf(content, options);
-    // Validated here, so that a result that the route cannot serialize is never counted.
-    return { script: parsedScriptSchema.parse(script) };
+    // Validated here, so that a result that the app would refuse is never counted.
+    return { scriptJson: JSON.stringify(parsedScriptSchema.parse(script)) };
   } catch (error) {
     // An unexpected error can leave PDFium's WebAssembly memory corrupt.
     if (!(error instanceof ImportError)) return crashWorker(error);

@@ -1,5 +1,5 @@
 import { MAX_PDF_BYTE_COUNT } from '@rehearsal-reader/contracts';
-import { expect, test, vi } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { importPdf } from '../../test/imports';
 import { countOutcomes, getOutcome, signInByEmail } from '../../test/test-client';
 import { createTestServer } from '../../test/test-server';
@@ -25,9 +25,15 @@ async function fillUploadMemory() {
   return { client, finishUploads };
 }
 
-test('refuses an upload until the uploads that fill the limit have finished', async () => {
+test('refuses an upload while other uploads fill the limit', async () => {
   const { client, finishUploads } = await fillUploadMemory();
+  onTestFinished(finishUploads);
+
   expect(getOutcome(await importPdf(client, new Uint8Array(1)))).toBe('503 server_busy');
+});
+
+test('parses an upload after the uploads that filled the limit have finished', async () => {
+  const { client, finishUploads } = await fillUploadMemory();
 
   await finishUploads();
 

@@ -32,6 +32,7 @@ export async function consumeRateLimit(
     .returning(['request_count', 'expires_at'])
     .executeTakeFirstOrThrow();
 
+  // Not positive if the window has just ended, or if `windowMs` is 0.
   const remainingMs = counter.expires_at.getTime() - Date.now();
   if (counter.request_count > maxCount && remainingMs > 0) {
     throw new ApiError('rate_limited', `${limitName} allows ${maxCount} in ${windowMs} ms`, {

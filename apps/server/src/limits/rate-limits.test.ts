@@ -7,6 +7,7 @@ import {
   getOutcome,
   sendRequest,
   signInByEmail,
+  signInWithFakeApple,
 } from '../../test/test-client';
 import { createTestServer } from '../../test/test-server';
 import { HOUR_MS, MINUTE_MS } from '../durations';
@@ -29,9 +30,8 @@ test('limits the codes for one address beyond the resend interval', async () => 
 
 test("counts an IP address's email and Apple sign-ins together", async () => {
   const client = await signInByEmail(await createLimitedServer('signInsPerIp'));
-  const credential = { identityToken: 'token', authorizationCode: 'code', nonce: 'nonce' };
 
-  const response = await sendRequest(client, 'POST /auth/apple', credential);
+  const response = await signInWithFakeApple(client, createEmail());
 
   expect(getOutcome(response)).toBe('429 rate_limited');
 });
@@ -43,4 +43,14 @@ test("limits a user's purchase submissions", async () => {
   const outcomeCounts = await countOutcomes(2, () => sendRequest(client, 'POST /subscriptions/purchases', submission));
 
   expect(outcomeCounts).toEqual({ '400 invalid_purchase': 1, '429 rate_limited': 1 });
+});
+
+test('sends at most 60 codes an hour for one IP address', async () => {
+  const client = createClient(await createTestServer());
+
+  const outcomeCounts = await countOutcomes(62, () =>
+    sendRequest(client, 'POST /auth/email/request', { email: createEmail() }),
+  );
+
+  expect(outcomeCounts).toEqual({ 204: 60, '429 rate_limited': 2 });
 });

@@ -2,10 +2,12 @@ import type { Updateable } from 'kysely';
 import { z } from 'zod';
 import { lockUser } from '../account/users';
 import type { Database } from '../database/database';
+import { runTransaction } from '../database/run-transaction';
 import type { SubscriptionRow, Tables, UserRow } from '../database/tables';
 import { DAY_MS, getDateAfter } from '../durations';
 import { ApiError } from '../http/api-error';
 import { claimSingleUseKey } from '../limits/single-use-keys';
+import { refreshEntitlement } from './entitlements';
 import type { SubscriptionKey, SubscriptionUpdate } from './store-verifier';
 
 // Apple's last retry is about a week after the first delivery.
@@ -42,9 +44,9 @@ async function retireReplacedSubscription(transaction: Database, update: Subscri
   return replacedSubscription.user_id;
 }
 
-/** Returns null if the purchase names no existing user. */
-async function findPurchaserId(transaction: Database, update: SubscriptionUpdate): Promise<string | null> {
-  const userId = z.uuid().safeParse(update.purchaserId).data;
+/** Returns null unless `candidateId` names a user, who then cannot be deleted until `transaction` ends. */
+async function findUserId(transaction: Database, candidateId: string | undefined): Promise<string | null> {
+  const userId = z.uuid().safeParse(candidateId).data;
   if (userId === undefined) return null;
   const user = await transaction
     .selectFrom('users')
@@ -53,21 +55,6 @@ async function findPurchaserId(transaction: Database, update: SubscriptionUpdate
     .forKeyShare()
     .executeTakeFirst();
   return user?.id ?? null;
-}
-
-async function refreshEntitlement(transaction: Database, userId: string): Promise<void> {
-  // Locking in a separate statement lets the next one see a concurrent update of the user's other subscription.
-  await lockUser(transaction, userId);
-  const latestExpiry = transaction
-    .selectFrom('subscriptions')
-    .select((builder) => builder.fn.max('access_expires_at').as('expires_at'))
-    .where('user_id', '=', userId)
-    .where('is_replaced', '=', false);
-  await transaction
-    .updateTable('users')
-    .set({ entitlement_expires_at: latestExpiry })
-    .where('id', '=', userId)
-    .execute();
 }
 
 function isOutdated(update: SubscriptionUpdate, subscription: SubscriptionRow): boolean {
@@ -79,12 +66,12 @@ function isOutdated(update: SubscriptionUpdate, subscription: SubscriptionRow): 
 async function applyUpdate(
   transaction: Database,
   update: SubscriptionUpdate,
-  claimantId: string | null,
+  claimantId?: string,
 ): Promise<string | null> {
   const subscription = await lockSubscription(transaction, update.key);
   const replacedOwnerId = await retireReplacedSubscription(transaction, update);
-  const purchaserId = await findPurchaserId(transaction, update);
-  let ownerId = subscription.user_id ?? purchaserId ?? replacedOwnerId ?? claimantId;
+  const purchaserId = await findUserId(transaction, update.purchaserId);
+  let ownerId = subscription.user_id ?? purchaserId ?? replacedOwnerId ?? (await findUserId(transaction, claimantId));
 
   if (!isOutdated(update, subscription)) {
     // Apple reuses the subscription's id when the same Apple Account pays again for another of our accounts.
@@ -98,31 +85,33 @@ async function applyUpdate(
   await updateSubscription(transaction, update.key, { user_id: ownerId });
 
   const affectedUserIds = [ownerId, subscription.user_id, replacedOwnerId].filter((userId) => userId !== null);
+  // Sorted, so that concurrent updates lock the same users in the same order.
   for (const userId of new Set(affectedUserIds.sort())) await refreshEntitlement(transaction, userId);
   return ownerId;
 }
 
 /** Returns the user with the resulting entitlement. */
 export function recordPurchase(database: Database, userId: string, update: SubscriptionUpdate): Promise<UserRow> {
-  return database.transaction().execute(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     const ownerId = await applyUpdate(transaction, update, userId);
+    const user = await lockUser(transaction, userId);
     if (ownerId !== userId) {
       throw new ApiError(
         'purchase_owned_by_other_account',
         'purchaseToken belongs to the subscription of another user',
       );
     }
-    return lockUser(transaction, userId);
+    return user;
   });
 }
 
 export async function recordNotification(database: Database, update: SubscriptionUpdate): Promise<void> {
-  await database.transaction().execute(async (transaction) => {
+  await runTransaction(database, async (transaction) => {
     if (update.notificationId !== undefined) {
       const key = `notification:${update.notificationId}`;
       const isFirstDelivery = await claimSingleUseKey(transaction, key, getDateAfter(NOTIFICATION_ID_LIFETIME_MS));
       if (!isFirstDelivery) return;
     }
-    await applyUpdate(transaction, update, null);
+    await applyUpdate(transaction, update);
   });
 }
