@@ -1,11 +1,11 @@
 import {
   selectRehearsalSummary,
   selectRehearsalView,
-  type RehearsalEvent,
   type RehearsalLine,
   type RehearsalOptions,
   type RehearsalSummary,
   type RehearsalView,
+  type UntimedRehearsalEvent,
 } from '../src/index';
 import { createSimulator, type Simulator } from './simulator';
 
@@ -13,8 +13,6 @@ const LEVEL_INTERVAL_MS = 100;
 const WORD_DURATION_MS = 300;
 const NOISE_LEVEL_DB = -55;
 const VOICE_LEVEL_DB = -20;
-
-type OmitTime<Event> = Event extends unknown ? Omit<Event, 'timeMs'> : never;
 
 interface ScriptedRunOptions extends Partial<RehearsalOptions> {
   /** If false, the recognizer sends no `levelMeasured`. Default: true. */
@@ -40,15 +38,18 @@ export class ScriptedRun {
     this.dispatchEvent({ type: 'started' });
   }
 
-  dispatchEvent(event: OmitTime<RehearsalEvent>): void {
+  dispatchEvent(event: UntimedRehearsalEvent, delayMs = 0): void {
+    this.timeMs += delayMs;
     this.simulator.dispatchEvent({ ...event, timeMs: this.timeMs });
   }
 
   /** Advances the clock while the microphone measures `levelDb`, by default silence. */
   advanceTime(durationMs: number, levelDb = NOISE_LEVEL_DB): void {
     for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += LEVEL_INTERVAL_MS) {
-      this.timeMs += LEVEL_INTERVAL_MS;
-      this.dispatchEvent(this.hasLevels ? { type: 'levelMeasured', levelDb } : { type: 'timerElapsed' });
+      this.dispatchEvent(
+        this.hasLevels ? { type: 'levelMeasured', levelDb } : { type: 'timerElapsed' },
+        LEVEL_INTERVAL_MS,
+      );
     }
   }
 
@@ -74,6 +75,10 @@ export class ScriptedRun {
   replaceTranscript(text: string): void {
     this.transcript = text;
     this.dispatchEvent({ type: 'transcriptChanged', text });
+  }
+
+  getTranscript(): string {
+    return this.transcript;
   }
 
   restartRecognition(): void {

@@ -1,6 +1,6 @@
 export type { RehearsalCommand } from './run/commands';
 export { estimateTurnDurationMs } from './run/durations';
-export type { RehearsalEvent } from './run/events';
+export type { RehearsalEvent, UntimedRehearsalEvent } from './run/events';
 export { DEFAULT_REHEARSAL_SETTINGS } from './run/options';
 export type { CueMode, ReaderMode, RehearsalLine, RehearsalOptions, RehearsalSettings } from './run/options';
 export { reduceRehearsal } from './run/reducer';
@@ -8,6 +8,7 @@ export { createRehearsalState } from './run/state';
 export type { RehearsalState } from './run/state';
 export { selectRehearsalSummary, selectRehearsalView } from './run/selectors';
 export type { RehearsalPhase, RehearsalSummary, RehearsalView } from './run/selectors';
+export { isDialogueLine } from './run/steps';
 export { extractLastSentence } from './text/last-sentence';
 export { createSpeakableText } from './text/speakable-text';
 export { splitDisplayWords } from './text/words';

@@ -38,13 +38,18 @@ describe('tap cues', () => {
 });
 
 describe('timed cues', () => {
-  test.each([
+  describe.each([
     [{}, 4000],
     [{ previousTurnDurationsMs: { 'line-0': 6000 } }, 6000],
     [{ previousTurnDurationsMs: { 'line-0': 6000 }, settings: { timedDurationFactor: 1.5 } }, 9000],
-  ])('with %j, the turn and its estimate last %i ms', (timing, expectedDurationMs) => {
-    expect(measureCueDelayMs(new ScriptedRun(ROWS, { cueMode: 'timed', ...timing }))).toBe(expectedDurationMs);
-    expect(estimateTurnDurationMs([parseLine(ROWS[0], 0)], timing)).toBe(expectedDurationMs);
+  ])('with %j', (timing, expectedDurationMs) => {
+    test(`end the turn after ${expectedDurationMs} ms`, () => {
+      expect(measureCueDelayMs(new ScriptedRun(ROWS, { cueMode: 'timed', ...timing }))).toBe(expectedDurationMs);
+    });
+
+    test(`estimate the turn at ${expectedDurationMs} ms`, () => {
+      expect(estimateTurnDurationMs([parseLine(ROWS[0], 0)], timing)).toBe(expectedDurationMs);
+    });
   });
 
   test('receive the time from the start of a listening turn to its cue', () => {
@@ -91,9 +96,12 @@ describe('isEndKnown', () => {
     expect(run.getSummary().isEndKnown).toBe(expectedValue);
   });
 
-  test("is true only after the reader's last word", () => {
+  test("is false during the reader's last line", () => {
+    expect(new ScriptedRun(['READER: Goodbye.']).getSummary().isEndKnown).toBe(false);
+  });
+
+  test("is true after the reader's last line", () => {
     const run = new ScriptedRun(['READER: Goodbye.']);
-    expect(run.getSummary().isEndKnown).toBe(false);
     run.finishUtterance();
     expect(run.getSummary().isEndKnown).toBe(true);
   });

@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { LONG_SPEECH_SENTENCES } from '../dev/long-speech';
 import { measureCueDelayMs, ScriptedRun, startActorTurn } from '../dev/scripted-run';
 
 describe.each([true, false])('with hasLevels %s', (hasLevels) => {
@@ -32,6 +33,26 @@ describe.each([true, false])('with hasLevels %s', (hasLevels) => {
   test.each(['No.', 'Mm-hmm.', 'But--'])('does not take a misrecognized echo for %j', (actorText) => {
     const run = startExchange('Did you speak to Joaquin?', actorText);
     finishWithLateEcho(run, 'did you speak to walk in');
+    expect(measureCueDelayMs(run)).toBeNull();
+  });
+
+  test.each(['No.', 'Mm-hmm.', 'But--'])(
+    "does not take the final result's correction of an echo for %j",
+    (actorText) => {
+      const run = startExchange('Did you speak to Claire?', actorText);
+      finishWithLateEcho(run, 'did you speak to clear');
+      run.advanceTime(1600);
+      run.replaceTranscript('Did you speak to Claire');
+      expect(measureCueDelayMs(run)).toBeNull();
+    },
+  );
+
+  test('ignores a late echo from the middle of a long line that the actor skips', () => {
+    const run = startExchange(LONG_SPEECH_SENTENCES.slice(0, 3).join(' '), 'Nobody.');
+    run.appendTranscript('when we bought');
+    run.dispatchEvent({ type: 'nextPressed' });
+    run.advanceTime(500);
+    run.appendTranscript('the orchard nobody');
     expect(measureCueDelayMs(run)).toBeNull();
   });
 
@@ -75,4 +96,21 @@ test("counts an immediate reply that equals the reader's line when there is no e
   run.finishUtterance();
   run.speakWords('good night');
   expect(measureCueDelayMs(run)).toBe(500);
+});
+
+test("counts the actor's repetition of a line prompt with earphones and no levels", () => {
+  const run = startActorTurn('I want a divorce.', { hasLevels: false });
+  run.dispatchEvent({ type: 'linePressed' });
+  run.advanceTime(1600);
+  run.finishUtterance();
+  run.speakWords('I want a divorce');
+  expect(measureCueDelayMs(run)).toBe(500);
+});
+
+test.each(['No.', 'Mm-hmm.'])("does not take the loudspeaker's decay for %j", (actorText) => {
+  const run = new ScriptedRun(['READER: Did you call her?', `ACTOR: ${actorText}`, 'READER: Reply.']);
+  run.finishUtterance();
+  run.dispatchEvent({ type: 'levelMeasured', levelDb: -20 }, 10);
+  run.emitSound(200);
+  expect(measureCueDelayMs(run)).toBeNull();
 });

@@ -1,10 +1,15 @@
 import { expect, test } from 'vitest';
 import { ScriptedRun, startActorTurn } from '../dev/scripted-run';
 
-test('a reveal of the due line counts as a prompt and speaks nothing', () => {
+test('a reveal of the due line counts as a prompt', () => {
   const run = startActorTurn('I sold it.');
   run.dispatchEvent({ type: 'lineRevealed', lineIndex: 0 });
   expect(run.getSummary().promptedLineIds).toEqual(['line-0']);
+});
+
+test('a reveal speaks nothing', () => {
+  const run = startActorTurn('I sold it.');
+  run.dispatchEvent({ type: 'lineRevealed', lineIndex: 0 });
   expect(run.getSpokenTexts()).toEqual([]);
 });
 

@@ -35,8 +35,19 @@ test.each([
 test('continues after an utterance that has no callback', () => {
   const run = new ScriptedRun(['READER: Where is it?', 'ACTOR: I sold it.']);
   run.advanceTime(6000);
-  expect(run.getSpeechCommands().at(-1).type).toBe('stopSpeech');
   expect(run.getView().phase).toBe('actorTurn');
+});
+
+test('stops an utterance that has no callback', () => {
+  const run = new ScriptedRun(['READER: Where is it?', 'ACTOR: I sold it.']);
+  run.advanceTime(6000);
+  expect(run.getSpeechCommands().at(-1).type).toBe('stopSpeech');
+});
+
+test('gives the reader the time to say a long number', () => {
+  const run = new ScriptedRun(['READER: $1,274,863!', 'ACTOR: I can explain.']);
+  run.advanceTime(6000);
+  expect(run.getView().phase).toBe('readerSpeaking');
 });
 
 test.each([

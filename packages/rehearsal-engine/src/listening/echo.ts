@@ -20,14 +20,16 @@ const MAX_SCORE_DROP = 12;
 export interface EchoSource {
   readonly phonemes: string;
   readonly endTimeMs: number;
-  /** True if the recognizer has transcribed the reader. With earphones it never does. */
-  readonly isAudible: boolean;
+  /** Whether the recognizer transcribes the reader. With earphones it does not, which only a long utterance shows. */
+  readonly audibility: 'audible' | 'inaudible' | 'unknown';
 }
 
 interface EndedUtterance {
   readonly text: string;
   readonly startTimeMs: number;
   readonly endTimeMs: number;
+  /** False if it was stopped at an unknown word. */
+  readonly isComplete: boolean;
   /** True if any word was recognized while it played. */
   readonly wasTranscribed: boolean;
 }
@@ -41,15 +43,20 @@ interface EchoContext {
 }
 
 export function createEchoSource(previousSource: EchoSource | null, utterance: EndedUtterance): EchoSource {
-  const { text, startTimeMs, endTimeMs, wasTranscribed } = utterance;
+  const { text, endTimeMs, isComplete } = utterance;
   const isPreviousPending = previousSource !== null && !hasEchoExpired(previousSource, endTimeMs);
   const carriedPhonemes = isPreviousPending ? previousSource.phonemes.slice(-CARRIED_PHONEME_COUNT) : '';
-  const wasEchoDue = endTimeMs - startTimeMs > MAX_ECHO_DELAY_MS;
   return {
-    phonemes: carriedPhonemes + encodePhonemes(text.slice(-MAX_SOURCE_TEXT_LENGTH)),
+    phonemes: carriedPhonemes + encodePhonemes(isComplete ? text.slice(-MAX_SOURCE_TEXT_LENGTH) : text),
     endTimeMs,
-    isAudible: wasTranscribed || (!wasEchoDue && (previousSource?.isAudible ?? false)),
+    audibility: inferAudibility(previousSource, utterance),
   };
+}
+
+function inferAudibility(previousSource: EchoSource | null, utterance: EndedUtterance): EchoSource['audibility'] {
+  if (utterance.wasTranscribed) return 'audible';
+  const wasEchoDue = utterance.endTimeMs - utterance.startTimeMs > MAX_ECHO_DELAY_MS;
+  return wasEchoDue ? 'inaudible' : (previousSource?.audibility ?? 'unknown');
 }
 
 /** True once no more of the source's words can arrive. */
@@ -72,10 +79,15 @@ export function removeEcho(
     return isMisrecognizedEcho ? -Infinity : echoScore + actorScore;
   });
 
-  // Words that match both equally are echo, unless no echo has been heard and they follow the actor's voice.
+  return words.slice(selectSplitIndex(splitScores, echoSource, unvoicedCount));
+}
+
+/** Words that match both speakers equally are echo, unless no echo has been heard and the actor can have said them. */
+function selectSplitIndex(splitScores: readonly number[], { audibility }: EchoSource, unvoicedCount: number): number {
   const bestScore = Math.max(...splitScores);
-  const voicedSplitIndex = echoSource.isAudible ? -1 : splitScores.indexOf(bestScore, unvoicedCount);
-  return words.slice(voicedSplitIndex === -1 ? splitScores.lastIndexOf(bestScore) : voicedSplitIndex);
+  if (audibility === 'inaudible' && splitScores[0] === bestScore) return 0;
+  const voicedSplitIndex = audibility === 'audible' ? -1 : splitScores.indexOf(bestScore, unvoicedCount);
+  return voicedSplitIndex === -1 ? splitScores.lastIndexOf(bestScore) : voicedSplitIndex;
 }
 
 /** Element `index` scores the words before `index` against any part of `readerPhonemes`. */

@@ -26,15 +26,23 @@ export interface VoiceActivity {
   readonly levels: readonly Level[];
   /** Earlier levels set the threshold but form no burst. */
   readonly startTimeMs: number;
+  /** A sound that has ended by this time is the loudspeaker's, and forms no burst. */
+  readonly decayEndTimeMs: number;
   readonly bursts: readonly Burst[];
   /** The latest level that was voice or a faint sound. */
   readonly soundTimeMs: number;
 }
 
-export const INITIAL_VOICE_ACTIVITY: VoiceActivity = { levels: [], startTimeMs: 0, bursts: [], soundTimeMs: -Infinity };
+export const INITIAL_VOICE_ACTIVITY: VoiceActivity = {
+  levels: [],
+  startTimeMs: 0,
+  decayEndTimeMs: -Infinity,
+  bursts: [],
+  soundTimeMs: -Infinity,
+};
 
-export function clearBursts(activity: VoiceActivity, timeMs: number): VoiceActivity {
-  return { ...activity, startTimeMs: timeMs, bursts: [] };
+export function clearBursts(activity: VoiceActivity, startTimeMs: number, decayEndTimeMs: number): VoiceActivity {
+  return { ...activity, startTimeMs, decayEndTimeMs, bursts: [] };
 }
 
 /** Reclassifies the whole history: speech that starts with the first level shows only once a silence follows it. */
@@ -44,10 +52,11 @@ export function addLevel(activity: VoiceActivity, level: Level): VoiceActivity {
   const noiseFloorDb = sortedLevelsDb[Math.floor(levels.length * NOISE_FLOOR_QUANTILE)] ?? 0;
   const speechLevelDb = sortedLevelsDb[Math.floor(levels.length * SPEECH_LEVEL_QUANTILE)] ?? 0;
   const voiceMarginDb = Math.max(MIN_VOICE_MARGIN_DB, VOICE_RANGE_FRACTION * (speechLevelDb - noiseFloorDb));
+  const bursts = findBursts(levels, noiseFloorDb + voiceMarginDb, activity.startTimeMs);
   return {
     ...activity,
     levels,
-    bursts: findBursts(levels, noiseFloorDb + voiceMarginDb, activity.startTimeMs),
+    bursts: bursts.filter((burst) => burst.endTimeMs > activity.decayEndTimeMs),
     soundTimeMs: level.levelDb >= noiseFloorDb + FAINT_SOUND_MARGIN_DB ? level.timeMs : activity.soundTimeMs,
   };
 }

@@ -33,11 +33,12 @@ export function createActorTurn({ steps, stepIndex, settings }: RehearsalState):
 /** Starts or continues `actorTurn`: at its beginning, after a line prompt or after a pause. */
 export function startListening(state: RehearsalState, actorTurn: ActorTurn): RehearsalState {
   const progress = openListeningWindow(actorTurn.progress, state.timeMs);
+  const decayEndTimeMs = (state.echoSource?.endTimeMs ?? -Infinity) + LOUDSPEAKER_DECAY_MS;
   return followTranscript({
     ...state,
     actorTurn: { ...actorTurn, progress, isLineHintVisible: false },
     transcript: keepWordsSince(state.transcript, state.timeMs - MAX_OVERLAP_MS),
-    voiceActivity: clearBursts(state.voiceActivity, state.timeMs),
+    voiceActivity: clearBursts(state.voiceActivity, state.timeMs, decayEndTimeMs),
   });
 }
 
@@ -49,12 +50,10 @@ function getActiveTurn(state: RehearsalState): ActorTurn | null {
 function followTranscript(state: RehearsalState): RehearsalState {
   const actorTurn = getActiveTurn(state);
   if (!actorTurn) return state;
-  const { bursts, startTimeMs } = state.voiceActivity;
-  const voiceBurst = bursts.find((burst) => burst.endTimeMs > startTimeMs + LOUDSPEAKER_DECAY_MS);
   const actorWords = removeEcho(state.transcript.words, {
     echoSource: state.echoSource,
     actorPhonemes: getUnspokenPhonemes(actorTurn.progress),
-    voiceStartTimeMs: voiceBurst?.startTimeMs ?? Infinity,
+    voiceStartTimeMs: state.voiceActivity.bursts[0]?.startTimeMs ?? Infinity,
   });
   const progress = updateTurnProgress(actorTurn.progress, actorWords, state.timeMs);
   return { ...discardExpiredEcho(state, actorWords), actorTurn: { ...actorTurn, progress, isLineHintVisible: false } };

@@ -1,3 +1,4 @@
+import { convertToSpokenForm } from '../text/spoken-form';
 import { splitSpokenWords } from '../text/words';
 import { DEFAULT_REHEARSAL_SETTINGS, type RehearsalLine, type RehearsalOptions } from './options';
 import type { ActorTurn, RehearsalState } from './state';
@@ -25,7 +26,8 @@ export function estimateReaderDurationMs(text: string, readerSpeed: number): num
 }
 
 export function calculateUtteranceTimeoutMs(text: string, readerSpeed: number): number {
-  return UTTERANCE_TIMEOUT_BASE_MS + (splitSpokenWords(text).length * UTTERANCE_TIMEOUT_PER_WORD_MS) / readerSpeed;
+  const wordCount = splitSpokenWords(convertToSpokenForm(text)).length;
+  return UTTERANCE_TIMEOUT_BASE_MS + (wordCount * UTTERANCE_TIMEOUT_PER_WORD_MS) / readerSpeed;
 }
 
 /** Returns the time that `timed` cues give the actor's turn whose dialogue lines are `turnLines`. */

@@ -1,7 +1,9 @@
 import type { CueMode, ReaderMode, RehearsalSettings } from './options';
 
 /** An input of `reduceRehearsal`. `timeMs` comes from one clock, with any origin, and never decreases. */
-export type RehearsalEvent = { readonly timeMs: number } & (
+export type RehearsalEvent = UntimedRehearsalEvent & { readonly timeMs: number };
+
+export type UntimedRehearsalEvent =
   | { readonly type: 'started' }
   /** `text` is all final results plus the latest partial of the current recognition. Send it in every phase. */
   | { readonly type: 'transcriptChanged'; readonly text: string }
@@ -33,5 +35,4 @@ export type RehearsalEvent = { readonly timeMs: number } & (
   /** Applies to the current turn too. */
   | { readonly type: 'cueModeChanged'; readonly cueMode: CueMode }
   /** Applies from the reader's next line. */
-  | { readonly type: 'readerModeChanged'; readonly readerMode: ReaderMode }
-);
+  | { readonly type: 'readerModeChanged'; readonly readerMode: ReaderMode };

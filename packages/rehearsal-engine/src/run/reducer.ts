@@ -105,8 +105,9 @@ function applyDeadline(state: RehearsalState, deadline: Deadline): RehearsalStat
 }
 
 /** A line prompt returns to the actor's turn. A reader's speech leads to the next step. */
-function completeUtterance(state: RehearsalState): RehearsalState {
-  return state.actorTurn ? startListening(endUtterance(state), state.actorTurn) : playNextStep(state);
+function completeUtterance(previousState: RehearsalState): RehearsalState {
+  const state = endUtterance(previousState, { isComplete: true });
+  return state.actorTurn ? startListening(state, state.actorTurn) : playNextStep(state);
 }
 
 function playNextStep(state: RehearsalState): RehearsalState {

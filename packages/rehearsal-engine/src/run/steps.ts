@@ -24,9 +24,15 @@ interface ReaderBeatStep extends LineReference {
 /** One unit of playback. Every step belongs to a dialogue line; a reader's line has several if it has beats. */
 export type Step = ActorStep | ReaderSpeechStep | ReaderBeatStep;
 
+/** False for a stage direction and for an excluded line, which nobody performs. */
+export function isDialogueLine(line: RehearsalLine): line is RehearsalLine & { characterId: string } {
+  return line.characterId !== null && !line.isExcluded;
+}
+
 export function createSteps(lines: readonly RehearsalLine[], myCharacterIds: readonly string[]): Step[] {
-  return lines.flatMap(({ id, characterId, text, isExcluded, isCue }, lineIndex): Step[] => {
-    if (isExcluded || characterId === null) return [];
+  return lines.flatMap((line, lineIndex): Step[] => {
+    if (!isDialogueLine(line)) return [];
+    const { id, characterId, text, isCue } = line;
     const lineReference = { lineIndex, lineId: id };
     if (!isCue && myCharacterIds.includes(characterId)) return [{ kind: 'actorLine', text, ...lineReference }];
 

@@ -16,12 +16,13 @@ export function startUtterance(state: RehearsalState, scriptText: string, charac
 }
 
 /** Ends the pending utterance, if any, and keeps its text so that its echo can be identified. */
-export function endUtterance(state: RehearsalState): RehearsalState {
+export function endUtterance(state: RehearsalState, { isComplete = false } = {}): RehearsalState {
   if (!state.utterance) return state;
   const echoSource = createEchoSource(state.echoSource, {
     text: state.utterance.text,
     startTimeMs: state.utterance.startTimeMs,
     endTimeMs: state.timeMs,
+    isComplete,
     wasTranscribed: state.transcript.words.length > 0,
   });
   return { ...state, utterance: null, echoSource };

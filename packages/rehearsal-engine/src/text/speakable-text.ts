@@ -9,7 +9,7 @@ const INITIALISMS = new Set(
     ' ',
   ),
 );
-const CAPITALIZED_WORD = /(?<![\p{L}\p{N}])\p{Lu}[\p{Lu}'’]*\p{Lu}(?![\p{L}\p{N}])/gu;
+const UPPERCASE_WORD = /(?<![\p{L}\p{N}])\p{Lu}[\p{Lu}'’]*\p{Lu}(?![\p{L}\p{N}])/gu;
 const DASH = /\s*(?:-{2,}|[–—]+|(?<!\S)-(?!\d)|-(?!\S))\s*/g;
 
 export function applyPronunciations(text: string, pronunciations: Pronunciations): string {
@@ -25,7 +25,7 @@ export function createSpeakableText(text: string, pronunciations: Pronunciations
   return applyPronunciations(maskDirections(text), pronunciations)
     .replace(/[*_]/g, '')
     .replace(/\s+/g, ' ')
-    .replace(CAPITALIZED_WORD, (word) => (INITIALISMS.has(word) ? word : word.charAt(0) + word.slice(1).toLowerCase()))
+    .replace(UPPERCASE_WORD, (word) => (INITIALISMS.has(word) ? word : word.charAt(0) + word.slice(1).toLowerCase()))
     .replace(DASH, ', ')
     .replace(/([.!?,;:…]),/g, '$1')
     .replace(/^[\s,]+|[\s,]+(?=[!?"”]*$)/g, '');
