@@ -24,6 +24,8 @@ export interface FakeSpeechRecognizer extends SpeechRecognizer {
   /** Returns null while the microphone is closed. */
   getActiveOptions: () => RecognitionOptions | null;
   setAvailability: (availability: RecognitionAvailability) => void;
+  /** Makes `startRecognition` resolve `delayMs` later, as it does while a phone loads its model. */
+  setStartDelay: (delayMs: number) => void;
   /**
    * The actor says `text`, starting now. Each word arrives first as a truncated partial result, then late and revised.
    * Returns the duration of the speech in milliseconds.
@@ -44,6 +46,7 @@ export function createFakeSpeechRecognizer(clock: Clock): FakeSpeechRecognizer {
   let currentAvailability: RecognitionAvailability = 'available';
   let recognition: Recognition | null = null;
   let speechEndTimeMs = 0;
+  let startDelayMs = 0;
 
   function scheduleLevel(target: Recognition): void {
     target.cancelLevelTimer = clock.startTimer(LEVEL_INTERVAL_MS, () => {
@@ -80,7 +83,7 @@ export function createFakeSpeechRecognizer(clock: Clock): FakeSpeechRecognizer {
       }
       recognition = { options, listener, words: [] };
       scheduleLevel(recognition);
-      return Promise.resolve();
+      return startDelayMs === 0 ? Promise.resolve() : new Promise((resolve) => clock.startTimer(startDelayMs, resolve));
     },
     stopRecognition() {
       closeMicrophone();
@@ -89,6 +92,9 @@ export function createFakeSpeechRecognizer(clock: Clock): FakeSpeechRecognizer {
     getActiveOptions: () => recognition?.options ?? null,
     setAvailability(availability) {
       currentAvailability = availability;
+    },
+    setStartDelay(delayMs) {
+      startDelayMs = delayMs;
     },
     simulateSpeech(text) {
       const words = splitWords(text);

@@ -86,3 +86,13 @@ test.each([
 
   expect(onFinished).toHaveBeenCalledTimes(expectedCallCount);
 });
+
+test('calls onFinished when the speech engine reports an error', () => {
+  const { module, synthesizer } = createFixture();
+  const onFinished = jest.fn();
+  synthesizer.speakText(UTTERANCE, onFinished);
+
+  module.speak.mock.lastCall[1].onError(new Error('synthesis failed'));
+
+  expect(onFinished).toHaveBeenCalledTimes(1);
+});

@@ -1,8 +1,7 @@
 import type * as Speech from 'expo-speech';
 import type { PlatformOSType } from 'react-native';
-import type { SpeechSynthesizer, Voice } from '../services/speech-synthesizer';
+import { compareVoiceQuality, type SpeechSynthesizer, type Voice } from '../services/speech-synthesizer';
 
-const QUALITY_RANKS: Record<Voice['quality'], number> = { premium: 0, enhanced: 1, basic: 2 };
 const REPORTED_QUALITIES: Record<`${Speech.VoiceQuality}`, Voice['quality']> = {
   Enhanced: 'enhanced',
   Default: 'basic',
@@ -28,20 +27,22 @@ export function createSpeechSynthesizer(
     async listVoices() {
       const nativeVoices = await speechModule.getAvailableVoicesAsync();
       const voices = isIos ? convertIosVoices(nativeVoices) : convertAndroidVoices(nativeVoices);
-      return voices.sort((first, second) => QUALITY_RANKS[first.quality] - QUALITY_RANKS[second.quality]);
+      return voices.sort(compareVoiceQuality);
     },
 
     speakText({ text, voiceId, speed, volume }, onFinished) {
       // Both platforms queue utterances, and run `stop` and `speak` in the order of the calls.
       stopSpeech();
       const utteranceId = currentUtteranceId;
+      const finishUtterance = (): void => {
+        if (utteranceId === currentUtteranceId) onFinished();
+      };
       speechModule.speak(text, {
         voice: voiceId,
         rate: isIos && speed > 1 ? 1 + IOS_FAST_RATE_SLOPE * (speed - 1) : speed,
         volume,
-        onDone() {
-          if (utteranceId === currentUtteranceId) onFinished();
-        },
+        onDone: finishUtterance,
+        onError: finishUtterance,
       });
     },
 

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { useServices } from '../../app/services-context';
 import { Banner } from '../../ui/Banner';
 import { formatLocale } from './locales';
@@ -7,6 +8,11 @@ import type { SpeechCapabilities } from './speech-capabilities';
 import { useRehearsalView } from './use-rehearsal-view';
 
 const TAP_INSTRUCTION = 'Tap Next after each of your lines.';
+// With Dictation off, iOS reports recognition as available and then fails every start.
+const FAILURE_CAUSE = Platform.select({
+  ios: "The reader can't hear you. Check that Dictation is on in Settings › General › Keyboard.",
+  default: "The reader can't hear you.",
+});
 
 interface RecognitionBannerProps {
   controller: RehearsalController;
@@ -48,7 +54,7 @@ export function RecognitionBanner({
       action: { label: 'Download', onPress: downloadModel },
     },
     unavailable: { cause: `This phone can't recognize ${languageName} offline.`, action: undefined },
-    available: { cause: "The reader can't hear you.", action: { label: 'Try again', onPress: retryRecognition } },
+    available: { cause: FAILURE_CAUSE, action: { label: 'Try again', onPress: retryRecognition } },
   }[recognitionStatus];
 
   return isVisible ? <Banner message={`${cause} ${TAP_INSTRUCTION}`} action={action} /> : null;

@@ -25,7 +25,7 @@ interface RehearsalRunProps {
   practice: Practice;
   nextSceneId: string | null;
   speech: { capabilities: SpeechCapabilities; reloadCapabilities: () => void };
-  /** False while a sheet or another screen covers the run. */
+  /** False in the background, and while a sheet or another screen covers the run. */
   isVisible: boolean;
 }
 

@@ -1,12 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
-import { ScrollView } from 'react-native';
+import { Platform, ScrollView } from 'react-native';
 import {
   advanceTime,
   launchSignedInApp,
   navigateBack,
   pressButton,
   pressControl,
-  waitForRequests,
+  resumeApp,
 } from '../../../test/app-driver';
 import {
   finishUtterance,
@@ -39,11 +39,6 @@ async function startActorTurn(options) {
   const phone = await startRehearsal(options);
   await finishUtterance(phone);
   return phone;
-}
-
-async function resumeApp(phone) {
-  await act(async () => phone.appLifecycle.emitResume());
-  await waitForRequests(phone);
 }
 
 describe('following the actor', () => {
@@ -144,20 +139,61 @@ describe('lifecycle', () => {
     expect(screen.getByText('Paused')).toBeOnTheScreen();
   });
 
+  describe('when the app moves to the background before the run starts', () => {
+    async function openRehearsalInBackground() {
+      const phone = await launchSignedInApp({ isSubscriber: true, scripts: [SCRIPT] });
+      const { requestPermission } = phone.permissions;
+      phone.permissions.requestPermission = (permissionName) => {
+        phone.appLifecycle.emitBackground();
+        return requestPermission(permissionName);
+      };
+      await pressButton(SCRIPT.title);
+      await pressButton('Rehearse');
+      await screen.findByRole('button', { name: 'Pause' });
+      return phone;
+    }
+
+    test('the microphone stays closed', async () => {
+      const phone = await openRehearsalInBackground();
+
+      expect(phone.speechRecognizer.getActiveOptions()).toBeNull();
+    });
+
+    test('the run starts on resume', async () => {
+      const phone = await openRehearsalInBackground();
+
+      await resumeApp(phone);
+
+      expect(getPendingText(phone)).toBe(FIRST_READER_LINE);
+    });
+  });
+
+  test('leaving closes a microphone that a tap opened while a sheet appeared', async () => {
+    const phone = await startRehearsal();
+    await pressButton('Learn lines');
+    await pressButton('Resume');
+
+    await navigateBack();
+
+    expect(phone.speechRecognizer.getActiveOptions()).toBeNull();
+  });
+
   test('the screen stays awake', async () => {
     const phone = await startRehearsal();
 
     expect(phone.wakeLock.isLocked()).toBe(true);
   });
 
-  test('leaving releases the loudspeaker, the microphone and the wake lock', async () => {
+  test.each([
+    ['the loudspeaker', (phone) => getPendingText(phone) !== null],
+    ['the microphone', (phone) => phone.speechRecognizer.getActiveOptions() !== null],
+    ['the wake lock', (phone) => phone.wakeLock.isLocked()],
+  ])('leaving releases %s', async (_resourceName, isInUse) => {
     const phone = await startRehearsal();
 
     await navigateBack();
 
-    expect(getPendingText(phone)).toBeNull();
-    expect(phone.speechRecognizer.getActiveOptions()).toBeNull();
-    expect(phone.wakeLock.isLocked()).toBe(false);
+    expect(isInUse(phone)).toBe(false);
   });
 
   test.each([
@@ -206,12 +242,26 @@ describe('limited phones', () => {
     expect(screen.getByText('Listening')).toBeOnTheScreen();
   });
 
-  test('"Try again" listens after recognition has failed repeatedly', async () => {
-    const phone = await startActorTurn();
+  async function failRecognitionRepeatedly(phone) {
     for (let failureIndex = 0; failureIndex < 3; failureIndex++) {
       await act(async () => phone.speechRecognizer.endRecognition('failed'));
       await advanceTime(phone, 1000);
     }
+  }
+
+  test('names the Dictation setting only on iOS after recognition has failed repeatedly', async () => {
+    const expectedMessage = Platform.select({
+      ios: /can't hear you. Check that Dictation is on in Settings › General › Keyboard. Tap Next/,
+      android: /can't hear you. Tap Next/,
+    });
+
+    await failRecognitionRepeatedly(await startActorTurn());
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  test('"Try again" listens after recognition has failed repeatedly', async () => {
+    await failRecognitionRepeatedly(await startActorTurn());
 
     await pressButton('Try again');
 

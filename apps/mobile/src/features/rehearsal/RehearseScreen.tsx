@@ -18,6 +18,7 @@ import { usePractice } from './practice/use-practice';
 import { RehearsalRun } from './RehearsalRun';
 import { RehearsalSettingsSheet } from './settings/RehearsalSettingsSheet';
 import { requestSpeechPermissionsOnce } from './speech-capabilities';
+import { useIsInForeground } from './use-is-in-foreground';
 import { useSpeechCapabilities } from './use-speech-capabilities';
 
 type SheetName = 'practice' | 'settings';
@@ -36,12 +37,23 @@ function LoadingScreen(): ReactElement {
 
   return (
     <Screen>
-      <ActivityIndicator aria-label="Getting the reader ready" color={colors.mutedText} style={styles.spinner} />
+      <ActivityIndicator
+        accessible
+        accessibilityLabel="Getting the reader ready"
+        color={colors.mutedText}
+        style={styles.spinner}
+      />
     </Screen>
   );
 }
 
-function Rehearsal({ script, sceneId }: { script: Script; sceneId: string | null }): ReactElement {
+interface RehearsalProps {
+  script: Script;
+  sceneId: string | null;
+  isInForeground: boolean;
+}
+
+function Rehearsal({ script, sceneId, isInForeground }: RehearsalProps): ReactElement {
   const navigation = useRootNavigation();
   const isFocused = useIsFocused();
   const { capabilities, reloadCapabilities } = useSpeechCapabilities();
@@ -64,7 +76,7 @@ function Rehearsal({ script, sceneId }: { script: Script; sceneId: string | null
         practice={practice}
         nextSceneId={findNextSceneId(script, sceneId)}
         speech={{ capabilities, reloadCapabilities }}
-        isVisible={isFocused && openSheetName === null}
+        isVisible={isInForeground && isFocused && openSheetName === null}
       />
       {openSheetName === 'practice' && (
         <PracticeSheet characters={script.characters} sceneLines={lines} practice={practice} onClose={closeSheet} />
@@ -87,6 +99,8 @@ export function RehearseScreen({ navigation, route }: RootScreenProps<'Rehearse'
   const scope = useUserScope();
   const script = useScript(scriptId);
   const [hasRequestedPermissions, setHasRequestedPermissions] = useState(false);
+  // Read here, because the app can move to the background before the run mounts.
+  const isInForeground = useIsInForeground();
   const title = script?.scenes.find(({ id }) => id === sceneId)?.title ?? script?.title;
   useSignOutDeferral();
 
@@ -98,7 +112,11 @@ export function RehearseScreen({ navigation, route }: RootScreenProps<'Rehearse'
   }, [scope]);
 
   if (!script) return <ScriptUnavailableScreen />;
-  return hasRequestedPermissions ? <Rehearsal script={script} sceneId={sceneId} /> : <LoadingScreen />;
+  return hasRequestedPermissions ? (
+    <Rehearsal script={script} sceneId={sceneId} isInForeground={isInForeground} />
+  ) : (
+    <LoadingScreen />
+  );
 }
 
 const styles = StyleSheet.create({

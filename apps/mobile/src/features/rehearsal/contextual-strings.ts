@@ -1,3 +1,4 @@
+import { isDialogueLine } from '@rehearsal-reader/rehearsal-engine';
 import type { Script } from '../scripts/script';
 
 // A capitalized word inside a sentence is probably a name.
@@ -12,9 +13,7 @@ export function listContextualStrings({
   lines,
 }: Pick<Script, 'characters' | 'myCharacterIds' | 'lines'>): string[] {
   const actorText = lines
-    .filter(
-      ({ characterId, isExcluded }) => !isExcluded && characterId !== null && myCharacterIds.includes(characterId),
-    )
+    .filter((line) => isDialogueLine(line) && myCharacterIds.includes(line.characterId))
     .map(({ text }) => text)
     .join('\n');
   const characterNames = characters.map(({ name }) => name.charAt(0) + name.slice(1).toLowerCase());

@@ -1,15 +1,13 @@
 import {
+  DEFAULT_REHEARSAL_SETTINGS,
   reduceRehearsal,
   type RehearsalCommand,
-  type RehearsalEvent,
   type RehearsalState,
+  type UntimedRehearsalEvent,
 } from '@rehearsal-reader/rehearsal-engine';
 import type { AppServices } from '../../services/app-services';
 import type { CancelTimer, Clock } from '../../services/clock';
 import type { ReaderConfiguration } from './reader-configuration';
-
-type OmitTime<Event> = Event extends unknown ? Omit<Event, 'timeMs'> : never;
-export type UntimedEvent = OmitTime<RehearsalEvent>;
 
 interface RunnerOptions {
   initialState: RehearsalState;
@@ -19,7 +17,7 @@ interface RunnerOptions {
 
 export interface EngineRunner {
   getState: () => RehearsalState;
-  dispatchEvent: (event: UntimedEvent) => void;
+  dispatchEvent: (event: UntimedRehearsalEvent) => void;
   /** Pauses the run and ignores every later event. */
   stopRunner: () => void;
 }
@@ -52,7 +50,8 @@ export function createEngineRunner(
     if (!voiceAssignment) return;
     const characterVoiceId = characterId === null ? undefined : voiceAssignment.voiceIdByCharacterId.get(characterId);
     const voiceId = characterVoiceId ?? voiceAssignment.defaultVoiceId;
-    speechSynthesizer.speakText({ text, voiceId, speed: settings.readerSpeed ?? 1, volume: readerVolume }, () =>
+    const speed = settings.readerSpeed ?? DEFAULT_REHEARSAL_SETTINGS.readerSpeed;
+    speechSynthesizer.speakText({ text, voiceId, speed, volume: readerVolume }, () =>
       dispatchEvent({ type: 'utteranceFinished', utteranceId }),
     );
   }
@@ -72,7 +71,7 @@ export function createEngineRunner(
     }
   }
 
-  function dispatchEvent(event: UntimedEvent): void {
+  function dispatchEvent(event: UntimedRehearsalEvent): void {
     if (isStopped) return;
     const transition = reduceRehearsal(state, { ...event, timeMs: getTimeMs() });
     state = transition.state;

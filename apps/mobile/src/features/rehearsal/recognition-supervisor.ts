@@ -39,25 +39,30 @@ export function createRecognitionSupervisor(
 
   async function attemptRecognition(session: Session): Promise<void> {
     if (session !== activeSession) return;
-    const startTimeMs = clock.getTimeMs();
-    const onEnd = (reason: RecognitionEndReason): void => handleEnd(session, reason, clock.getTimeMs() - startTimeMs);
+    // The time that the recognizer takes to start does not count towards `STABLE_DURATION_MS`.
+    let openTimeMs: number | null = null;
+    const onEnd = (reason: RecognitionEndReason): void =>
+      handleEnd(session, reason, openTimeMs === null ? 0 : clock.getTimeMs() - openTimeMs);
     onStarting();
-    await speechRecognizer
-      .startRecognition(session.options, { onTranscript, onLevel, onEnd })
-      .catch(() => handleEnd(session, 'failed', 0));
+    try {
+      await speechRecognizer.startRecognition(session.options, { onTranscript, onLevel, onEnd });
+      openTimeMs = clock.getTimeMs();
+    } catch {
+      onEnd('failed');
+    }
   }
 
   function handleEnd(session: Session, reason: RecognitionEndReason, durationMs: number): void {
     if (session !== activeSession) return;
     session.failureCount = durationMs < STABLE_DURATION_MS ? session.failureCount + 1 : 0;
-    if (!canRestart || session.failureCount >= MAX_FAILURE_COUNT) {
-      activeSession = null;
-      onFailed();
-    } else if (reason === 'interrupted') {
+    if (canRestart && reason === 'interrupted') {
       activeSession = null;
       onInterrupted();
-    } else {
+    } else if (canRestart && session.failureCount < MAX_FAILURE_COUNT) {
       clock.startTimer(session.failureCount * RETRY_DELAY_MS, () => void attemptRecognition(session));
+    } else {
+      activeSession = null;
+      onFailed();
     }
   }
 

@@ -3,17 +3,19 @@ import {
   selectRehearsalSummary,
   selectRehearsalView,
   type RehearsalOptions,
+  type RehearsalPhase,
   type RehearsalState,
   type RehearsalSummary,
   type RehearsalView,
+  type UntimedRehearsalEvent,
 } from '@rehearsal-reader/rehearsal-engine';
 import { createStore, type StoreApi } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import type { AppServices } from '../../services/app-services';
 import type { RecognitionOptions } from '../../services/speech-recognizer';
-import { createEngineRunner, type EngineRunner, type UntimedEvent } from './engine-runner';
+import { createEngineRunner, type EngineRunner } from './engine-runner';
 import type { ReaderConfiguration } from './reader-configuration';
-import { createRecognitionSupervisor, type RecognitionSupervisor } from './recognition-supervisor';
+import { createRunMicrophone, type RunMicrophone } from './run-microphone';
 
 type ControllerServices = Pick<AppServices, 'audioSession' | 'clock' | 'speechRecognizer' | 'speechSynthesizer'>;
 
@@ -35,20 +37,17 @@ export class RehearsalController {
   /** The microphone level in dBFS, or null before the first measurement. */
   readonly levelStore: StoreApi<number | null> = createStore<number | null>(() => null);
 
-  private readonly audioSession: ControllerServices['audioSession'];
   private readonly audioMode: ControllerOptions['audioMode'];
   private readonly runner: EngineRunner;
-  private readonly supervisor: RecognitionSupervisor;
+  private readonly microphone: RunMicrophone;
   private configuration: ReaderConfiguration;
   /** The event to dispatch when the microphone is open. */
-  private pendingEvent: UntimedEvent | null = null;
+  private pendingEvent: UntimedRehearsalEvent | null = null;
 
   constructor(services: ControllerServices, { audioMode, configuration, ...runOptions }: ControllerOptions) {
     const { settings, cueMode, voiceAssignment } = configuration;
     const readerMode = voiceAssignment ? 'voice' : 'silent';
     const initialState = createRehearsalState({ ...runOptions, settings, cueMode, readerMode });
-    const fallbackCueMode = audioMode === 'recording' ? 'timed' : 'tap';
-    this.audioSession = services.audioSession;
     this.audioMode = audioMode;
     this.configuration = configuration;
     this.viewStore = createStore(() => selectRehearsalView(initialState));
@@ -57,35 +56,25 @@ export class RehearsalController {
       getConfiguration: () => this.configuration,
       onStateChanged: (state) => this.publishView(state),
     });
-    this.supervisor = createRecognitionSupervisor(services, {
-      canRestart: audioMode === 'rehearsal',
-      onStarting: () => this.runner.dispatchEvent({ type: 'recognitionRestarted' }),
-      onTranscript: (text) => this.runner.dispatchEvent({ type: 'transcriptChanged', text }),
-      onLevel: (levelDb) => {
-        this.levelStore.setState(levelDb);
-        this.runner.dispatchEvent({ type: 'levelMeasured', levelDb });
-      },
+    this.microphone = createRunMicrophone(services, {
+      audioMode,
+      dispatchEvent: this.runner.dispatchEvent,
+      onLevel: (levelDb) => this.levelStore.setState(levelDb),
       onInterrupted: () => this.pauseRun(),
-      onFailed: () => this.runner.dispatchEvent({ type: 'cueModeChanged', cueMode: fallbackCueMode }),
     });
   }
 
   /** Starts recognition if the cue mode is `listening`. Resolves when the microphone is open or has failed to open. */
-  async prepareAudio(): Promise<void> {
-    const { cueMode, locale, contextualStrings } = this.configuration;
-    const isListening = cueMode === 'listening';
-    this.runner.dispatchEvent({ type: 'cueModeChanged', cueMode });
-    if (this.audioMode === 'rehearsal') this.audioSession.setMode(isListening ? 'rehearsal' : 'playback');
-    if (isListening) await this.supervisor.startRecognition({ locale, contextualStrings, audioMode: this.audioMode });
-    else await this.supervisor.stopRecognition();
+  prepareAudio(): Promise<void> {
+    return this.microphone.applyConfiguration(this.configuration);
   }
 
   startRun(): void {
-    if (this.viewStore.getState().phase === 'ready') this.dispatchPlayEvent({ type: 'started' });
+    if (this.getPhase() === 'ready') this.dispatchPlayEvent({ type: 'started' });
   }
 
   resumeRun(): void {
-    if (this.viewStore.getState().phase === 'paused') this.dispatchPlayEvent({ type: 'resumed' });
+    if (this.getPhase() === 'paused' && !this.pendingEvent) this.dispatchPlayEvent({ type: 'resumed' });
   }
 
   restartRun(): void {
@@ -103,15 +92,15 @@ export class RehearsalController {
 
   finishRun(): void {
     this.runner.dispatchEvent({ type: 'finishPressed' });
+    this.releaseMicrophone();
   }
 
   moveForward(): void {
-    this.runner.dispatchEvent({ type: 'nextPressed' });
+    this.dispatchMoveEvent({ type: 'nextPressed' });
   }
 
   moveBack(): void {
-    if (this.viewStore.getState().phase === 'paused') this.runner.dispatchEvent({ type: 'backPressed' });
-    else this.dispatchPlayEvent({ type: 'backPressed' });
+    this.dispatchMoveEvent({ type: 'backPressed' });
   }
 
   promptLine(): void {
@@ -130,7 +119,7 @@ export class RehearsalController {
     this.runner.dispatchEvent({ type: 'readerModeChanged', readerMode: voiceAssignment ? 'voice' : 'silent' });
     this.runner.dispatchEvent({ type: 'settingsChanged', settings });
     if (!hasCueModeChanged) return;
-    if (this.isPlaying()) void this.prepareAudio();
+    if (this.isPlaying() || this.pendingEvent) void this.prepareAudio();
     else this.runner.dispatchEvent({ type: 'cueModeChanged', cueMode });
   }
 
@@ -141,15 +130,25 @@ export class RehearsalController {
   /** Ends the run permanently. Resolves when the microphone is closed. */
   stopRun(): Promise<void> {
     this.runner.stopRunner();
-    return this.supervisor.stopRecognition();
+    return this.microphone.closeMicrophone();
+  }
+
+  private getPhase(): RehearsalPhase {
+    return this.viewStore.getState().phase;
   }
 
   private isPlaying(): boolean {
-    return !['ready', 'paused', 'finished'].includes(this.viewStore.getState().phase);
+    return !['ready', 'paused', 'finished'].includes(this.getPhase());
+  }
+
+  /** A move leaves a paused run paused, so it needs no microphone. */
+  private dispatchMoveEvent(event: UntimedRehearsalEvent): void {
+    if (this.getPhase() === 'paused') this.runner.dispatchEvent(event);
+    else this.dispatchPlayEvent(event);
   }
 
   /** A rehearsal opens the microphone before it plays, so that the actor's first words are not lost. */
-  private dispatchPlayEvent(event: UntimedEvent): void {
+  private dispatchPlayEvent(event: UntimedRehearsalEvent): void {
     if (this.audioMode === 'recording' || this.isPlaying()) {
       this.runner.dispatchEvent(event);
       return;
@@ -164,13 +163,12 @@ export class RehearsalController {
 
   private publishView(state: RehearsalState): void {
     const view = selectRehearsalView(state);
-    const previousView = this.viewStore.getState();
-    if (!shallow(view, previousView)) this.viewStore.setState(view);
-    if (view.phase === 'finished' && previousView.phase !== 'finished') this.releaseMicrophone();
+    if (!shallow(view, this.viewStore.getState())) this.viewStore.setState(view);
+    if (view.phase === 'finished' && !this.pendingEvent) this.releaseMicrophone();
   }
 
   private releaseMicrophone(): void {
     this.pendingEvent = null;
-    if (this.audioMode === 'rehearsal') void this.supervisor.stopRecognition();
+    if (this.audioMode === 'rehearsal') void this.microphone.closeMicrophone();
   }
 }

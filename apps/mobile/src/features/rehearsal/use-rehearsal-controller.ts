@@ -23,17 +23,25 @@ export function useRehearsalController({ isVisible, ...runOptions }: RehearsalRu
   useEffect(() => controller.updateConfiguration(configuration), [controller, configuration]);
 
   useEffect(() => {
-    if (!isVisible) return;
     const pauseRun = (): void => controller.pauseRun();
-    const releaseWakeLock = services.wakeLock.acquireLock();
     const unsubscribeFromBackground = services.appLifecycle.subscribeToBackground(pauseRun);
     const unsubscribeFromInterruptions = services.audioSession.subscribeToInterruptions(pauseRun);
-    controller.startRun();
 
     return () => {
+      // A tap can resume the run while a sheet slides in, after `isVisible` has become false.
       pauseRun();
       unsubscribeFromInterruptions();
       unsubscribeFromBackground();
+    };
+  }, [controller, services]);
+
+  useEffect(() => {
+    if (!isVisible) return;
+    const releaseWakeLock = services.wakeLock.acquireLock();
+    controller.startRun();
+
+    return () => {
+      controller.pauseRun();
       releaseWakeLock();
     };
   }, [controller, isVisible, services]);

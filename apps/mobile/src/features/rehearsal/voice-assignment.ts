@@ -1,9 +1,7 @@
-import type { Voice } from '../../services/speech-synthesizer';
+import { compareVoiceQuality, type Voice } from '../../services/speech-synthesizer';
 import { countLinesByCharacterId, type Character, type Script } from '../scripts/script';
 import { getLanguageCode } from './locales';
 import type { SpeechCapabilities } from './speech-capabilities';
-
-const QUALITY_ORDER: readonly Voice['quality'][] = ['premium', 'enhanced', 'basic'];
 
 type Cast = Pick<Script, 'characters' | 'myCharacterIds' | 'lines'>;
 type InstalledVoices = Pick<SpeechCapabilities, 'voices' | 'recognitionLocale'>;
@@ -20,7 +18,7 @@ export function rankVoices({ voices, recognitionLocale }: InstalledVoices): Voic
     .filter(({ locale }) => getLanguageCode(locale) === getLanguageCode(recognitionLocale))
     .sort(
       (first, second) =>
-        QUALITY_ORDER.indexOf(first.quality) - QUALITY_ORDER.indexOf(second.quality) ||
+        compareVoiceQuality(first, second) ||
         Number(second.locale === recognitionLocale) - Number(first.locale === recognitionLocale),
     );
 }

@@ -10,9 +10,9 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../ui/Button';
 import { SPACING } from '../../../ui/theme';
 import type { RehearsalController } from '../rehearsal-controller';
+import { useRehearsalView } from '../use-rehearsal-view';
 import { RehearsalStatus } from './RehearsalStatus';
 import { TransportButton } from './TransportButton';
-import { useRehearsalView } from '../use-rehearsal-view';
 
 export function RehearsalControls({ controller }: { controller: RehearsalController }): ReactElement {
   const phase = useRehearsalView(controller, (view) => view.phase);

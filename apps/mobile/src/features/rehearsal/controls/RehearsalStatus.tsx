@@ -11,9 +11,9 @@ import { StyleSheet, View, type TextProps } from 'react-native';
 import { useShallow } from 'zustand/shallow';
 import { AppText } from '../../../ui/AppText';
 import { SPACING, useTheme, type ColorName } from '../../../ui/theme';
-import { LevelMeter } from './LevelMeter';
 import type { RehearsalController } from '../rehearsal-controller';
 import { useRehearsalView } from '../use-rehearsal-view';
+import { LevelMeter } from './LevelMeter';
 
 const STATUS_ICON_SIZE = 28;
 // Text that wraps would change the footer's height, and move the script, at each change of phase.

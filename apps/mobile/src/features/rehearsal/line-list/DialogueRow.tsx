@@ -6,13 +6,13 @@ import { AppText } from '../../../ui/AppText';
 import { RADIUS, SPACING, useTheme } from '../../../ui/theme';
 import { CharacterLabel } from '../../scripts/CharacterLabel';
 import type { Character } from '../../scripts/script';
-import { ActorLineText } from './ActorLineText';
-import { describeSegments, splitLineSegments } from './line-segments';
 import type { RehearsalController } from '../rehearsal-controller';
 import type { HideMode } from '../rehearsal-settings';
+import { useRehearsalView } from '../use-rehearsal-view';
+import { ActorLineText } from './ActorLineText';
+import { describeSegments, splitLineSegments } from './line-segments';
 import type { ScriptRow } from './script-rows';
 import { useLineReveal } from './use-line-reveal';
-import { useRehearsalView } from '../use-rehearsal-view';
 
 interface DialogueRowProps {
   controller: RehearsalController;

@@ -4,10 +4,10 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../../ui/theme';
 import type { Script } from '../../scripts/script';
-import { DialogueRow } from './DialogueRow';
 import type { RehearsalController } from '../rehearsal-controller';
-import { createScriptRows, type ScriptRow } from './script-rows';
 import { useScriptSettings } from '../settings-store';
+import { DialogueRow } from './DialogueRow';
+import { createScriptRows, type ScriptRow } from './script-rows';
 import { UnspokenRow } from './UnspokenRow';
 import { useAutoScroll } from './use-auto-scroll';
 

@@ -1,4 +1,4 @@
-import type { RehearsalLine } from '@rehearsal-reader/rehearsal-engine';
+import { isDialogueLine, type RehearsalLine } from '@rehearsal-reader/rehearsal-engine';
 import { listLeadingParentheticals } from '../parentheticals';
 
 /** One item of the Rehearse list: dialogue with its parentheticals, a stage direction or an excluded line. */
@@ -20,7 +20,7 @@ function continuesSpeech(previousRow: ScriptRow | undefined, line: RehearsalLine
 export function createScriptRows(lines: readonly RehearsalLine[]): ScriptRow[] {
   const rows: ScriptRow[] = [];
   for (const [lineIndex, line] of lines.entries()) {
-    const isDialogue = line.characterId !== null && !line.isExcluded;
+    const isDialogue = isDialogueLine(line);
     const parentheticals = isDialogue ? listLeadingParentheticals(lines, lineIndex).map(({ text }) => text) : [];
     // The parentheticals were added as the latest rows, and now move into this one.
     rows.splice(rows.length - parentheticals.length);

@@ -3,8 +3,8 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useServices } from '../../../app/services-context';
-import { calculateViewOffset, createAutoScroller, type AutoScroller } from './auto-scroller';
 import type { RehearsalController } from '../rehearsal-controller';
+import { calculateViewOffset, createAutoScroller, type AutoScroller } from './auto-scroller';
 import type { ScriptRow } from './script-rows';
 
 /** Keeps the current line visible in `list`. It subscribes outside React, so that progress does not render the list. */

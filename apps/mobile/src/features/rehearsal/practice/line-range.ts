@@ -1,3 +1,4 @@
+import { isDialogueLine } from '@rehearsal-reader/rehearsal-engine';
 import type { ScriptLine } from '../../scripts/script';
 
 /** Inclusive indexes of two dialogue lines in the scene's lines. */
@@ -8,9 +9,7 @@ export interface LineRange {
 
 /** The user's "Line 1" is at the first index of the result. */
 export function listDialogueIndexes(sceneLines: readonly ScriptLine[]): number[] {
-  return sceneLines.flatMap(({ characterId, isExcluded }, index) =>
-    characterId === null || isExcluded ? [] : [index],
-  );
+  return sceneLines.flatMap((line, index) => (isDialogueLine(line) ? [index] : []));
 }
 
 export function getWholeRange(sceneLines: readonly ScriptLine[]): LineRange {

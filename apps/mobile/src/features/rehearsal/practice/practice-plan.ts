@@ -1,4 +1,4 @@
-import { extractLastSentence, type RehearsalLine } from '@rehearsal-reader/rehearsal-engine';
+import { extractLastSentence, isDialogueLine, type RehearsalLine } from '@rehearsal-reader/rehearsal-engine';
 import { listLeadingParentheticals } from '../parentheticals';
 import type { LineRange } from './line-range';
 
@@ -51,7 +51,7 @@ function selectCuedLines(lines: readonly RehearsalLine[], isTarget: (line: Rehea
   const cuedLines: RehearsalLine[] = [];
   let cueLine: RehearsalLine | null = null;
   for (const [lineIndex, line] of lines.entries()) {
-    if (line.characterId === null || line.isExcluded) continue;
+    if (!isDialogueLine(line)) continue;
     if (isTarget(line)) {
       if (cueLine) cuedLines.push({ ...cueLine, text: extractLastSentence(cueLine.text), isCue: true });
       cuedLines.push(...listLeadingParentheticals(lines, lineIndex), line);

@@ -3,10 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { LinkRow } from '../../../ui/ListRow';
 import { Section } from '../../../ui/Section';
-import { removePronunciation, setPronunciation, type Pronunciation } from './pronunciations';
-import { PronunciationSheet } from './PronunciationSheet';
 import type { ScriptSettings } from '../rehearsal-settings';
 import { useScriptSettings, useScriptSettingsUpdate } from '../settings-store';
+import { removePronunciation, setPronunciation, type Pronunciation } from './pronunciations';
+import { PronunciationSheet } from './PronunciationSheet';
 
 export function PronunciationSection({ scriptId, voiceId }: { scriptId: string; voiceId?: string }): ReactElement {
   const { pronunciations } = useScriptSettings(scriptId);

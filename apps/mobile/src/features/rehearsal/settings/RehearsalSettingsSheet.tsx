@@ -3,15 +3,15 @@ import { Section } from '../../../ui/Section';
 import { Sheet } from '../../../ui/Sheet';
 import { SliderRow } from '../../../ui/SliderRow';
 import type { Script, ScriptLine } from '../../scripts/script';
+import { useReaderConfiguration } from '../reader-configuration';
+import { MATCH_THRESHOLD_RANGE } from '../rehearsal-settings';
+import { useScriptSettings, useScriptSettingsUpdate } from '../settings-store';
+import type { SpeechCapabilities } from '../speech-capabilities';
 import { CharacterVoicesSection } from './CharacterVoicesSection';
 import { PaceRows } from './PaceRows';
 import { PronunciationSection } from './PronunciationSection';
-import { useReaderConfiguration } from '../reader-configuration';
 import { RecognitionLocaleRow } from './RecognitionLocaleRow';
-import { MATCH_THRESHOLD_RANGE } from '../rehearsal-settings';
 import { SceneSection } from './SceneSection';
-import { useScriptSettings, useScriptSettingsUpdate } from '../settings-store';
-import type { SpeechCapabilities } from '../speech-capabilities';
 
 interface RehearsalSettingsSheetProps {
   script: Script;

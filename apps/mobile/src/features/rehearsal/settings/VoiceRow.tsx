@@ -5,9 +5,9 @@ import { Section } from '../../../ui/Section';
 import { Sheet } from '../../../ui/Sheet';
 import { formatLocale } from '../locales';
 import type { SpeechCapabilities } from '../speech-capabilities';
-import { useVoiceSample } from './use-voice-sample';
 import { rankVoices } from '../voice-assignment';
 import { VOICE_SETTINGS_PATH } from '../voice-instructions';
+import { useVoiceSample } from './use-voice-sample';
 
 const QUALITY_LABELS: Record<Voice['quality'], string> = { premium: 'Premium', enhanced: 'Enhanced', basic: 'Basic' };
 
