@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AlertText } from './AlertText';
 import { AppText } from './AppText';
 import { ICON_SIZE, RADIUS, SPACING, useTheme } from './theme';
 import { Touchable } from './Touchable';
@@ -21,9 +22,7 @@ export function Banner({ message, tone = 'info', action }: BannerProps): ReactEl
     <View style={[styles.banner, { backgroundColor: colors.control }]}>
       <Icon size={ICON_SIZE} color={tone === 'error' ? colors.danger : colors.mutedText} />
       <View style={styles.body}>
-        <AppText variant="caption" role="alert">
-          {message}
-        </AppText>
+        <AlertText message={message} />
         {action && (
           <Touchable label={action.label} onPress={() => action.onPress()} style={styles.action}>
             <AppText variant="caption" color="accentText" style={styles.actionLabel}>

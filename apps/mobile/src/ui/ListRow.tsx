@@ -104,7 +104,8 @@ export function SwitchRow({ isOn, onChange, ...rowText }: SwitchRowProps): React
   return (
     <ListRow {...rowText}>
       <Switch
-        aria-label={rowText.label}
+        // The native switch ignores `aria-label`.
+        accessibilityLabel={rowText.label}
         value={isOn}
         onValueChange={onChange}
         trackColor={{ true: colors.accent, false: colors.inputBorder }}

@@ -1,5 +1,5 @@
 import Slider from '@react-native-community/slider';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ListRow } from './ListRow';
 import { MIN_TARGET_SIZE, SPACING, useTheme } from './theme';
@@ -15,7 +15,7 @@ interface SliderRowProps {
   value: number;
   range: SliderRange;
   formatValue: (value: number) => string;
-  /** Called once, when the drag ends. */
+  /** Called when a drag ends, and for each step that a screen reader makes. */
   onChange: (value: number) => void;
 }
 
@@ -27,23 +27,34 @@ function roundSliderValue(value: number): number {
 export function SliderRow({ label, value, range, formatValue, onChange }: SliderRowProps): ReactElement {
   const { colors } = useTheme();
   const [draggedValue, setDraggedValue] = useState<number | null>(null);
+  const isDraggingRef = useRef(false);
   const valueText = formatValue(draggedValue ?? value);
+
+  function commitValue(sliderValue: number): void {
+    isDraggingRef.current = false;
+    setDraggedValue(null);
+    onChange(roundSliderValue(sliderValue));
+  }
+
+  function handleValueChange(sliderValue: number): void {
+    if (isDraggingRef.current) setDraggedValue(roundSliderValue(sliderValue));
+    else if (sliderValue !== value) commitValue(sliderValue);
+  }
 
   return (
     <View>
       <ListRow label={label} value={valueText} />
       <Slider
         accessibilityLabel={label}
+        accessibilityValue={{ text: valueText }}
         aria-valuetext={valueText}
         value={value}
         minimumValue={range.min}
         maximumValue={range.max}
         step={range.step}
-        onValueChange={(nextValue) => setDraggedValue(roundSliderValue(nextValue))}
-        onSlidingComplete={(nextValue) => {
-          setDraggedValue(null);
-          onChange(roundSliderValue(nextValue));
-        }}
+        onSlidingStart={() => (isDraggingRef.current = true)}
+        onValueChange={handleValueChange}
+        onSlidingComplete={commitValue}
         minimumTrackTintColor={colors.accent}
         maximumTrackTintColor={colors.inputBorder}
         thumbTintColor={colors.accent}

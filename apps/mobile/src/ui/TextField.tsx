@@ -1,5 +1,6 @@
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { AlertText } from './AlertText';
 import { AppText } from './AppText';
 import { RADIUS, SPACING, TYPOGRAPHY, useTheme } from './theme';
 
@@ -29,11 +30,7 @@ export function TextField({ label, errorMessage, style, ...inputProps }: TextFie
           style,
         ]}
       />
-      {errorMessage !== undefined && (
-        <AppText variant="caption" color="danger" role="alert">
-          {errorMessage}
-        </AppText>
-      )}
+      {errorMessage !== undefined && <AlertText message={errorMessage} color="danger" />}
     </View>
   );
 }

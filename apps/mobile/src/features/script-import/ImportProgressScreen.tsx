@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useRootNavigation, type RootScreenProps } from '../../app/routes';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
-import { SPACING, useTheme } from '../../ui/theme';
+import { LoadingIndicator } from '../../ui/LoadingIndicator';
+import { SPACING } from '../../ui/theme';
 import { ScriptUnavailableScreen } from '../scripts/ScriptUnavailableScreen';
 import type { PendingImport } from './pending-import';
 import { usePendingImportStore } from './pending-import-store';
@@ -13,13 +14,12 @@ import { ImportFailureView } from './upload/ImportFailureView';
 import { useImportUpload } from './upload/use-import-upload';
 
 function UploadView({ title, useOcr }: { title: string; useOcr: boolean }): ReactElement {
-  const { colors } = useTheme();
   const navigation = useRootNavigation();
 
   return (
     <Screen footer={<Button label="Cancel" variant="secondary" onPress={() => navigation.goBack()} />}>
       <View style={styles.status}>
-        <ActivityIndicator aria-label="Importing" size="large" color={colors.accentText} />
+        <LoadingIndicator label="Importing" size="large" />
         <AppText variant="title" role="heading" style={styles.text}>
           {useOcr ? 'Reading the scan…' : 'Finding who says what…'}
         </AppText>

@@ -1,10 +1,11 @@
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
-import { SPACING, useTheme } from '../../../ui/theme';
+import { LoadingIndicator } from '../../../ui/LoadingIndicator';
+import { SPACING } from '../../../ui/theme';
 import { useSyncStore } from '../sync/sync-store';
 
 interface EmptyAuditionListProps {
@@ -14,7 +15,6 @@ interface EmptyAuditionListProps {
 }
 
 export function EmptyAuditionList({ hasAuditions, onClearFilter }: EmptyAuditionListProps): ReactElement {
-  const { colors } = useTheme();
   const isLoading = useSyncStore((state) => state.isLoading);
 
   if (hasAuditions) {
@@ -26,7 +26,7 @@ export function EmptyAuditionList({ hasAuditions, onClearFilter }: EmptyAudition
     );
   }
   if (isLoading) {
-    return <ActivityIndicator aria-label="Loading your auditions" color={colors.mutedText} style={styles.spinner} />;
+    return <LoadingIndicator label="Loading your auditions" style={styles.spinner} />;
   }
   return (
     <EmptyState

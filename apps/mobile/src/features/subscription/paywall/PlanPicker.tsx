@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { SubscriptionPlan } from '../../../services/store-billing';
 import { Banner } from '../../../ui/Banner';
-import { SPACING, useTheme } from '../../../ui/theme';
+import { LoadingIndicator } from '../../../ui/LoadingIndicator';
+import { SPACING } from '../../../ui/theme';
 import { useStoreDetails } from '../store-details';
 import { calculateSavingPercent } from './plan-terms';
 import { PlanOption } from './PlanOption';
@@ -16,11 +17,10 @@ interface PlanPickerProps {
 }
 
 export function PlanPicker({ plans, selectedPlan, onSelect, onReload }: PlanPickerProps): ReactElement {
-  const { colors } = useTheme();
   const { storeName } = useStoreDetails();
 
   if (plans === null) {
-    return <ActivityIndicator aria-label="Loading plans" color={colors.accentText} style={styles.spinner} />;
+    return <LoadingIndicator label="Loading plans" style={styles.spinner} />;
   }
   if (plans.length === 0) {
     return (
