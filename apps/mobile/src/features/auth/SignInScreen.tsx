@@ -8,6 +8,7 @@ import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
 import { SPACING, useTheme } from '../../ui/theme';
 import { AppleSignIn } from './AppleSignIn';
+import { AppMark } from './AppMark';
 import { useAuthStore } from './auth-context';
 import { EmailForm } from './EmailForm';
 import { TOKEN_REJECTION_MESSAGES } from './sign-in-messages';
@@ -22,6 +23,7 @@ export function SignInScreen({ navigation }: SignInScreenProps<'SignIn'>): React
     <Screen>
       {rejectionCode && <Banner message={TOKEN_REJECTION_MESSAGES[rejectionCode]} />}
       <View style={styles.introduction}>
+        <AppMark />
         <AppText variant="display" role="heading">
           Rehearsal Reader
         </AppText>
