@@ -1,12 +1,5 @@
 // Writes a playable video of any length with no encoder, for the fake camera and the benchmark.
-import {
-  EncodedAudioPacketSource,
-  EncodedPacket,
-  EncodedVideoPacketSource,
-  MovOutputFormat,
-  Output,
-  type Rotation,
-} from 'mediabunny';
+import { EncodedAudioPacketSource, EncodedPacket, EncodedVideoPacketSource, MovOutputFormat, Output } from 'mediabunny';
 import { AAC_LC_CODEC, getSilentAacFrame, SAMPLES_PER_AAC_FRAME } from '../src/aac';
 import { createFileTarget, type RandomAccessWriter } from '../src/file-access';
 
@@ -44,9 +37,10 @@ const NAL_STOP_BYTE = 0x80;
 
 interface SyntheticVideoOptions {
   durationSec: number;
+  /** Omitted for audio that lasts as long as the video. */
+  audioDurationSec?: number;
   frameSize?: keyof typeof ENCODINGS;
   frameRate?: number;
-  rotation?: Rotation;
   /** The size of the filler data that each frame carries, which sets the file's bit rate. */
   fillerByteCount?: number;
 }
@@ -62,7 +56,13 @@ function appendFiller(frame: Uint8Array, fillerByteCount: number): Uint8Array {
 
 /** Writes grey frames and silence, with the index at the end of the file as a camera does, then closes `writer`. */
 export async function writeSyntheticVideo(writer: RandomAccessWriter, options: SyntheticVideoOptions): Promise<void> {
-  const { durationSec, frameSize = 'large', frameRate = 30, rotation = 0, fillerByteCount = 2 } = options;
+  const {
+    durationSec,
+    frameSize = 'large',
+    frameRate = 30,
+    audioDurationSec = Infinity,
+    fillerByteCount = 2,
+  } = options;
   const { keyFrame, ...decoderConfig } = ENCODINGS[frameSize];
   const videoFrame = appendFiller(keyFrame, fillerByteCount);
   const audioFrame = getSilentAacFrame(AUDIO_CONFIG);
@@ -71,7 +71,7 @@ export async function writeSyntheticVideo(writer: RandomAccessWriter, options: S
   const output = new Output({ format: new MovOutputFormat({ fastStart: false }), target: createFileTarget(writer) });
   const videoSource = new EncodedVideoPacketSource('avc');
   const audioSource = new EncodedAudioPacketSource('aac');
-  output.addVideoTrack(videoSource, { rotation });
+  output.addVideoTrack(videoSource);
   output.addAudioTrack(audioSource);
   await output.start();
 
@@ -80,7 +80,8 @@ export async function writeSyntheticVideo(writer: RandomAccessWriter, options: S
     await videoSource.add(new EncodedPacket(videoFrame, 'key', frameIndex / frameRate, 1 / frameRate), {
       decoderConfig,
     });
-    for (; audioTimeSec < (frameIndex + 1) / frameRate; audioTimeSec += audioFrameDurationSec) {
+    const audioEndSec = Math.min(audioDurationSec, (frameIndex + 1) / frameRate);
+    for (; audioTimeSec < audioEndSec; audioTimeSec += audioFrameDurationSec) {
       const packet = new EncodedPacket(audioFrame, 'key', audioTimeSec, audioFrameDurationSec);
       await audioSource.add(packet, { decoderConfig: AUDIO_CONFIG });
     }

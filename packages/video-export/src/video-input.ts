@@ -11,6 +11,9 @@ import { ExportError } from './export-error';
 import { createFileSource, type FileAccess } from './file-access';
 import type { VideoFormat } from './video-format';
 
+// In a normal recording, the two tracks end up to a few tenths of a second apart.
+const MAX_AUDIO_SHORTFALL_SEC = 2;
+
 export interface AudioStream {
   track: InputAudioTrack;
   decoderConfig: AudioDecoderConfig;
@@ -84,4 +87,16 @@ export async function readVideoFormat(fileAccess: FileAccess, path: string): Pro
 export async function readVideoDurationSec(fileAccess: FileAccess, path: string): Promise<number> {
   const { video, close } = await openVideoInput(fileAccess, path);
   return video.track.computeDuration().finally(close);
+}
+
+/** Resolves to false if the audio track is absent or ends well before the video. It does not detect recorded silence. */
+export async function hasCompleteAudio(fileAccess: FileAccess, path: string): Promise<boolean> {
+  const { video, audio, close } = await openVideoInput(fileAccess, path);
+  try {
+    if (!audio) return false;
+    const shortfallSec = (await video.track.computeDuration()) - (await audio.track.computeDuration());
+    return shortfallSec <= MAX_AUDIO_SHORTFALL_SEC;
+  } finally {
+    close();
+  }
 }
