@@ -11,7 +11,7 @@ import {
   type RecordingResult,
   type VideoResolution,
 } from '../src/services/camera';
-import type { Clock } from '../src/services/clock';
+import type { CancelTimer, Clock } from '../src/services/clock';
 import type { FakeFileSystem } from './fake-file-system';
 import { createFakeVideoBytes } from './fake-video-file';
 import { FakeVideoFrame } from './FakeVideoFrame';
@@ -23,11 +23,19 @@ interface FakeRecording extends Recording, RecordingOptions {
   simulateCrash: (options: { isFilePlayable: boolean }) => Promise<unknown>;
 }
 
+/** Each delay is 0 by default. On a phone, each is a few hundred milliseconds. */
+interface CameraDelays {
+  sessionStartMs: number;
+  recordingStartMs: number;
+  fileCloseMs: number;
+}
+
 export interface FakeCamera extends Camera {
   /** Returns null while no `CameraView` is mounted. */
   getViewProps: () => CameraViewProps | null;
   getActiveRecording: () => FakeRecording | null;
   failNextStart: () => void;
+  setDelays: (delays: Partial<CameraDelays>) => void;
 }
 
 function useLensEdge(): LensEdge {
@@ -39,6 +47,14 @@ export function createFakeCamera(fileSystem: FakeFileSystem, clock: Clock): Fake
   let viewProps: CameraViewProps | null = null;
   let activeRecording: FakeRecording | null = null;
   let shouldFailStart = false;
+  const delays: CameraDelays = { sessionStartMs: 0, recordingStartMs: 0, fileCloseMs: 0 };
+
+  /** With a `delayMs` of 0 it calls `onElapsed` at once, so that a test need not advance the clock. */
+  function runAfterDelay(delayMs: number, onElapsed: () => void): CancelTimer {
+    if (delayMs > 0) return clock.startTimer(delayMs, onElapsed);
+    onElapsed();
+    return () => undefined;
+  }
 
   function createRecording(options: RecordingOptions, resolution: VideoResolution): FakeRecording {
     const startTimeMs = clock.getTimeMs();
@@ -58,7 +74,8 @@ export function createFakeCamera(fileSystem: FakeFileSystem, clock: Clock): Fake
 
     function endRecording(endReason: RecordingEndReason): void {
       if (activeRecording?.uri !== options.uri) return;
-      resolveResult(closeFile(true).then((durationSec) => ({ endReason, durationSec })));
+      const result = closeFile(true).then((durationSec) => ({ endReason, durationSec }));
+      runAfterDelay(delays.fileCloseMs, () => resolveResult(result));
     }
 
     return {
@@ -70,19 +87,21 @@ export function createFakeCamera(fileSystem: FakeFileSystem, clock: Clock): Fake
     };
   }
 
-  function startRecording(options: RecordingOptions): Promise<Recording> {
-    if (shouldFailStart || !viewProps || activeRecording) {
+  async function startRecording(options: RecordingOptions): Promise<Recording> {
+    await new Promise<void>((resolve) => runAfterDelay(delays.recordingStartMs, resolve));
+    if (shouldFailStart || !viewProps || activeRecording || fileSystem.bytesByUri.has(options.uri)) {
       shouldFailStart = false;
-      return Promise.reject(new Error(`cannot start a recording to uri ${options.uri}`));
+      throw new Error(`cannot start a recording to uri ${options.uri}`);
     }
     activeRecording = createRecording(options, viewProps.resolution);
-    return Promise.resolve(activeRecording);
+    return activeRecording;
   }
 
   function startSession(props: CameraViewProps): () => void {
     viewProps = props;
-    props.onRecorderChange({ startRecording });
+    const cancelStart = runAfterDelay(delays.sessionStartMs, () => props.onRecorderChange({ startRecording }));
     return () => {
+      cancelStart();
       viewProps = null;
       activeRecording?.endRecording('interrupted');
       props.onRecorderChange(null);
@@ -104,6 +123,7 @@ export function createFakeCamera(fileSystem: FakeFileSystem, clock: Clock): Fake
     osVersion: 'fake 1',
     getViewProps: () => viewProps,
     getActiveRecording: () => activeRecording,
+    setDelays: (changedDelays) => Object.assign(delays, changedDelays),
     failNextStart() {
       shouldFailStart = true;
     },

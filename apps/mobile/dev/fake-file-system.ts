@@ -17,7 +17,7 @@ export interface FakeFileSystem extends FileSystem {
 }
 
 function getUri(path: string): string {
-  return ROOT_URI + path;
+  return ROOT_URI + encodeURI(path);
 }
 
 export function createFakeFileSystem(): FakeFileSystem {
@@ -32,12 +32,15 @@ export function createFakeFileSystem(): FakeFileSystem {
   }
 
   async function moveUri(sourceUri: string, destinationUri: string): Promise<void> {
+    if (bytesByUri.has(destinationUri)) throw new Error(`destinationUri ${destinationUri} already exists`);
     bytesByUri.set(destinationUri, await readUri(sourceUri));
     bytesByUri.delete(sourceUri);
   }
 
   function listPaths(): string[] {
-    return [...bytesByUri.keys()].filter((uri) => uri.startsWith(ROOT_URI)).map((uri) => uri.slice(ROOT_URI.length));
+    return [...bytesByUri.keys()]
+      .filter((uri) => uri.startsWith(ROOT_URI))
+      .map((uri) => decodeURI(uri.slice(ROOT_URI.length)));
   }
 
   return {

@@ -11,9 +11,9 @@ export interface ReceivedFile {
  * Records store these paths, because the absolute path of the iOS container changes with each app update.
  */
 export interface FileSystem extends FileAccess {
-  /** Moves the temporary copy to `path`, and creates the parent directories. */
+  /** Moves the temporary copy to `path`, as `moveFile` does. */
   storeReceivedFile: (receivedFile: ReceivedFile, path: string) => Promise<void>;
-  /** Creates the parent directories of `destinationPath`. */
+  /** Creates the parent directories of `destinationPath`. Rejects if a file exists there. */
   moveFile: (sourcePath: string, destinationPath: string) => Promise<void>;
   readBytes: (path: string) => Promise<Uint8Array<ArrayBuffer>>;
   /** Writes UTF-8, replacing any existing file, and creates the parent directories. */

@@ -17,9 +17,6 @@ export interface VideoViewProps {
 }
 
 export interface VideoPlayer {
-  /**
-   * Fills its parent and has the platform's playback controls. On iOS, mounting it selects an audio category with no
-   * microphone and unmounting it deactivates the audio session, so it must be unmounted before a camera starts.
-   */
+  /** Fills its parent and has the platform's playback controls. Unmount it before a camera starts. */
   VideoView: ComponentType<VideoViewProps>;
 }
