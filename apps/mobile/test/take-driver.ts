@@ -47,7 +47,7 @@ export async function launchSelfTape(existingPhone) {
   await launchApp(phone);
   await pressButton('The Boathouse');
   await pressButton('Self-tape');
-  await screen.findByRole('button', { name: /^(Skip|Record|Open Settings)$/ });
+  await screen.findByRole('button', { name: /^(Close|Open Settings)$/ });
   return phone;
 }
 

@@ -1,5 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { advanceTime, pressButton, pressControl } from '../../../test/app-driver';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { advanceTime, pressButton, pressControl, resumeApp } from '../../../test/app-driver';
 import { getPendingText, speakTurn } from '../../../test/rehearsal-driver';
 import {
   createSelfTapePhone,
@@ -47,10 +47,17 @@ describe('permissions', () => {
     const phone = await launchWithDenied('camera');
 
     phone.permissions.setStatus('camera', 'granted');
-    phone.networkMonitor.setOnline(false);
-    await act(async () => phone.appLifecycle.emitResume());
+    await resumeApp(phone);
 
     expect(await screen.findByRole('button', { name: 'Record' })).toBeEnabled();
+  });
+
+  test("the resume that follows Android's permission dialog does not repeat the request", async () => {
+    const phone = await launchWithDenied('camera');
+
+    await resumeApp(phone);
+
+    expect(phone.permissions.requestedNames).toEqual(['camera', 'microphone', 'speechRecognition']);
   });
 
   test('denied speech recognition selects timed cues', async () => {
@@ -90,22 +97,34 @@ describe('setup', () => {
     expect(phone.camera.getActiveRecording()).toBeNull();
   });
 
-  test('a cancelled countdown stores no take and closes the microphone', async () => {
-    const phone = await launchSelfTape();
+  test('the screen can be closed while the speech services do not answer', async () => {
+    const phone = await createSelfTapePhone();
+    jest.spyOn(phone.speechSynthesizer, 'listVoices').mockReturnValue(new Promise(() => undefined));
+    await launchSelfTape(phone);
 
-    await pressButton('Record');
-    await pressButton('Cancel');
-    await advanceTime(phone, 5000);
+    await pressButton('Close');
 
-    expect(listStoredTakes(phone)).toEqual([]);
-    expect(phone.speechRecognizer.getActiveOptions()).toBeNull();
+    expect(screen.getByRole('button', { name: 'Self-tape' })).toBeOnTheScreen();
   });
 
-  test('a take runs in the recording audio mode with the screen on', async () => {
-    const phone = await launchTake();
+  test('a take selects the recording audio mode, also if iOS refused it when the camera opened', async () => {
+    const phone = await launchSelfTape();
+    phone.audioSession.setMode('playback');
+
+    await startTake(phone);
 
     expect(phone.audioSession.getMode()).toBe('recording');
+  });
+
+  test('the recognizer keeps the recording audio mode', async () => {
+    const phone = await launchTake();
+
     expect(phone.speechRecognizer.getActiveOptions().audioMode).toBe('recording');
+  });
+
+  test('a take holds the wake lock', async () => {
+    const phone = await launchTake();
+
     expect(phone.wakeLock.isLocked()).toBe(true);
   });
 });
@@ -160,14 +179,32 @@ describe('reader', () => {
   });
 });
 
-test("a take stores a time just before the actor's opening line", async () => {
-  const phone = await launchTake({ script: ACTOR_FIRST_SCRIPT });
-  await advanceTime(phone, 5200);
-  await speakTurn(phone, ACTOR_TEXT);
+describe("the start of the actor's opening line", () => {
+  test('is stored as a time just before its first words', async () => {
+    const phone = await launchTake({ script: ACTOR_FIRST_SCRIPT });
+    await advanceTime(phone, 5200);
+    await speakTurn(phone, ACTOR_TEXT);
 
-  await pressButton('Stop');
+    await pressButton('Stop');
 
-  expect(listStoredTakes(phone)).toMatchObject([{ firstLineStartSec: 4 }]);
+    expect(listStoredTakes(phone)).toMatchObject([{ firstLineStartSec: 4 }]);
+  });
+
+  test('is unknown if it was too quiet to detect, so that no trim cuts it', async () => {
+    const lines = [
+      ['MARA', 'Are you awake?'],
+      ['DEV', READER_TEXT],
+      ['MARA', ACTOR_TEXT],
+    ];
+    const phone = await launchTake({ script: createTestScript({ lines }) });
+    await advanceTime(phone, 6000);
+    await finishReaderLine(phone);
+    await speakTurn(phone, ACTOR_TEXT);
+
+    await pressButton('Stop');
+
+    expect(listStoredTakes(phone)).toMatchObject([{ firstLineStartSec: null }]);
+  });
 });
 
 describe('automatic stop', () => {
@@ -203,6 +240,25 @@ describe('automatic stop', () => {
     expect(phone.camera.getActiveRecording()).not.toBeNull();
     expect(screen.getByText('Tap Stop when done')).toBeOnTheScreen();
   });
+
+  test('never follows words that a live partner may have spoken', async () => {
+    const phone = await launchTake({ script: READER_FIRST_SCRIPT, isReaderOn: false });
+    await advanceTime(phone, 4000);
+    await speakTurn(phone, ACTOR_TEXT);
+
+    await advanceTime(phone, 10_000);
+
+    expect(phone.camera.getActiveRecording()).not.toBeNull();
+  });
+
+  test("cannot be caused by a tap during the actor's last turn", async () => {
+    const phone = await launchTake({ script: READER_FIRST_SCRIPT });
+    await advanceTime(phone, 1000);
+
+    await pressButton('Next line');
+
+    expect(screen.queryByRole('button', { name: 'Next line' })).toBeNull();
+  });
 });
 
 describe('prompter', () => {
@@ -211,8 +267,8 @@ describe('prompter', () => {
 
     await speakTurn(phone, 'I came back because');
 
-    expect(screen.queryByText('I came back because')).toBeNull();
-    expect(screen.getByText('you kept the key')).toBeOnTheScreen();
+    expect(screen.queryByText('I came back')).toBeNull();
+    expect(screen.getByText('kept the key')).toBeOnTheScreen();
   });
 
   test('reaches the last words before a timed cue', async () => {
@@ -220,6 +276,16 @@ describe('prompter', () => {
     const phone = await launchTake({ script, isPrompterVisible: true, soundCheck: SKIPPED_SOUND_CHECK });
 
     await advanceTime(phone, 4500);
+
+    expect(screen.getByText('winter.')).toBeOnTheScreen();
+  });
+
+  test('keeps the last words after a timed cue finishes the scene', async () => {
+    const script = READER_FIRST_SCRIPT;
+    const phone = await launchTake({ script, isPrompterVisible: true, soundCheck: SKIPPED_SOUND_CHECK });
+    await finishReaderLine(phone);
+
+    await advanceTime(phone, 10_000);
 
     expect(screen.getByText('winter.')).toBeOnTheScreen();
   });

@@ -1,4 +1,5 @@
 import { useReducer, useState, type ReactElement } from 'react';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import type { RootParamList, RootScreenProps } from '../../app/routes';
 import { useServices } from '../../app/services-context';
 import { useSpeechCapabilities } from '../rehearsal/use-speech-capabilities';
@@ -6,11 +7,13 @@ import type { Script } from '../scripts/script';
 import { useScript } from '../scripts/script-store';
 import { ScriptUnavailableScreen } from '../scripts/ScriptUnavailableScreen';
 import { CaptureGate } from './camera/CaptureGate';
+import { IdleOverlay } from './camera/IdleOverlay';
+import { overlayStyles } from './camera/overlay-styles';
 import { useSelfTapeSettings, useSoundCheckOutcome, type SoundCheckOutcome } from './self-tape-settings';
 import { SoundCheck } from './sound-check/SoundCheck';
 import { TakeCamera } from './take/TakeCamera';
 
-function SelfTape({ script, params }: { script: Script; params: RootParamList['SelfTape'] }): ReactElement | null {
+function SelfTape({ script, params }: { script: Script; params: RootParamList['SelfTape'] }): ReactElement {
   const { osVersion } = useServices().camera;
   const { capabilities } = useSpeechCapabilities();
   const [, updateSettings] = useSelfTapeSettings();
@@ -27,7 +30,14 @@ function SelfTape({ script, params }: { script: Script; params: RootParamList['S
     setIsSoundCheckOpen(false);
   }
 
-  if (!capabilities) return null;
+  if (!capabilities) {
+    // The screen has no header and no back gesture, so Close must not wait for the speech services.
+    return (
+      <SafeAreaView style={overlayStyles.fill}>
+        <IdleOverlay />
+      </SafeAreaView>
+    );
+  }
   return isSoundCheckOpen ? (
     <SoundCheck
       key={repeatCount}

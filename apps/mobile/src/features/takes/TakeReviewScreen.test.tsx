@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { writeSyntheticVideo } from '@rehearsal-reader/video-export/dev/synthetic-video';
+import { act, screen } from '@testing-library/react-native';
 import {
   advanceTime,
   answerDialog,
@@ -7,8 +8,16 @@ import {
   pressButton,
   pressControl,
   restartApp,
+  resumeApp,
 } from '../../../test/app-driver';
-import { COUNTDOWN_MS, launchTake, listStoredTakes, recordTake } from '../../../test/take-driver';
+import {
+  COUNTDOWN_MS,
+  launchSelfTape,
+  launchTake,
+  listStoredTakes,
+  recordTake,
+  startTake,
+} from '../../../test/take-driver';
 import { createTestScript } from '../../../test/test-scripts';
 import { setSubscriptionExpiry } from '../../../test/test-server';
 
@@ -25,11 +34,32 @@ async function reopenTake(phone) {
   await pressButton('Take 1');
 }
 
-test('stops the camera and selects the playback audio mode', async () => {
+test('stops the camera', async () => {
   const phone = await reviewNewTake();
 
   expect(phone.camera.getViewProps()).toBeNull();
+});
+
+test('selects the playback audio mode', async () => {
+  const phone = await reviewNewTake();
+
   expect(phone.audioSession.getMode()).toBe('playback');
+});
+
+test('shows no warning for a complete take', async () => {
+  await reviewNewTake();
+
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+test('warns about a take whose audio ends early', async () => {
+  const phone = await reviewNewTake();
+  const [{ filePath }] = listStoredTakes(phone);
+  await writeSyntheticVideo(phone.fileSystem.openWriter(filePath), { durationSec: 5, audioDurationSec: 1 });
+
+  await reopenTake(phone);
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/has no sound/);
 });
 
 test.each([
@@ -45,49 +75,72 @@ test.each([
   expect(phone.fileSystem.listPaths()).toHaveLength(expectedCount);
 });
 
-test('Record again starts the next take with one tap, and keeps the previous one', async () => {
-  const phone = await reviewNewTake();
+describe('Record again', () => {
+  test('starts the next take with one tap', async () => {
+    const phone = await reviewNewTake();
 
-  await pressButton('Record again');
-  await advanceTime(phone, COUNTDOWN_MS);
+    await pressButton('Record again');
+    await advanceTime(phone, COUNTDOWN_MS);
 
-  expect(phone.camera.getActiveRecording().uri).toMatch(/Take_2\.mov$/);
-  expect(phone.fileSystem.listPaths()).toEqual([expect.stringMatching(/Take_1\.mov$/)]);
+    expect(phone.camera.getActiveRecording().uri).toMatch(/Take_2\.mov$/);
+  });
+
+  test("starts a take after the background and resume events of Android's share sheet", async () => {
+    const phone = await reviewNewTake();
+    await act(async () => phone.appLifecycle.emitBackground());
+    await resumeApp(phone);
+
+    await pressButton('Record again');
+    await advanceTime(phone, COUNTDOWN_MS);
+
+    expect(phone.camera.getActiveRecording()).not.toBeNull();
+  });
+
+  test('keeps the previous take', async () => {
+    const phone = await reviewNewTake();
+
+    await pressButton('Record again');
+    await pressButton('Cancel');
+
+    expect(phone.fileSystem.listPaths()).toEqual([expect.stringMatching(/Take_1\.mov$/)]);
+  });
+
+  test('unmounts the player', async () => {
+    const phone = await reviewNewTake();
+
+    await pressButton('Record again');
+
+    expect(phone.videoPlayer.mountedUris.size).toBe(0);
+  });
+
+  test('from an earlier take opens the camera at its start line', async () => {
+    const phone = await launchSelfTape();
+    await pressButton('Start from line 1');
+    await pressControl('radio', 'Line 4 · MARA');
+    await startTake(phone);
+    await pressButton('Stop');
+    await reopenTake(phone);
+
+    await pressButton('Record again');
+
+    expect(await screen.findByRole('button', { name: 'Start from line 4' })).toBeOnTheScreen();
+  });
 });
 
-test('Record again unmounts the player and restores the recording audio mode', async () => {
-  const phone = await reviewNewTake();
+describe('a missing file', () => {
+  beforeEach(async () => {
+    const phone = await reviewNewTake();
+    phone.fileSystem.bytesByUri.clear();
+    await reopenTake(phone);
+  });
 
-  await pressButton('Record again');
+  test('is reported', () => {
+    expect(screen.getByText('This video is missing')).toBeOnTheScreen();
+  });
 
-  expect(phone.videoPlayer.mountedUris.size).toBe(0);
-  expect(phone.audioSession.getMode()).toBe('recording');
-});
-
-test('Record again from an earlier take opens the camera at its start line', async () => {
-  const phone = await reviewNewTake();
-  await pressButton('Discard');
-  await answerDialog(phone, 'Discard');
-  await pressButton('Start from line 1');
-  await pressControl('radio', 'Line 4 · MARA');
-  await pressButton('Record');
-  await advanceTime(phone, COUNTDOWN_MS);
-  await pressButton('Stop');
-  await reopenTake(phone);
-
-  await pressButton('Record again');
-
-  expect(await screen.findByRole('button', { name: 'Start from line 4' })).toBeOnTheScreen();
-});
-
-test('reports a missing file and offers no sharing', async () => {
-  const phone = await reviewNewTake();
-  phone.fileSystem.bytesByUri.clear();
-
-  await reopenTake(phone);
-
-  expect(screen.getByText('This video is missing')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Share' })).toBeNull();
+  test('cannot be shared', () => {
+    expect(screen.queryByRole('button', { name: 'Share' })).toBeNull();
+  });
 });
 
 test('reports a failure to share', async () => {

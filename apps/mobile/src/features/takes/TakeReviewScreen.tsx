@@ -1,14 +1,20 @@
+import Download from 'lucide-react-native/icons/download';
+import Scissors from 'lucide-react-native/icons/scissors';
+import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useRootNavigation, type RootScreenProps } from '../../app/routes';
+import type { RootScreenProps } from '../../app/routes';
 import { useServices } from '../../app/services-context';
 import { AppText } from '../../ui/AppText';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { IconButton } from '../../ui/IconButton';
+import { SPACING } from '../../ui/theme';
+import { TransportButton } from '../rehearsal/controls/TransportButton';
 import { FavoriteButton } from './FavoriteButton';
+import { MissingSoundBanner } from './MissingSoundBanner';
 import { PlaybackLayout } from './PlaybackLayout';
 import { isPlayableTake, type Take } from './take';
 import { useTakeStore } from './take-store';
@@ -18,7 +24,7 @@ import { VideoPlayback } from './VideoPlayback';
 
 function TakeReview({ take }: { take: Take }): ReactElement {
   const byteCount = useServices().fileSystem.getByteCount(take.filePath);
-  const navigation = useRootNavigation();
+  const hasFile = byteCount !== null;
   const actions = useTakeActions(take);
   const earlyEndMessage = describeEarlyEnd(take);
 
@@ -36,23 +42,18 @@ function TakeReview({ take }: { take: Take }): ReactElement {
         <FavoriteButton take={take} />
         <IconButton label="Discard" icon={Trash} color="danger" onPress={() => void actions.discardTake()} />
       </View>
-      {byteCount !== null && earlyEndMessage !== null && <Banner message={earlyEndMessage} />}
-      {byteCount !== null && (
-        <ButtonRow>
-          {isPlayableTake(take) && (
-            <Button
-              label="Export"
-              variant="secondary"
-              onPress={() => navigation.navigate('TapeExport', { scriptId: take.scriptId, takeId: take.id })}
-            />
-          )}
-          <Button label="Share" variant="secondary" onPress={() => void actions.shareTake()} />
-          <Button label="Save to Files" variant="secondary" onPress={() => void actions.saveToFiles()} />
-        </ButtonRow>
+      {hasFile && earlyEndMessage !== null && <Banner message={earlyEndMessage} />}
+      <MissingSoundBanner filePath={take.filePath} />
+      {hasFile && (
+        <View style={styles.toolbar}>
+          {isPlayableTake(take) && <TransportButton label="Export" icon={Scissors} onPress={actions.openExport} />}
+          <TransportButton label="Share" icon={Share} onPress={() => void actions.shareTake()} />
+          <TransportButton label="Save to Files" icon={Download} onPress={() => void actions.saveToFiles()} />
+        </View>
       )}
       <ButtonRow>
         <Button label="Record again" variant="secondary" onPress={() => void actions.recordAgain()} />
-        {byteCount !== null && <Button label={take.isKept ? 'Done' : 'Keep'} onPress={actions.keepTake} />}
+        {hasFile && <Button label={take.isKept ? 'Done' : 'Keep'} onPress={actions.keepTake} />}
       </ButtonRow>
     </PlaybackLayout>
   );
@@ -68,4 +69,5 @@ export function TakeReviewScreen({ route }: RootScreenProps<'TakeReview'>): Reac
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1 },
+  toolbar: { flexDirection: 'row', paddingVertical: SPACING.xs },
 });

@@ -4,18 +4,18 @@ import { getTimestamp } from '../../services/clock';
 import { createRecordCollection } from '../../storage/record-collection';
 import { getUserDirectory } from '../../storage/user-data';
 import { takeSchema, type Take } from './take';
+import type { LineTimes } from './trim';
 
 type TakeSource = Pick<Take, 'id' | 'scriptId' | 'sceneId' | 'startLineOrder'>;
-type TakeOutcome = Pick<Take, 'endReason'> &
-  Partial<Pick<Take, 'durationSec' | 'firstLineStartSec' | 'lastLineEndSec'>>;
+type TakeOutcome = Pick<Take, 'endReason' | 'durationSec'> & Partial<LineTimes>;
 
 interface TakeState {
   /** In no particular order. */
   takes: Take[];
   /** Stores the record of a take that is about to be recorded, and creates its directory. Throws when either fails. */
   createTake: (source: TakeSource) => Take;
-  /** Records how a take ended. If it has no video, deletes it instead and returns null. */
-  completeTake: (takeId: string, outcome: TakeOutcome) => Take | null;
+  /** Records how a take ended. It does not throw when the write fails. */
+  completeTake: (takeId: string, outcome: TakeOutcome) => void;
   /** Replaces a take's record. Throws when the write fails. */
   saveTake: (take: Take) => void;
   /** Deletes the file and the record. */
@@ -67,11 +67,7 @@ function createTakeStore(scope: UserScope): StoreApi<TakeState> {
       },
       completeTake(takeId, outcome) {
         const take = getState().takes.find(({ id }) => id === takeId);
-        if (!take) return null;
-        if (!fileSystem.getByteCount(take.filePath)) {
-          getState().deleteTake(takeId);
-          return null;
-        }
+        if (!take) return;
         const completedTake = { ...take, ...outcome };
         try {
           getState().saveTake(completedTake);
@@ -79,7 +75,6 @@ function createTakeStore(scope: UserScope): StoreApi<TakeState> {
           // The disk is full. The stored record still has a null `endReason`, so the next launch recovers the take.
           publishTake(completedTake);
         }
-        return completedTake;
       },
       saveTake(take) {
         takeRecords.writeRecord(take.id, take);

@@ -10,7 +10,8 @@ const LEAD_OUT_SEC = 2;
 export const trimSchema = z.object({ startSec: z.number().min(0), endSec: z.number().min(0) });
 export type Trim = z.infer<typeof trimSchema>;
 
-interface LineTimes {
+/** Seconds into a video, or null if unknown. */
+export interface LineTimes {
   firstLineStartSec: number | null;
   lastLineEndSec: number | null;
 }

@@ -1,8 +1,7 @@
 import { useRootNavigation } from '../../app/routes';
 import { useSaveGuard } from '../../app/use-save-guard';
 import { useUserScope } from '../../app/user-scope';
-import { DEMO_SCRIPT_ID } from '../scripts/demo-script';
-import { useEntitlementService } from '../subscription/use-entitlement';
+import { useReaderGate } from '../subscription/use-reader-gate';
 import { sendVideo } from './send-video';
 import type { Take } from './take';
 import { getTakeStore } from './take-store';
@@ -11,6 +10,7 @@ interface TakeActions {
   keepTake: () => void;
   discardTake: () => Promise<void>;
   recordAgain: () => Promise<void>;
+  openExport: () => void;
   shareTake: () => Promise<void>;
   saveToFiles: () => Promise<void>;
 }
@@ -18,12 +18,13 @@ interface TakeActions {
 export function useTakeActions(take: Take): TakeActions {
   const scope = useUserScope();
   const navigation = useRootNavigation();
-  const entitlementService = useEntitlementService();
+  const requestReaderAccess = useReaderGate();
   const guardSave = useSaveGuard();
   const { dialogs } = scope.services;
   const { saveTake, deleteTake } = getTakeStore(scope).getState();
 
   return {
+    openExport: () => navigation.navigate('TapeExport', { scriptId: take.scriptId, takeId: take.id }),
     shareTake: () => sendVideo(scope.services, 'shareFile', take.filePath),
     saveToFiles: () => sendVideo(scope.services, 'saveToFiles', take.filePath),
     keepTake() {
@@ -41,12 +42,7 @@ export function useTakeActions(take: Take): TakeActions {
     async recordAgain() {
       const { scriptId, sceneId, startLineOrder } = take;
       const isSelfTapeOpen = navigation.getState().routes.some(({ name }) => name === 'SelfTape');
-      const hasAccess =
-        isSelfTapeOpen ||
-        scriptId === DEMO_SCRIPT_ID ||
-        (await entitlementService.getStatus()).isSubscriber ||
-        (await entitlementService.showPaywall('rehearse_locked'));
-      if (!hasAccess) return;
+      if (!isSelfTapeOpen && !(await requestReaderAccess(scriptId))) return;
       // If Self-tape is not in the stack, it replaces this screen, and the phone is not set up for a countdown.
       navigation.popTo('SelfTape', { scriptId, sceneId, startLineOrder, shouldStartCountdown: isSelfTapeOpen });
     },

@@ -5,10 +5,18 @@ import { loadVideoExport } from './load-video-export';
 import type { Take } from './take';
 import { getTakeStore } from './take-store';
 
-async function recoverTake(scope: UserScope, { id, filePath }: Take): Promise<Take | null> {
+/** Resolves to `take`, or deletes it and resolves to null if it has no video. */
+async function recoverTake(scope: UserScope, take: Take): Promise<Take | null> {
+  const { fileSystem } = scope.services;
+  const { completeTake, deleteTake } = getTakeStore(scope).getState();
+  if (!fileSystem.getByteCount(take.filePath)) {
+    deleteTake(take.id);
+    return null;
+  }
   const { readVideoDurationSec } = await loadVideoExport();
-  const durationSec = await readVideoDurationSec(scope.services.fileSystem, filePath).catch(() => null);
-  return getTakeStore(scope).getState().completeTake(id, { endReason: 'appClosed', durationSec });
+  const durationSec = await readVideoDurationSec(fileSystem, take.filePath).catch(() => null);
+  completeTake(take.id, { endReason: 'appClosed', durationSec });
+  return take;
 }
 
 /**
@@ -37,7 +45,10 @@ export function useTakeRecovery(): void {
       confirmLabel: 'Review take',
       cancelLabel: 'Later',
     });
-    if (shouldReview) navigation.navigate('TakeReview', { takeId: recoveredTake.id });
+    if (!shouldReview) return;
+    // An export from Take review returns to Script detail, which must therefore be in the stack.
+    navigation.navigate('ScriptDetail', { scriptId: recoveredTake.scriptId });
+    navigation.navigate('TakeReview', { takeId: recoveredTake.id });
   });
 
   useEffect(() => void recoverTakes(), []);

@@ -13,7 +13,7 @@ import {
   typeText,
   waitForRequests,
 } from '../../../test/app-driver';
-import { speakTurn } from '../../../test/rehearsal-driver';
+import { getPendingText, speakTurn } from '../../../test/rehearsal-driver';
 import {
   createSelfTapePhone,
   finishReaderLine,
@@ -24,6 +24,7 @@ import {
 } from '../../../test/take-driver';
 import { createTestScript } from '../../../test/test-scripts';
 import { setSubscriptionExpiry } from '../../../test/test-server';
+import { getFileName } from '../../adapters/file-uri';
 
 const SCENES = [
   { title: 'Dock', startOrder: 1, endOrder: 2 },
@@ -96,7 +97,7 @@ async function shareFile(phone, buttonName = 'Share') {
   await pressButton(buttonName);
   const { uri, bytes } = phone.shareSheet.deliveries.at(-1);
   const durationSec = await readVideoDurationSec(createMemoryFileAccess(new Map([[uri, bytes]])), uri);
-  return { fileName: uri.split('/').at(-1), durationSec: Number(durationSec.toFixed(2)) };
+  return { fileName: getFileName(uri), durationSec: Number(durationSec.toFixed(2)) };
 }
 
 describe('two scenes and a slate', () => {
@@ -118,7 +119,13 @@ describe('two scenes and a slate', () => {
     await runExport(phone);
 
     expect(await shareFile(phone)).toEqual({ fileName: 'First_Last_Mara_SelfTape.mp4', durationSec: 9 });
+  });
+
+  test('can be played before sharing', async () => {
+    await runExport(phone);
+
     await pressButton('Play');
+
     expect(screen.getByText('Playing 0.0 to 9.0 s')).toBeOnTheScreen();
   });
 
@@ -189,7 +196,7 @@ describe('the trim', () => {
     expect(screen.getByText('0:08, trimmed from 0:13')).toBeOnTheScreen();
   });
 
-  test('is stored, and applies to the exported file', async () => {
+  test('applies to an export after a restart', async () => {
     const phone = await openExportWithOneTake();
     await pressButton('Trim Take 1');
     await moveSlider('Start', 1);
@@ -202,14 +209,22 @@ describe('the trim', () => {
     expect((await shareFile(phone)).durationSec).toBe(2.5);
   });
 
-  test('shows the frame at a moved cut, and plays up to it', async () => {
+  test('shows the frame at a moved cut', async () => {
     await openExportWithOneTake();
     await pressButton('Trim Take 1');
 
     await moveSlider('End', 4.5);
+
     expect(screen.getByText('Paused at 4.5 s')).toBeOnTheScreen();
+  });
+
+  test('plays the seconds before its end', async () => {
+    await openExportWithOneTake();
+    await pressButton('Trim Take 1');
+    await moveSlider('End', 4.5);
 
     await pressButton('Play end');
+
     expect(screen.getByText('Playing 0.5 to 4.5 s')).toBeOnTheScreen();
   });
 });
@@ -234,6 +249,14 @@ describe('the slate', () => {
     await reopenExport(phone);
 
     expect(screen.getByText('1 MP4 file · 0:06 · about 6 MB')).toBeOnTheScreen();
+  });
+
+  test('has an audible countdown', async () => {
+    await pressButton('Record again');
+
+    await pressButton('Record');
+
+    expect(getPendingText(phone)).toBe('3');
   });
 
   test('is replaced by a new recording', async () => {
@@ -318,23 +341,34 @@ describe('with one take', () => {
     expect(screen.getByText('5 MB')).toBeOnTheScreen();
   });
 
-  test('Cancel returns from the progress bar to the form, and leaves no file', async () => {
+  test('Export shows its progress', async () => {
     await pressButton('Export');
+
     expect(screen.getByRole('progressbar', { name: 'Export progress' })).toBeOnTheScreen();
+  });
+
+  test('Cancel returns to the form', async () => {
+    await pressButton('Export');
 
     await pressButton('Cancel');
     await advanceTime(phone, 0);
 
     expect(screen.getByRole('button', { name: 'Export' })).toBeOnTheScreen();
-    expect(phone.fileSystem.listPaths()).toEqual([expect.stringMatching(/Take_1\.mov$/)]);
   });
 
-  test('a full disk is reported, and the original can be shared', async () => {
+  test('a full disk is reported with the space to free', async () => {
     phone.fileSystem.setFreeByteCount(0);
 
     await runExport(phone);
 
     expect(screen.getByText(/Free up 25 MB/)).toBeOnTheScreen();
+  });
+
+  test('the original can be shared after a failed export', async () => {
+    phone.fileSystem.setFreeByteCount(0);
+
+    await runExport(phone);
+
     expect(await shareFile(phone, 'Share Take 1')).toEqual({ fileName: 'Take_1.mov', durationSec: 5 });
   });
 

@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import { useCallback, useEffect, useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -6,14 +6,15 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useRootNavigation } from '../../../app/routes';
 import { useServices } from '../../../app/services-context';
+import type { VideoRecorder } from '../../../services/camera';
 import { Button } from '../../../ui/Button';
 import { ButtonRow } from '../../../ui/ButtonRow';
 import { EmptyState } from '../../../ui/EmptyState';
 import { Screen } from '../../../ui/Screen';
 import { useIsLandscape } from '../../../ui/use-is-landscape';
-import { FramingGuide } from './FramingGuide';
 import type { RecordingController } from '../recording/recording-controller';
 import { useSelfTapeSettings } from '../self-tape-settings';
+import { FramingGuide } from './FramingGuide';
 
 interface CameraStageProps {
   controller: RecordingController;
@@ -25,7 +26,7 @@ interface CameraStageProps {
 function ActiveCamera({ controller, onError }: { controller: RecordingController; onError: () => void }): ReactElement {
   const { audioSession, camera, wakeLock } = useServices();
   const [{ cameraPosition, resolution }] = useSelfTapeSettings();
-  const [setRecorder] = useState(() => controller.setRecorder.bind(controller));
+  const setRecorder = useCallback((recorder: VideoRecorder | null) => controller.setRecorder(recorder), [controller]);
 
   // A layout effect runs before the effect in which the camera starts.
   useLayoutEffect(() => audioSession.setMode('recording'), [audioSession]);
@@ -52,6 +53,9 @@ export function CameraStage({ controller, isGuideVisible = false, children }: Ca
     controller.stopRecording('interrupted');
     setHasFailed(true);
   }, [controller]);
+
+  // A failure during a take opens Take review, from which Record again needs a running camera.
+  useFocusEffect(useCallback(() => setHasFailed(false), []));
 
   if (hasFailed) {
     const footer = (

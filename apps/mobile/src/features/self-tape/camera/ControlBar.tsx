@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { RADIUS, SPACING, useTheme } from '../../../ui/theme';
+import { MIN_TARGET_SIZE, RADIUS, SPACING, useTheme } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { useIsLandscape } from '../../../ui/use-is-landscape';
-import { overlayStyles } from './overlay-styles';
 import type { RecordingController } from '../recording/recording-controller';
+import { overlayStyles } from './overlay-styles';
 
 const SHUTTER_SIZE = 72;
 
@@ -48,6 +48,11 @@ function ShutterButton({ controller, onRecord }: ShutterProps): ReactElement {
   );
 }
 
+/** An empty slot keeps its size, so that the shutter stays centred. */
+function ControlSlot({ children }: { children: ReactNode }): ReactElement {
+  return <View style={[styles.slot, children !== undefined && overlayStyles.circle]}>{children}</View>;
+}
+
 /** The Record and Stop button, between two controls that are hidden during a recording. */
 export function ControlBar({ leadingControl, trailingControl, ...shutterProps }: ControlBarProps): ReactElement {
   const isIdle = useStore(shutterProps.controller.store, ({ phase }) => phase === 'idle');
@@ -55,9 +60,9 @@ export function ControlBar({ leadingControl, trailingControl, ...shutterProps }:
 
   return (
     <View style={[styles.bar, !isLandscape && styles.portraitBar]}>
-      {isIdle && <View style={overlayStyles.circle}>{leadingControl}</View>}
+      {isIdle && <ControlSlot>{leadingControl}</ControlSlot>}
       <ShutterButton {...shutterProps} />
-      {isIdle && <View style={overlayStyles.circle}>{trailingControl}</View>}
+      {isIdle && <ControlSlot>{trailingControl}</ControlSlot>}
     </View>
   );
 }
@@ -65,6 +70,7 @@ export function ControlBar({ leadingControl, trailingControl, ...shutterProps }:
 const styles = StyleSheet.create({
   bar: { alignItems: 'center', justifyContent: 'space-evenly', padding: SPACING.sm },
   portraitBar: { flexDirection: 'row' },
+  slot: { minWidth: MIN_TARGET_SIZE, minHeight: MIN_TARGET_SIZE },
   ring: { width: SHUTTER_SIZE, height: SHUTTER_SIZE, borderWidth: 4, alignItems: 'center', justifyContent: 'center' },
   recordSymbol: { width: 56, height: 56, borderRadius: RADIUS.full },
   stopSymbol: { width: 30, height: 30, borderRadius: RADIUS.sm },

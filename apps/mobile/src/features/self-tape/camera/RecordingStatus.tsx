@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '../../../ui/AppText';
-import { RADIUS } from '../../../ui/theme';
 import { formatDuration } from '../../../ui/format-duration';
-import { overlayStyles } from './overlay-styles';
+import { RADIUS } from '../../../ui/theme';
 import type { RecordingController } from '../recording/recording-controller';
+import { CameraWaitNotice } from './CameraWaitNotice';
+import { overlayStyles } from './overlay-styles';
 import { useElapsedTimeMs } from './use-elapsed-time';
 
 // The colour of a camera's recording light, which is the same in every theme.
@@ -31,18 +32,23 @@ export function RecordingProgress({ controller }: { controller: RecordingControl
   const { phase, remainingCountdownSec } = useStore(controller.store);
 
   return (
-    <View aria-live="polite" style={[overlayStyles.fill, styles.centered]}>
-      {phase === 'countdown' && remainingCountdownSec > 0 ? (
-        <View style={[overlayStyles.circle, styles.centered, styles.countdown]}>
-          <AppText allowFontScaling={false} style={styles.countdownText}>
-            {remainingCountdownSec}
-          </AppText>
-        </View>
-      ) : (
-        <View style={overlayStyles.panel}>
-          <AppText variant="title">{phase === 'preparing' || phase === 'countdown' ? 'Get ready…' : 'Saving…'}</AppText>
-        </View>
-      )}
+    <View style={[overlayStyles.fill, overlayStyles.content]}>
+      <View aria-live="polite" style={[overlayStyles.fill, styles.centered]}>
+        {phase === 'countdown' && remainingCountdownSec > 0 ? (
+          <View style={[overlayStyles.circle, styles.centered, styles.countdown]}>
+            <AppText allowFontScaling={false} style={styles.countdownText}>
+              {remainingCountdownSec}
+            </AppText>
+          </View>
+        ) : (
+          <View style={overlayStyles.panel}>
+            <AppText variant="title">
+              {phase === 'preparing' || phase === 'countdown' ? 'Get ready…' : 'Saving…'}
+            </AppText>
+          </View>
+        )}
+      </View>
+      {phase === 'preparing' && <CameraWaitNotice controller={controller} />}
     </View>
   );
 }

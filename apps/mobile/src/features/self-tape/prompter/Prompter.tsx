@@ -1,19 +1,15 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { estimateTurnDurationMs } from '@rehearsal-reader/rehearsal-engine';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useServices } from '../../../app/services-context';
 import { AppText } from '../../../ui/AppText';
 import type { RehearsalController } from '../../rehearsal/rehearsal-controller';
 import { useRehearsalView } from '../../rehearsal/use-rehearsal-view';
 import { overlayStyles } from '../camera/overlay-styles';
-import {
-  calculateTimedDurationMs,
-  countRecognizedWords,
-  listPrompterTurns,
-  selectPhrases,
-  type PrompterTurn,
-} from './prompter-turns';
-import type { TakePlan } from '../take/take-plan';
 import { useElapsedTimeMs } from '../camera/use-elapsed-time';
+import type { TakePlan } from '../take/take-plan';
+import { selectPhrases } from './prompter-phrases';
+import { countRecognizedWords, listPrompterTurns, type PrompterTurn } from './prompter-turns';
 
 const UPDATE_INTERVAL_MS = 250;
 // 43 points on a 390-point screen: capitals about 5 mm high, which are legible at two metres.
@@ -31,14 +27,14 @@ function Phrases({ phrases, isActive }: { phrases: string[]; isActive: boolean }
   const fontSize = Math.min(width, height) * FONT_SIZE_PER_SCREEN_POINT;
 
   return (
-    <View style={[overlayStyles.panel, stylesByLensEdge[lensEdge]]}>
+    <View style={[overlayStyles.panel, styles.phrases, stylesByLensEdge[lensEdge]]}>
       {phrases.map((phrase, phraseIndex) => (
         <AppText
           key={phraseIndex}
           variant="display"
           color={isActive ? 'text' : 'mutedText'}
           allowFontScaling={false}
-          style={{ fontSize, lineHeight: fontSize * 1.15 }}
+          style={{ fontSize, lineHeight: fontSize * 1.2 }}
         >
           {phrase}
         </AppText>
@@ -49,7 +45,11 @@ function Phrases({ phrases, isActive }: { phrases: string[]; isActive: boolean }
 
 /** Mount it when the actor's turn starts. */
 function ActiveTurn({ reader, plan, turn }: PrompterProps & { turn: PrompterTurn }): ReactElement {
-  const [timedDurationMs] = useState(() => calculateTimedDurationMs(turn, plan));
+  const { previousTurnDurationsMs, configuration } = plan;
+  const timedDurationMs = estimateTurnDurationMs(turn.lines, {
+    previousTurnDurationsMs,
+    settings: configuration.settings,
+  });
   const elapsedMs = useElapsedTimeMs(UPDATE_INTERVAL_MS);
   const isTimed = useRehearsalView(reader, ({ cueMode }) => cueMode === 'timed');
   const recognizedWordCount = useRehearsalView(reader, (view) => countRecognizedWords(turn, view));
@@ -66,11 +66,18 @@ export function Prompter({ reader, plan }: PrompterProps): ReactElement | null {
     turns.find(({ endLineIndex }) => endLineIndex >= view.currentLineIndex),
   );
 
-  if (!turn || phase === 'finished') return null;
+  if (!turn) return null;
+  // A timed cue can finish the run while the actor still needs the last words.
+  if (phase === 'finished') return <Phrases isActive={false} phrases={selectPhrases(turn, turn.words.length)} />;
   if (phase !== 'actorTurn' && phase !== 'prompting')
     return <Phrases isActive={false} phrases={selectPhrases(turn, 0)} />;
   return <ActiveTurn key={turn.startLineIndex} reader={reader} plan={plan} turn={turn} />;
 }
+
+const styles = StyleSheet.create({
+  // With no gap, a phrase that wraps keeps the spacing of the other rows.
+  phrases: { gap: 0 },
+});
 
 const stylesByLensEdge = StyleSheet.create({
   top: { alignSelf: 'stretch' },

@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import {
   advanceTime,
   answerDialog,
@@ -6,7 +7,7 @@ import {
   navigateBack,
   pressButton,
   restartApp,
-  waitForRequests,
+  resumeApp,
 } from '../../../../test/app-driver';
 import {
   COUNTDOWN_MS,
@@ -19,6 +20,7 @@ import {
 import { sendServerRequest } from '../../../../test/test-server';
 
 const MEGABYTE = 1_000_000;
+const CAMERA_DELAY_MS = 500;
 
 test.each([
   ['a call', 'interrupted', (phone) => phone.audioSession.emitInterruption()],
@@ -34,7 +36,50 @@ test.each([
 
   expect(listStoredTakes(phone)).toMatchObject([{ endReason: expectedReason, durationSec: 5 }]);
   expect(screen.getByRole('button', { name: 'Play' })).toBeOnTheScreen();
+});
+
+test('a call silences the reader before the file is closed', async () => {
+  const phone = await launchTake();
+  phone.camera.setDelays({ fileCloseMs: CAMERA_DELAY_MS });
+  await advanceTime(phone, 2000);
+
+  await act(async () => phone.audioSession.emitInterruption());
+
   expect(phone.speechSynthesizer.pendingUtterance.getState()).toBeNull();
+});
+
+test('a take survives a PDF that another app sends while its file is being closed', async () => {
+  const phone = await launchTake();
+  phone.camera.setDelays({ fileCloseMs: CAMERA_DELAY_MS });
+  await advanceTime(phone, 5000);
+  await act(async () => phone.appLifecycle.emitBackground());
+
+  await act(async () =>
+    phone.incomingFiles.sendFile(phone.fileSystem.createReceivedFile('Sides.pdf', Uint8Array.of(1))),
+  );
+  await advanceTime(phone, CAMERA_DELAY_MS);
+
+  expect(screen.getByText('0:05 · 5 MB')).toBeOnTheScreen();
+});
+
+test('a take continues through a rotation and back', async () => {
+  const phone = await launchTake();
+  const window = Dimensions.get('window');
+
+  await act(async () => Dimensions.set({ window: { ...window, width: window.height, height: window.width } }));
+  await act(async () => Dimensions.set({ window }));
+
+  expect(phone.camera.getActiveRecording()).not.toBeNull();
+});
+
+test('Record again restarts a camera that failed during the previous take', async () => {
+  const phone = await launchTake();
+  await act(async () => phone.camera.getViewProps().onError());
+
+  await pressButton('Record again');
+  await advanceTime(phone, COUNTDOWN_MS);
+
+  expect(phone.camera.getActiveRecording()).not.toBeNull();
 });
 
 test('a take survives the back button', async () => {
@@ -44,6 +89,25 @@ test('a take survives the back button', async () => {
   await navigateBack();
 
   expect(listStoredTakes(phone)).toMatchObject([{ endReason: 'stopped', durationSec: 5 }]);
+});
+
+test('a second press of the back button does not close the camera while the recognizer stops', async () => {
+  const phone = await launchTake();
+  jest.spyOn(phone.speechRecognizer, 'stopRecognition').mockReturnValue(new Promise(() => undefined));
+  await navigateBack();
+
+  await navigateBack();
+
+  expect(screen.getByText('Saving…')).toBeOnTheScreen();
+});
+
+test('recognition continues until the file is closed', async () => {
+  const phone = await launchTake();
+  phone.camera.setDelays({ fileCloseMs: CAMERA_DELAY_MS });
+
+  await pressButton('Stop');
+
+  expect(phone.speechRecognizer.getActiveOptions()).not.toBeNull();
 });
 
 test('a take survives a recognizer error, on timed cues and with no restart of recognition', async () => {
@@ -62,30 +126,107 @@ test('a take continues after the server rejects the token', async () => {
   const phone = await launchTake();
   await sendServerRequest('DELETE', '/auth/token', phone.credentials);
 
-  await act(async () => phone.appLifecycle.emitResume());
-  await waitForRequests(phone);
+  await resumeApp(phone);
 
   expect(screen.getByRole('button', { name: 'Stop' })).toBeOnTheScreen();
 });
 
-test('a call during the countdown cancels the take', async () => {
+describe.each([
+  ['Cancel', () => pressButton('Cancel')],
+  ['a call', (phone) => act(async () => phone.audioSession.emitInterruption())],
+])('%s', (_description, cancelTake) => {
+  test.each([
+    ['during the countdown', COUNTDOWN_MS - 1],
+    ['while the recorder starts', COUNTDOWN_MS],
+  ])('%s leaves no take', async (_moment, elapsedMs) => {
+    const phone = await launchSelfTape();
+    phone.camera.setDelays({ recordingStartMs: CAMERA_DELAY_MS });
+    await pressButton('Record');
+    await advanceTime(phone, elapsedMs);
+
+    await cancelTake(phone);
+    await advanceTime(phone, CAMERA_DELAY_MS);
+
+    expect(listStoredTakes(phone)).toEqual([]);
+    expect(phone.fileSystem.listPaths()).toEqual([]);
+  });
+});
+
+test('a cancelled countdown stops recognition', async () => {
   const phone = await launchSelfTape();
   await pressButton('Record');
 
-  await act(async () => phone.audioSession.emitInterruption());
-  await advanceTime(phone, COUNTDOWN_MS);
+  await pressButton('Cancel');
 
-  expect(listStoredTakes(phone)).toEqual([]);
+  expect(phone.speechRecognizer.getActiveOptions()).toBeNull();
 });
 
-test('a recorder that cannot start is reported and leaves no take', async () => {
+test('two presses of Record before a render still show the take', async () => {
   const phone = await launchSelfTape();
-  phone.camera.failNextStart();
+  const recordButton = screen.getByRole('button', { name: 'Record' });
 
-  await startTake(phone);
+  await act(async () => {
+    fireEvent.press(recordButton);
+    fireEvent.press(recordButton);
+  });
+  await advanceTime(phone, COUNTDOWN_MS);
+
+  expect(screen.getByText('REC 0:00')).toBeOnTheScreen();
+});
+
+describe('Record again with a camera that needs 10 s to start', () => {
+  async function recordAgain() {
+    const phone = await launchTake();
+    await pressButton('Stop');
+    phone.camera.setDelays({ sessionStartMs: 10_000 });
+    await pressButton('Record again');
+    return phone;
+  }
+
+  test('says what it is waiting for', async () => {
+    const phone = await recordAgain();
+
+    await advanceTime(phone, 3000);
+
+    expect(screen.getByText(/Waiting for the camera/)).toBeOnTheScreen();
+  });
+
+  test('starts the countdown when the camera runs', async () => {
+    const phone = await recordAgain();
+
+    await advanceTime(phone, 10_000);
+
+    expect(screen.getByText('3')).toBeOnTheScreen();
+  });
+});
+
+test('a recording that leaves no file is reported', async () => {
+  const phone = await launchTake();
+  phone.camera.setDelays({ fileCloseMs: CAMERA_DELAY_MS });
+  await pressButton('Stop');
+  phone.fileSystem.bytesByUri.clear();
+
+  await advanceTime(phone, CAMERA_DELAY_MS);
 
   expect((await findDialog(phone)).title).toBe("Couldn't record");
-  expect(listStoredTakes(phone)).toEqual([]);
+});
+
+describe('a recorder that cannot start', () => {
+  let phone;
+
+  beforeEach(async () => {
+    phone = await launchSelfTape();
+    phone.camera.failNextStart();
+    await startTake(phone);
+  });
+
+  test('is reported', async () => {
+    expect((await findDialog(phone)).title).toBe("Couldn't record");
+  });
+
+  test('leaves no take', () => {
+    expect(listStoredTakes(phone)).toEqual([]);
+  });
 });
 
 test("recording does not start unless the take's record is stored", async () => {
@@ -154,6 +295,16 @@ describe('after the app closes mid-take', () => {
 
     expect(screen.getByRole('button', { name: 'Play' })).toBeOnTheScreen();
     expect(listStoredTakes(phone)).toMatchObject([{ endReason: 'appClosed', durationSec: 5 }]);
+  });
+
+  test('keeping the recovered take opens its script', async () => {
+    const phone = await crashDuringTake(true);
+    await restartApp(phone);
+    await answerDialog(phone, 'Review take');
+
+    await pressButton('Keep');
+
+    expect(screen.getByRole('button', { name: 'Take 1' })).toBeOnTheScreen();
   });
 
   test('a file that does not play is reported and not deleted', async () => {

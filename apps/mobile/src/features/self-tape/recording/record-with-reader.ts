@@ -1,7 +1,7 @@
 import type { RecordingResult } from '../../../services/camera';
-import type { Clock } from '../../../services/clock';
+import type { CancelTimer, Clock } from '../../../services/clock';
 import type { RehearsalController } from '../../rehearsal/rehearsal-controller';
-import type { Take } from '../../takes/take';
+import type { LineTimes } from '../../takes/trim';
 import type { RecordingController, RecordingJob } from './recording-controller';
 import { collectOnsetEvidence, findSpeechOnsetSec } from './speech-onset';
 
@@ -10,13 +10,16 @@ const READER_START_DELAY_MS = 1000;
 // Leaves time for the actor's reaction to the last line.
 const AUTOMATIC_STOP_DELAY_MS = 4000;
 
-type LineTimes = Pick<Take, 'firstLineStartSec' | 'lastLineEndSec'>;
-
-interface ReaderJob extends Omit<RecordingJob, 'prepareAudio' | 'onStarted'> {
+interface ReaderJob extends Omit<RecordingJob, 'prepareAudio' | 'onStarted' | 'releaseAudio'> {
   /** A new controller in the `recording` audio mode. It is stopped when the job ends. */
   reader: RehearsalController;
   /** If false, the start of the first line is estimated from the microphone. */
   isReaderFirst: boolean;
+}
+
+/** False with a silent reader, because the recognizer can mistake a live partner's words for the actor's last line. */
+export function hasReachedKnownEnd(reader: RehearsalController): boolean {
+  return reader.viewStore.getState().readerMode === 'voice' && reader.getSummary().isEndKnown;
 }
 
 /** Records while `reader` plays its lines, and stops after the last line if its end is known. */
@@ -26,51 +29,34 @@ export async function recordWithReader(
   { reader, isReaderFirst, ...job }: ReaderJob,
 ): Promise<(RecordingResult & LineTimes) | null> {
   const lineTimes: LineTimes = { firstLineStartSec: null, lastLineEndSec: null };
-  const cleanupCallbacks: (() => void)[] = [];
 
-  function startReader(): void {
+  function startReader(): () => void {
     const startTimeMs = clock.getTimeMs();
     const getElapsedSec = (): number => (clock.getTimeMs() - startTimeMs) / 1000;
+    const cancelTimers: CancelTimer[] = [];
 
-    function speakFirstLine(): void {
-      if (reader.viewStore.getState().phase !== 'ready') return;
-      lineTimes.firstLineStartSec = getElapsedSec();
-      reader.startRun();
-    }
-
-    function listenForFirstLine(): void {
-      reader.startRun();
-      const evidence = collectOnsetEvidence(reader, getElapsedSec);
-      cleanupCallbacks.push(
-        controller.store.subscribe(({ phase }) => {
-          if (phase === 'saving') lineTimes.firstLineStartSec = findSpeechOnsetSec(evidence);
-        }),
-      );
-    }
-
-    function scheduleStopAtKnownEnd(): void {
-      if (lineTimes.lastLineEndSec !== null || !reader.getSummary().isEndKnown) return;
+    reader.viewStore.subscribe(() => {
+      if (lineTimes.lastLineEndSec !== null || !hasReachedKnownEnd(reader)) return;
       lineTimes.lastLineEndSec = getElapsedSec();
-      cleanupCallbacks.push(clock.startTimer(AUTOMATIC_STOP_DELAY_MS, () => controller.stopRecording('stopped')));
-    }
+      cancelTimers.push(clock.startTimer(AUTOMATIC_STOP_DELAY_MS, () => controller.stopRecording('stopped')));
+    });
+    if (isReaderFirst) cancelTimers.push(clock.startTimer(READER_START_DELAY_MS, () => reader.startRun()));
+    else reader.startRun();
+    const onsetEvidence = isReaderFirst ? null : collectOnsetEvidence(reader, getElapsedSec);
 
-    cleanupCallbacks.push(
-      reader.viewStore.subscribe(scheduleStopAtKnownEnd),
-      controller.store.subscribe(({ phase }) => {
-        if (phase === 'saving') reader.pauseRun();
-      }),
-    );
-    if (isReaderFirst) cleanupCallbacks.push(clock.startTimer(READER_START_DELAY_MS, speakFirstLine));
-    else listenForFirstLine();
+    return function pauseReader() {
+      for (const cancelTimer of cancelTimers) cancelTimer();
+      lineTimes.firstLineStartSec = onsetEvidence ? findSpeechOnsetSec(onsetEvidence) : READER_START_DELAY_MS / 1000;
+      reader.pauseRun();
+    };
   }
 
-  try {
-    const prepareAudio = (): Promise<void> => reader.prepareAudio();
-    const result = await controller.recordVideo({ ...job, prepareAudio, onStarted: startReader });
-    return result && { ...result, ...lineTimes };
-  } finally {
-    for (const runCleanup of cleanupCallbacks) runCleanup();
+  const result = await controller.recordVideo({
+    ...job,
+    prepareAudio: () => reader.prepareAudio(),
+    onStarted: startReader,
     // Stopping recognition can silence the camera's microphone, so it waits until the file is closed.
-    await reader.stopRun();
-  }
+    releaseAudio: () => reader.stopRun(),
+  });
+  return result && { ...result, ...lineTimes };
 }

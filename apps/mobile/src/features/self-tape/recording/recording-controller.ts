@@ -1,9 +1,13 @@
 import { createStore, type StoreApi } from 'zustand';
 import type { AppServices } from '../../../services/app-services';
-import type { RecordingResult, VideoRecorder, VideoResolution } from '../../../services/camera';
+import type { Recording, RecordingResult, VideoRecorder, VideoResolution } from '../../../services/camera';
+import { startCountdown, type CountdownOptions } from './countdown';
 import { calculateMaxByteCount, confirmFreeStorage } from './storage-limits';
 
-const COUNTDOWN_INTERVAL_MS = 1000;
+const FAILURE_MESSAGE = {
+  title: "Couldn't record",
+  message: 'No video was saved. End any call, check your free storage and try again.',
+};
 
 type StopReason = 'stopped' | 'interrupted';
 
@@ -16,19 +20,22 @@ interface RecordingState {
   stopReason: StopReason | null;
 }
 
-export interface RecordingJob {
+/** The callbacks are listed in the order in which they are called. */
+export interface RecordingJob extends CountdownOptions {
   resolution: VideoResolution;
-  countdownSec: number;
-  /** With null, the countdown is silent. */
-  countdownVoiceId: string | null;
   /** Called when the camera runs, before the countdown. */
   prepareAudio?: () => Promise<void>;
-  /** Called just before the recording starts. Returns the `FileSystem` path to write, in an existing directory. */
+  /** Returns the `FileSystem` path to write, in an existing directory. */
   prepareFile: () => string;
-  onStarted?: () => void;
+  /** Called when frames are being written. Returns a function that is called when the recording stops. */
+  onStarted?: () => () => void;
+  /** Called when the file is closed or the job is cancelled. It must not reject. */
+  releaseAudio?: () => Promise<void>;
 }
 
-/** Counts down and records one video at a time: a take, a sound check, or any other. */
+type OpenRecording = Recording & { filePath: string };
+
+/** Counts down and records one video at a time: a take, a sound check or a slate. */
 export class RecordingController {
   readonly store: StoreApi<RecordingState> = createStore<RecordingState>(() => ({
     phase: 'idle',
@@ -43,6 +50,10 @@ export class RecordingController {
     this.services = services;
   }
 
+  isBusy(): boolean {
+    return this.store.getState().phase !== 'idle';
+  }
+
   setRecorder(recorder: VideoRecorder | null): void {
     if (this.store.getState().recorder && !recorder) this.stopRecording('interrupted');
     this.store.setState({ recorder });
@@ -53,18 +64,25 @@ export class RecordingController {
     this.store.setState(({ stopReason }) => ({ stopReason: stopReason ?? reason }));
   }
 
-  /** Resolves when the file is closed, or to null if the job was cancelled. Rejects if recording cannot start. */
+  /** Resolves when the file is closed. Resolves to null if there is no video, and then reports any failure itself. */
   async recordVideo(job: RecordingJob): Promise<RecordingResult | null> {
-    if (this.store.getState().phase !== 'idle') return null;
+    if (this.isBusy()) return null;
     this.store.setState({ phase: 'preparing', stopReason: null });
     try {
       if (!(await confirmFreeStorage(this.services, job.resolution))) return null;
       if (!(await this.waitUntil(({ recorder }) => recorder !== null))) return null;
+      // iOS refuses this mode to a camera that opens during a call, and the previous mode can have no microphone.
+      this.services.audioSession.setMode('recording');
       await job.prepareAudio?.();
       await this.runCountdown(job);
-      const { recorder, stopReason } = this.store.getState();
-      return recorder && !stopReason ? await this.writeFile(recorder, job) : null;
+      const recording = await this.startRecording(job);
+      if (!recording) return null;
+      if (!this.store.getState().stopReason) return await this.recordUntilStopped(recording, job);
+      // The job was cancelled while the recorder was starting, so nothing has been performed.
+      await this.discardRecording(recording);
+      return null;
     } finally {
+      await job.releaseAudio?.();
       this.store.setState({ phase: 'idle' });
     }
   }
@@ -82,39 +100,49 @@ export class RecordingController {
     });
   }
 
-  private async runCountdown({ countdownSec, countdownVoiceId: voiceId }: RecordingJob): Promise<void> {
-    const { clock, speechSynthesizer } = this.services;
-    const cancelTimers = Array.from({ length: countdownSec + 1 }, (_element, elapsedSec) =>
-      clock.startTimer(elapsedSec * COUNTDOWN_INTERVAL_MS, () => {
-        const remainingCountdownSec = countdownSec - elapsedSec;
-        this.store.setState({ remainingCountdownSec });
-        if (voiceId === null || remainingCountdownSec === 0) return;
-        speechSynthesizer.speakText(
-          { text: String(remainingCountdownSec), voiceId, speed: 1, volume: 1 },
-          () => undefined,
-        );
-      }),
+  private async runCountdown(job: RecordingJob): Promise<void> {
+    if (this.store.getState().stopReason) return;
+    const cancelCountdown = startCountdown(this.services, job, (remainingCountdownSec) =>
+      this.store.setState({ phase: 'countdown', remainingCountdownSec }),
     );
-    this.store.setState({ phase: 'countdown', remainingCountdownSec: countdownSec });
     await this.waitUntil(({ remainingCountdownSec }) => remainingCountdownSec === 0);
-    for (const cancelTimer of cancelTimers) cancelTimer();
-    speechSynthesizer.stopSpeech();
+    cancelCountdown();
   }
 
-  private async writeFile(recorder: VideoRecorder, job: RecordingJob): Promise<RecordingResult> {
-    const { fileSystem } = this.services;
-    const recording = await recorder.startRecording({
-      uri: fileSystem.getUri(job.prepareFile()),
-      maxByteCount: calculateMaxByteCount(fileSystem.getFreeByteCount()),
-    });
-    this.store.setState({ phase: 'recording' });
-    job.onStarted?.();
+  private async startRecording(job: RecordingJob): Promise<OpenRecording | null> {
+    const { dialogs, fileSystem } = this.services;
+    const { recorder, stopReason } = this.store.getState();
+    if (!recorder || stopReason) return null;
+    try {
+      const filePath = job.prepareFile();
+      const maxByteCount = calculateMaxByteCount(fileSystem.getFreeByteCount());
+      return { ...(await recorder.startRecording({ uri: fileSystem.getUri(filePath), maxByteCount })), filePath };
+    } catch {
+      dialogs.showMessage(FAILURE_MESSAGE);
+      return null;
+    }
+  }
 
+  private async recordUntilStopped(recording: OpenRecording, job: RecordingJob): Promise<RecordingResult | null> {
+    this.store.setState({ phase: 'recording' });
+    const onStopped = job.onStarted?.();
     await Promise.race([recording.result, this.waitUntil(({ phase }) => phase !== 'recording')]);
+
+    const wasInterrupted = this.store.getState().stopReason === 'interrupted';
     this.store.setState({ phase: 'saving' });
     recording.stopRecording();
-    const wasInterrupted = this.store.getState().stopReason === 'interrupted';
+    onStopped?.();
     const result = await recording.result;
+    if (!this.services.fileSystem.getByteCount(recording.filePath)) {
+      this.services.dialogs.showMessage(FAILURE_MESSAGE);
+      return null;
+    }
     return wasInterrupted ? { ...result, endReason: 'interrupted' } : result;
+  }
+
+  private async discardRecording(recording: OpenRecording): Promise<void> {
+    recording.stopRecording();
+    await recording.result;
+    this.services.fileSystem.deleteFile(recording.filePath);
   }
 }

@@ -2,13 +2,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../../../app/services-context';
-import type { Message } from '../../../services/dialogs';
 import { RecordingController } from './recording-controller';
-
-export const RECORDING_FAILURE_MESSAGE: Message = {
-  title: "Couldn't record",
-  message: 'No video was saved. End any call, check your free storage and try again.',
-};
 
 /** Creates a controller whose recording stops and is saved on a call, in the background and on the back button. */
 export function useRecordingController(): RecordingController {

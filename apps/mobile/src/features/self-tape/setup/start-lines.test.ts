@@ -1,5 +1,5 @@
 import { createTestScript } from '../../../../test/test-scripts';
-import { listStartLines } from './start-lines';
+import { findLastTurnLineIndex, listStartLines } from './start-lines';
 
 test("numbers a scene's dialogue from 1, and keeps each line's position in the script", () => {
   const script = createTestScript({
@@ -16,4 +16,14 @@ test("numbers a scene's dialogue from 1, and keeps each line's position in the s
     { number: 1, lineIndex: 1, lineOrder: 3, isMine: true },
     { number: 2, lineIndex: 2, lineOrder: 4, isMine: false },
   ]);
+});
+
+test.each([
+  [['MARA', 'DEV', 'DEV'], 2],
+  [['DEV', 'MARA', null, 'MARA'], 1],
+  [['MARA', 'MARA'], 0],
+])('the last turn of the speakers %j starts at lineIndex %d', (characterNames, expectedIndex) => {
+  const script = createTestScript({ lines: characterNames.map((characterName) => [characterName, 'Hello.']) });
+
+  expect(findLastTurnLineIndex(listStartLines(script, null))).toBe(expectedIndex);
 });

@@ -30,3 +30,10 @@ export function listStartLines(script: Script, sceneId: string | null): StartLin
   }
   return startLines;
 }
+
+/** Returns the `lineIndex` of the actor's closing turn, or of the reader's last line if that ends the scene. */
+export function findLastTurnLineIndex(startLines: readonly StartLine[]): number {
+  const lastReaderIndex = startLines.findLastIndex(({ isMine }) => !isMine);
+  const lastTurnLine = startLines[lastReaderIndex + 1] ?? startLines[lastReaderIndex];
+  return lastTurnLine?.lineIndex ?? 0;
+}

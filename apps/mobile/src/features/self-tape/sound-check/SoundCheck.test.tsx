@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { advanceTime, pressButton } from '../../../../test/app-driver';
+import { act, screen } from '@testing-library/react-native';
+import { advanceTime, answerDialog, pressButton } from '../../../../test/app-driver';
 import { speakTurn } from '../../../../test/rehearsal-driver';
 import {
   COUNTDOWN_MS,
@@ -15,10 +15,14 @@ async function openSoundCheck() {
   return launchSelfTape(await createSelfTapePhone({ soundCheck: null }));
 }
 
-async function recordSoundCheck(recognizedText) {
-  const phone = await openSoundCheck();
+async function startSoundCheck(phone) {
   await pressButton('Start sound check');
   await advanceTime(phone, COUNTDOWN_MS);
+}
+
+async function recordSoundCheck(recognizedText) {
+  const phone = await openSoundCheck();
+  await startSoundCheck(phone);
   await finishReaderLine(phone);
   await speakTurn(phone, recognizedText);
   await advanceTime(phone, 10_000);
@@ -72,6 +76,26 @@ test('names the cause when the phone cannot recognize speech', async () => {
   await launchSelfTape(phone);
 
   expect(screen.getByText(/Speech recognition is off/)).toBeOnTheScreen();
+});
+
+test('warns that the reader will be silent on a phone with no voice', async () => {
+  const phone = await createSelfTapePhone({ soundCheck: null });
+  phone.speechSynthesizer.setVoices([]);
+
+  await launchSelfTape(phone);
+
+  expect(screen.getByText(/The reader will be silent/)).toBeOnTheScreen();
+});
+
+test('can be started again after a call', async () => {
+  const phone = await openSoundCheck();
+  await startSoundCheck(phone);
+  await act(async () => phone.audioSession.emitInterruption());
+  await answerDialog(phone, 'OK');
+
+  await startSoundCheck(phone);
+
+  expect(phone.camera.getActiveRecording()).not.toBeNull();
 });
 
 test('is offered again after an OS update', async () => {

@@ -2,9 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '../../../ui/AppText';
-import { Banner } from '../../../ui/Banner';
-import { Button } from '../../../ui/Button';
-import { ButtonRow } from '../../../ui/ButtonRow';
 import { useReaderConfiguration } from '../../rehearsal/reader-configuration';
 import type { RehearsalController } from '../../rehearsal/rehearsal-controller';
 import type { SpeechCapabilities } from '../../rehearsal/speech-capabilities';
@@ -14,54 +11,16 @@ import { CameraStage } from '../camera/CameraStage';
 import { ControlBar } from '../camera/ControlBar';
 import { overlayStyles } from '../camera/overlay-styles';
 import { RecordingProgress, RecordingTimer } from '../camera/RecordingStatus';
-import { CloseButton } from '../setup/SetupOverlay';
-import { selectSoundCheckText } from './sound-check-text';
-import { SoundCheckReview, type SoundCheckCallbacks } from './SoundCheckReview';
 import { useRecordingController } from '../recording/use-recording-controller';
+import { selectSoundCheckText } from './sound-check-text';
+import { SoundCheckIntroduction } from './SoundCheckIntroduction';
+import { SoundCheckReview, type SoundCheckCallbacks } from './SoundCheckReview';
 import { useSoundCheckRecording } from './use-sound-check-recording';
-
-const TIMED_CUE_CAUSE_BY_STATUS = {
-  permissionDenied: 'Speech recognition is off in Settings',
-  downloadable: 'Your language needs a download, which Rehearse offers',
-  unavailable: "This phone can't recognize your language offline",
-};
 
 interface SoundCheckProps extends SoundCheckCallbacks {
   script: Script;
   capabilities: SpeechCapabilities;
   onSkip: () => void;
-}
-
-interface IntroductionProps extends Pick<SpeechCapabilities, 'recognitionStatus'> {
-  onStart: () => void;
-  onSkip: () => void;
-}
-
-function Introduction({ recognitionStatus, onStart, onSkip }: IntroductionProps): ReactElement {
-  return (
-    <ScrollView bounces={false} style={overlayStyles.fill} contentContainerStyle={overlayStyles.content}>
-      <View style={overlayStyles.row}>
-        <CloseButton />
-      </View>
-      <View style={overlayStyles.fill} />
-      {recognitionStatus !== 'available' && (
-        <Banner message={`${TIMED_CUE_CAUSE_BY_STATUS[recognitionStatus]}. The reader will use timed cues.`} />
-      )}
-      <View style={overlayStyles.panel}>
-        <AppText variant="title" role="heading">
-          Sound check
-        </AppText>
-        <AppText>
-          Make sure your tape has both voices. Turn the volume up, take earphones out and stand on your mark. The reader
-          speaks, you say one sentence, and we play it back.
-        </AppText>
-        <ButtonRow>
-          <Button label="Skip" variant="secondary" onPress={onSkip} />
-          <Button label="Start sound check" onPress={onStart} />
-        </ButtonRow>
-      </View>
-    </ScrollView>
-  );
 }
 
 function SentencePrompt({ reader, sentence }: { reader: RehearsalController; sentence: string }): ReactElement {
@@ -106,7 +65,9 @@ export function SoundCheck({ script, capabilities, onSkip, ...callbacks }: Sound
           <ControlBar controller={controller} onRecord={null} />
         </>
       ) : (
-        <Introduction
+        <SoundCheckIntroduction
+          controller={controller}
+          hasVoice={configuration.voiceAssignment !== null}
           recognitionStatus={capabilities.recognitionStatus}
           onStart={() => void recordVideo()}
           onSkip={onSkip}

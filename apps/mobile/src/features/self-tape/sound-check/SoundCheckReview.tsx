@@ -61,19 +61,22 @@ export function SoundCheckReview(props: SoundCheckCallbacks & { video: SoundChec
       </Screen>
     );
   }
+
+  const answerButtons = (
+    <ButtonRow>
+      <Button label="No" variant="secondary" onPress={() => submitOutcome('notAudible')} />
+      <Button
+        label="Yes, both"
+        onPress={() => submitOutcome(video.isSentenceRecognized ? 'passed' : 'notRecognized')}
+      />
+    </ButtonRow>
+  );
   return (
-    <PlaybackLayout video={<VideoPlayback filePath={video.filePath} shouldAutoplay />}>
+    <PlaybackLayout video={<VideoPlayback filePath={video.filePath} shouldAutoplay />} footer={answerButtons}>
       <AppText variant="title" role="heading">
         Can you hear both voices?
       </AppText>
       <AppText color="mutedText">Listen for the reader, then for yourself.</AppText>
-      <ButtonRow>
-        <Button label="No" variant="secondary" onPress={() => submitOutcome('notAudible')} />
-        <Button
-          label="Yes, both"
-          onPress={() => submitOutcome(video.isSentenceRecognized ? 'passed' : 'notRecognized')}
-        />
-      </ButtonRow>
     </PlaybackLayout>
   );
 }

@@ -1,17 +1,17 @@
-import { useEffect, useState } from 'react';
-import { useUserScope } from '../../../app/user-scope';
+import { useState } from 'react';
+import { useServices } from '../../../app/services-context';
 import type { AppServices } from '../../../services/app-services';
-import { getUserDirectory } from '../../../storage/user-data';
 import type { ReaderConfiguration } from '../../rehearsal/reader-configuration';
 import { RehearsalController } from '../../rehearsal/rehearsal-controller';
 import { recordWithReader } from '../recording/record-with-reader';
 import type { RecordingController } from '../recording/recording-controller';
+import { useTemporaryVideoFile } from '../recording/use-temporary-video-file';
 import { useSelfTapeSettings } from '../self-tape-settings';
 import type { SoundCheckText } from './sound-check-text';
-import { RECORDING_FAILURE_MESSAGE } from '../recording/use-recording-controller';
 
 const ACTOR_ID = 'actor';
 const READER_ID = 'reader';
+const EARLY_END_MESSAGE = { title: 'The sound check stopped early', message: 'End any call and try again.' };
 
 export interface SoundCheckVideo {
   filePath: string;
@@ -48,22 +48,14 @@ export function useSoundCheckRecording(
   configuration: ReaderConfiguration,
   text: SoundCheckText,
 ): SoundCheckRecording {
-  const { services, userId } = useUserScope();
+  const services = useServices();
   const [{ resolution, countdownSec, readerVolume }] = useSelfTapeSettings();
   const [activeReader, setActiveReader] = useState<RehearsalController | null>(null);
   const [video, setVideo] = useState<SoundCheckVideo | null>(null);
-  const { camera, clock, dialogs, fileSystem } = services;
-  const filePath = `${getUserDirectory(userId)}/sound-check.${camera.fileExtension}`;
-
-  useEffect(() => () => fileSystem.deleteFile(filePath), [fileSystem, filePath]);
-
-  function prepareFile(): string {
-    fileSystem.createDirectory(getUserDirectory(userId));
-    fileSystem.deleteFile(filePath);
-    return filePath;
-  }
+  const { filePath, prepareFile } = useTemporaryVideoFile('sound-check');
 
   async function recordVideo(): Promise<void> {
+    if (controller.isBusy()) return;
     const reader = createReader(services, { ...configuration, readerVolume }, text);
     // Unlike a take, a sound check also stops when the sentence has timed out.
     reader.viewStore.subscribe(({ phase }) => {
@@ -73,13 +65,13 @@ export function useSoundCheckRecording(
     const job = { reader, resolution, countdownSec, countdownVoiceId, prepareFile, isReaderFirst: true };
 
     setActiveReader(reader);
-    const result = await recordWithReader(controller, clock, job).catch(() => ({ endReason: 'failed' }));
+    const result = await recordWithReader(controller, services.clock, job);
     setActiveReader(null);
 
     // A turn has a duration only if the cue rule ended it.
     const isSentenceRecognized = ACTOR_ID in reader.getSummary().turnDurationsMs;
     if (result?.endReason === 'stopped') setVideo({ filePath, isSentenceRecognized });
-    else if (result) dialogs.showMessage(RECORDING_FAILURE_MESSAGE);
+    else if (result) services.dialogs.showMessage(EARLY_END_MESSAGE);
   }
 
   return { activeReader, video, recordVideo };

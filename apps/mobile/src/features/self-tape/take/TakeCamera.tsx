@@ -6,15 +6,15 @@ import type { SpeechCapabilities } from '../../rehearsal/speech-capabilities';
 import type { Script } from '../../scripts/script';
 import { CameraStage } from '../camera/CameraStage';
 import { ControlBar } from '../camera/ControlBar';
+import { SwitchCameraButton } from '../camera/SwitchCameraButton';
+import { useRecordingController } from '../recording/use-recording-controller';
 import { useSelfTapeSettings } from '../self-tape-settings';
 import { SelfTapeSettingsSheet } from '../setup/SelfTapeSettingsSheet';
 import { SetupOverlay } from '../setup/SetupOverlay';
-import { listStartLines } from '../setup/start-lines';
+import { findLastTurnLineIndex, listStartLines } from '../setup/start-lines';
 import { StartLineSheet } from '../setup/StartLineSheet';
-import { SwitchCameraButton } from '../camera/SwitchCameraButton';
 import { useTakePlan } from './take-plan';
 import { TakeOverlay } from './TakeOverlay';
-import { useRecordingController } from '../recording/use-recording-controller';
 import { useTakeRecording } from './use-take-recording';
 
 interface TakeCameraProps {
@@ -36,24 +36,29 @@ export function TakeCamera({ script, params, capabilities, onSoundCheck }: TakeC
   const [openSheetName, setOpenSheetName] = useState<'settings' | 'startLine' | null>(null);
   const closeSheet = (): void => setOpenSheetName(null);
 
-  const startCountdown = useEffectEvent(() => {
+  const recordAgain = useEffectEvent(() => {
     navigation.setParams({ shouldStartCountdown: false });
     if (startLine) void recordTake(startLine);
   });
   useEffect(() => {
-    if (shouldStartCountdown) startCountdown();
+    if (shouldStartCountdown) recordAgain();
   }, [shouldStartCountdown]);
 
   return (
     <CameraStage controller={controller} isGuideVisible={isGuideVisible}>
       {activeReader ? (
-        <TakeOverlay controller={controller} reader={activeReader} plan={plan} />
+        <TakeOverlay
+          controller={controller}
+          reader={activeReader}
+          plan={plan}
+          lastTurnLineIndex={findLastTurnLineIndex(startLines)}
+        />
       ) : (
         <SetupOverlay controller={controller} plan={plan} startLine={startLine} onOpenSheet={setOpenSheetName} />
       )}
       <ControlBar
         controller={controller}
-        onRecord={startLine && !activeReader ? () => void recordTake(startLine) : null}
+        onRecord={startLine ? () => void recordTake(startLine) : null}
         leadingControl={
           <IconButton
             label="Self-tape settings"

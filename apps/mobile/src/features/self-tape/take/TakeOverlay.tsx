@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '../../../ui/AppText';
 import { Touchable } from '../../../ui/Touchable';
 import type { RehearsalController } from '../../rehearsal/rehearsal-controller';
 import { useRehearsalView } from '../../rehearsal/use-rehearsal-view';
 import { overlayStyles } from '../camera/overlay-styles';
-import { Prompter } from '../prompter/Prompter';
-import type { RecordingController } from '../recording/recording-controller';
 import { RecordingProgress, RecordingTimer } from '../camera/RecordingStatus';
+import { Prompter } from '../prompter/Prompter';
+import { hasReachedKnownEnd } from '../recording/record-with-reader';
+import type { RecordingController } from '../recording/recording-controller';
 import { useSelfTapeSettings } from '../self-tape-settings';
 import type { TakePlan } from './take-plan';
 import { describeCueMode, describeTurn } from './take-status';
@@ -17,22 +18,31 @@ interface TakeOverlayProps {
   controller: RecordingController;
   reader: RehearsalController;
   plan: TakePlan;
+  lastTurnLineIndex: number;
 }
 
 /** What the actor sees from the countdown until the take is saved. A tap on the picture advances the reader. */
-export function TakeOverlay({ controller, reader, plan }: TakeOverlayProps): ReactElement {
+export function TakeOverlay({ controller, reader, plan, lastTurnLineIndex }: TakeOverlayProps): ReactElement {
   const [{ isPrompterVisible }] = useSelfTapeSettings();
   const isRecording = useStore(controller.store, ({ phase }) => phase === 'recording');
   const cueModeText = useRehearsalView(reader, describeCueMode);
-  const turnText = useRehearsalView(reader, (view) => describeTurn(view, reader.getSummary().isEndKnown));
+  const turnText = useRehearsalView(reader, (view) => describeTurn(view, hasReachedKnownEnd(reader)));
   const isActorTurn = useRehearsalView(reader, ({ phase }) => phase === 'actorTurn');
+  // A tap on the last turn would finish the run, and the automatic stop would then cut that turn short.
+  const canAdvance = useRehearsalView(
+    reader,
+    ({ phase, currentLineIndex }) => phase !== 'ready' && currentLineIndex < lastTurnLineIndex,
+  );
 
   if (!isRecording) return <RecordingProgress controller={controller} />;
   return (
     <View style={[overlayStyles.fill, overlayStyles.content]}>
-      <Touchable label="Next line" onPress={() => reader.moveForward()} style={overlayStyles.fill}>
+      <View style={overlayStyles.fill}>
         {isPrompterVisible && <Prompter reader={reader} plan={plan} />}
-      </Touchable>
+        {canAdvance && (
+          <Touchable label="Next line" onPress={() => reader.moveForward()} style={StyleSheet.absoluteFill} />
+        )}
+      </View>
       <View style={overlayStyles.row}>
         <RecordingTimer />
         {turnText !== null && (
@@ -45,9 +55,11 @@ export function TakeOverlay({ controller, reader, plan }: TakeOverlayProps): Rea
         <View style={overlayStyles.chip}>
           <AppText variant="caption" style={overlayStyles.chipText}>
             {cueModeText}
-            <AppText variant="caption" color="mutedText">
-              {'\n'}Tap to advance
-            </AppText>
+            {canAdvance && (
+              <AppText variant="caption" color="mutedText">
+                {'\n'}Tap to advance
+              </AppText>
+            )}
           </AppText>
         </View>
       </View>

@@ -9,7 +9,6 @@ import type { RecordingController } from '../recording/recording-controller';
 import { useSelfTapeSettings } from '../self-tape-settings';
 import type { StartLine } from '../setup/start-lines';
 import type { TakePlan } from './take-plan';
-import { RECORDING_FAILURE_MESSAGE } from '../recording/use-recording-controller';
 
 interface TakeRecording {
   /** Null between takes. */
@@ -29,8 +28,9 @@ export function useTakeRecording(
   const [activeReader, setActiveReader] = useState<RehearsalController | null>(null);
 
   async function recordTake(startLine: StartLine): Promise<void> {
+    if (controller.isBusy()) return;
     const { services } = scope;
-    const { createTake, completeTake } = getTakeStore(scope).getState();
+    const { createTake, completeTake, deleteTake } = getTakeStore(scope).getState();
     const takeId = services.createUuid();
     const reader = new RehearsalController(services, {
       ...readerOptions,
@@ -47,12 +47,15 @@ export function useTakeRecording(
       countdownVoiceId,
       isReaderFirst: !startLine.isMine && readerOptions.configuration.voiceAssignment !== null,
       prepareFile: () => createTake({ ...scene, id: takeId, startLineOrder: startLine.lineOrder }).filePath,
-    }).catch(() => ({ endReason: 'failed' as const }));
+    });
     setActiveReader(null);
 
-    if (!outcome) return;
-    if (completeTake(takeId, outcome)) navigation.navigate('TakeReview', { takeId });
-    else services.dialogs.showMessage(RECORDING_FAILURE_MESSAGE);
+    if (outcome) {
+      completeTake(takeId, outcome);
+      navigation.navigate('TakeReview', { takeId });
+    } else {
+      deleteTake(takeId);
+    }
   }
 
   return { activeReader, recordTake };

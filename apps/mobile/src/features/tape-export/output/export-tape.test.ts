@@ -63,6 +63,16 @@ test.each([0, 1_500_000])('a disk that is full after %d bytes is reported, and l
   expect(listExportedPaths()).toEqual([]);
 });
 
+test('a cancellation after the last packet leaves no file', async () => {
+  const abortController = new AbortController();
+  const { openWriter } = phone.fileSystem;
+  phone.fileSystem.openWriter = (path) => ({ ...openWriter(path), close: () => abortController.abort() });
+
+  await runExport({ signal: abortController.signal });
+
+  expect(listExportedPaths()).toEqual([]);
+});
+
 test('reports an unreadable video', async () => {
   phone.fileSystem.writeText(TAKE_PATH, 'not a video');
 

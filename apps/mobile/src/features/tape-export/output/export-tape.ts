@@ -44,10 +44,11 @@ async function writeFiles(scope: UserScope, { files, signal, onProgress }: Expor
       onProgress: (fraction) => reportProgress((fileIndex + fraction) / files.length),
     });
   }
-  return signal.aborted ? { status: 'cancelled' } : { status: 'exported', exportId };
+  if (signal.aborted) throw new Error(`signal was aborted after the last packet of exportId ${exportId}`);
+  return { status: 'exported', exportId };
 }
 
-/** Writes the files of `job` to a new export directory. A failure leaves no file. */
+/** Writes the files of `job` to a new export directory. A failure or a cancellation leaves no file. */
 export async function exportTape(scope: UserScope, job: ExportJob): Promise<ExportOutcome> {
   const releaseWakeLock = scope.services.wakeLock.acquireLock();
   try {

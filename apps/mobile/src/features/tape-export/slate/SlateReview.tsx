@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useRootNavigation } from '../../../app/routes';
 import { useDiscardGuard } from '../../../app/use-discard-guard';
 import { AppText } from '../../../ui/AppText';
@@ -34,21 +35,31 @@ export function SlateReview({ recording, hasEndedEarly, onRecordAgain }: SlateRe
     }
   }
 
+  const footer = (
+    <ButtonRow>
+      <Button label="Record again" variant="secondary" isDisabled={isSaving} onPress={onRecordAgain} />
+      <Button label="Use this slate" isBusy={isSaving} onPress={() => void acceptRecording()} />
+    </ButtonRow>
+  );
+
   return (
-    <PlaybackLayout video={!isSaving && <VideoPlayback filePath={recording.filePath} shouldAutoplay />}>
-      <AppText variant="title" role="heading">
-        Happy with it?
-      </AppText>
+    <PlaybackLayout video={!isSaving && <VideoPlayback filePath={recording.filePath} shouldAutoplay />} footer={footer}>
+      <View style={styles.heading}>
+        <AppText variant="title" role="heading" style={styles.title}>
+          Happy with it?
+        </AppText>
+        <Button label="Cancel" variant="plain" isDisabled={isSaving} onPress={() => navigation.goBack()} />
+      </View>
       <AppText color="mutedText">You can trim it later, and use it in every tape.</AppText>
       {hasEndedEarly && <Banner message="Recording ended early. Check that nothing is missing." />}
       {saveStatus === 'failed' && (
         <Banner tone="error" message="Couldn't save the slate. Free up some space and try again." />
       )}
-      <ButtonRow>
-        <Button label="Record again" variant="secondary" isDisabled={isSaving} onPress={onRecordAgain} />
-        <Button label="Use this slate" isBusy={isSaving} onPress={() => void acceptRecording()} />
-      </ButtonRow>
-      <Button label="Cancel" variant="plain" isDisabled={isSaving} onPress={() => navigation.goBack()} />
     </PlaybackLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1 },
+});

@@ -2,6 +2,7 @@ import Play from 'lucide-react-native/icons/play';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useRootNavigation } from '../../../app/routes';
 import type { VideoViewHandle } from '../../../services/video-player';
+import { AppText } from '../../../ui/AppText';
 import { Button } from '../../../ui/Button';
 import { ButtonRow } from '../../../ui/ButtonRow';
 import { formatDuration } from '../../../ui/format-duration';
@@ -56,9 +57,7 @@ export function TrimEditor({ video, presetTrim, onChange, children }: TrimEditor
   return (
     <PlaybackLayout video={<VideoPlayback ref={playerRef} filePath={filePath} />} footer={footer}>
       {durationSec > MIN_TRIM_DURATION_SEC && (
-        <Section
-          footnote={`Exports ${formatDuration(endSec - startSec)} of ${formatDuration(durationSec)}. The original stays whole.`}
-        >
+        <Section>
           <SliderRow
             label="Start"
             value={startSec}
@@ -84,6 +83,9 @@ export function TrimEditor({ video, presetTrim, onChange, children }: TrimEditor
           onPress={() => playPreview(endSec - previewDurationSec)}
         />
       </ButtonRow>
+      <AppText variant="caption" color="mutedText">
+        Exports {formatDuration(endSec - startSec)} of {formatDuration(durationSec)}. The original stays whole.
+      </AppText>
       {children}
     </PlaybackLayout>
   );
