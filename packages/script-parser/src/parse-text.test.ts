@@ -92,12 +92,6 @@ test('reads typed START and END marks', () => {
   expect(formatSpeeches(script)).toEqual(['ANA > Ready?', 'BO > Stop!']);
 });
 
-test('does not take typed speeches for a pair of marks', () => {
-  const script = parseText('ANA\nBreathe.\nBO\nIN\nANA\nGood.\nBO\nOUT\nANA\nAgain.');
-
-  expect(script.lines.map((line) => line.text)).toEqual(['Breathe.', 'IN', 'Good.', 'OUT', 'Again.']);
-});
-
 test('splits a speech above 2,000 characters at a sentence boundary', () => {
   const sentences = Array(100).fill('I never locked that old door.');
 

@@ -41,6 +41,21 @@ test('reads an italic row below a speech as a stage direction', async () => {
   expect(formatLines(await parseRows(INLINE_ROWS, { texts }))).toEqual([...SCENE_SPEECHES, 'Thunder, far away.']);
 });
 
+test('reads a plain paragraph as speech where directions are in brackets', async () => {
+  const paragraphs = [
+    'ANA: Is it open?',
+    '(A click.)',
+    'Tell me that it is.',
+    'BO: Not yet.',
+    'ANA: Push.',
+    'BO: I am.',
+  ];
+
+  const script = await parseRows(paragraphs.flatMap((paragraph) => [paragraph, '']));
+
+  expect(formatSpeeches(script)).toContain('ANA > Tell me that it is.');
+});
+
 test('does not read a cast list as dialogue', async () => {
   const script = await parseRows([
     'CHARACTERS',

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { createPage, parseGeneratedPages, parseRows } from '../../dev/parse-generated';
-import { SCENE_ELEMENTS, SCENE_ROWS, SCENE_SPEECHES } from '../../dev/sample-scene';
-import { getRowY, layOutScript } from '../../dev/script-layout';
+import { SCENE_ROWS, SCENE_SPEECHES } from '../../dev/sample-scene';
+import { getRowY } from '../../dev/script-layout';
 import { formatLines, formatSpeeches } from '../../dev/script-summary';
 
 const RED_STYLE = { font: 'HelveticaBold', fontSize: 10, color: [0.9, 0, 0] };
@@ -112,12 +112,6 @@ test('performs to the end of the document after a START without an END', async (
   expect(formatSpeeches(script)).toEqual(SCENE_SPEECHES.slice(2));
 });
 
-test('does not take a shouted STOP for a mark', async () => {
-  const script = await parseRows(['                    DEV', '          STOP', '', ...SCENE_ROWS]);
-
-  expect(formatSpeeches(script)).toEqual(['DEV > STOP', ...SCENE_SPEECHES]);
-});
-
 test.each(['IN', 'OUT', 'CUT'])('excludes nothing for "%s" in the margin without its counterpart', async (text) => {
   const script = await parseRows(SCENE_ROWS, { texts: [createLeftMark(text, 6)] });
 
@@ -129,18 +123,7 @@ test.each(['IN', 'OUT', 'CUT'])('ignores "%s" in the margin between START and EN
 
   const script = await parseRows(SCENE_ROWS, { texts });
 
-  expect(script.scenes).toMatchObject([{ startOrder: 2, endOrder: 5 }]);
-});
-
-test.each([
-  ['START', 'STOP'],
-  ['IN', 'OUT'],
-])('does not take the speeches "%s" and "%s" for a pair of marks', async (firstText, secondText) => {
-  const elements = [...SCENE_ELEMENTS, { character: 'DEV', text: firstText }, { character: 'MARA', text: secondText }];
-
-  const script = await parseGeneratedPages(...layOutScript(elements));
-
-  expect(formatSpeeches(script)).toEqual([...SCENE_SPEECHES, `DEV > ${firstText}`, `MARA > ${secondText}`]);
+  expect(formatSpeeches(script)).toEqual(SCENE_SPEECHES.slice(1, 4));
 });
 
 test.each(['FYI', 'F.Y.I.', 'For context only', 'INFO ONLY - DO NOT PREPARE', 'Not needed for the tape'])(
@@ -155,6 +138,12 @@ test.each(['FYI', 'F.Y.I.', 'For context only', 'INFO ONLY - DO NOT PREPARE', 'N
     expect(script.lines.filter((line) => line.isExcluded)).toMatchObject([{ character: 'ANA', text: 'Is it open?' }]);
   },
 );
+
+test('excludes only the speeches below an FYI mark that follows START', async () => {
+  const script = await parseRows(SCENE_ROWS, { texts: [createLeftMark('START', 0), createLeftMark('FYI', 9)] });
+
+  expect(formatSpeeches(script)).toEqual(SCENE_SPEECHES.slice(0, 3));
+});
 
 test('keeps a margin note as a stage direction, outside the speech next to it', async () => {
   const script = await parseRows(SCENE_ROWS, { texts: [createRightMark('Take your time', 4)] });

@@ -8,7 +8,7 @@ import type { GrayscaleImage } from '../pdfium/render-page';
 type OcrWorker = Tesseract.Worker & { worker: Thread };
 type Bitmap = Pick<GrayscaleImage, 'width' | 'height' | 'pixels'>;
 
-// Starting a worker and optimizing its code takes about as long as recognizing a page. An idle one holds 100 MB.
+// Starting a worker and optimizing its code adds over half to the time of a page. An idle one holds about 130 MB.
 const IDLE_TIMEOUT_MS = 5 * 60_000;
 const BLANK_BITMAP: Bitmap = { width: 1, height: 1, pixels: Uint8Array.of(0xff) };
 

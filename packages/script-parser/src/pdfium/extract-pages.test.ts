@@ -25,6 +25,12 @@ test('separates words whose spaces are drawn as character spacing', async () => 
   expect(spans.map((span) => span.text)).toEqual(['is a form']);
 });
 
+test('separates words at a space that is stretched to a column gap', async () => {
+  const { spans } = await extractPage('BT /Courier 12 Tf 200 700 Td [(OLD TOM ) -9000 (DEV)] TJ ET');
+
+  expect(spans.map((span) => span.text.trim())).toEqual(['OLD TOM', 'DEV']);
+});
+
 test('reads sheared text as italic', async () => {
   const { spans } = await extractPage('BT /Courier 12 Tf 1 0 0.25 1 200 700 Tm (She leaves.) Tj ET');
 

@@ -13,10 +13,12 @@ import { readAnnotationNotes, readAnnotationPolylines } from './annotations';
 import { readAllPages, readDocument, type PdfFile } from './document';
 import { getViewport, transformPoint } from './matrix';
 import { listPageObjects, measureImageArea, type PageObject } from './page-objects';
-import { detectQuarterTurnCount, readSpans } from './page-text';
+import { createSpanReader, detectQuarterTurnCount } from './page-text';
 import { readPathPolylines } from './paths';
 import type { Pdfium } from './pdfium-instance';
 import { convertToStrokes, getDistance } from './strokes';
+import { readTokens } from './tokens';
+import { readSpacedSpans } from './word-spacing';
 
 // A page with more strokes holds artwork or a ruled form, not casting's marks.
 const MAX_STROKE_COUNT = 1000;
@@ -25,13 +27,15 @@ const MIN_STROKE_LENGTH = 4;
 
 function extractPage(pdfium: Pdfium, page: number, textPage: number, objects: readonly PageObject[]): PositionedPage {
   const quarterTurnCount = detectQuarterTurnCount(pdfium, textPage) ?? pdfium.api.FPDFPage_GetRotation(page);
-  const { width, height, matrix } = getViewport(pdfium, page, quarterTurnCount);
+  const viewport = getViewport(pdfium, page, quarterTurnCount);
+  const { width, height, matrix } = viewport;
   const strokes = [...readPathPolylines(pdfium, objects), ...readAnnotationPolylines(pdfium, page)]
     .flatMap((points) => convertToStrokes(points.map((point) => transformPoint(matrix, point))))
     .filter(({ start, end }) => getDistance(start, end) >= MIN_STROKE_LENGTH);
+  const spans = readSpacedSpans(readTokens(pdfium, textPage), createSpanReader(pdfium, textPage, viewport));
   return {
     height,
-    spans: readSpans(pdfium, page, textPage, quarterTurnCount),
+    spans: spans.filter(({ baseline }) => baseline >= 0 && baseline <= height),
     notes: readAnnotationNotes(pdfium, page, matrix),
     strokes: strokes.length <= MAX_STROKE_COUNT ? strokes : [],
     imageCoverage: measureImageArea(pdfium, objects) / (width * height),

@@ -8,6 +8,7 @@ export type Matrix = Record<'a' | 'b' | 'c' | 'd' | 'e' | 'f', number>;
 export interface Viewport {
   width: number;
   height: number;
+  quarterTurnCount: number;
   /** Maps PDF page space to the coordinates of positioned text. */
   matrix: Matrix;
 }
@@ -43,16 +44,16 @@ export function getViewport(pdfium: Pdfium, page: number, quarterTurnCount: numb
   pdfium.api.FPDF_GetPageBoundingBox(page, pdfium.outputPointer);
   const { x: left, y: top } = readPoint(pdfium, 0);
   const { x: right, y: bottom } = readPoint(pdfium, 1);
-  const uprightSize = { width: right - left, height: top - bottom };
-  const sidewaysSize = { width: top - bottom, height: right - left };
+  const uprightViewport = { width: right - left, height: top - bottom, quarterTurnCount };
+  const sidewaysViewport = { width: top - bottom, height: right - left, quarterTurnCount };
   switch (quarterTurnCount) {
     case 1:
-      return { ...sidewaysSize, matrix: { a: 0, b: 1, c: 1, d: 0, e: -bottom, f: -left } };
+      return { ...sidewaysViewport, matrix: { a: 0, b: 1, c: 1, d: 0, e: -bottom, f: -left } };
     case 2:
-      return { ...uprightSize, matrix: { a: -1, b: 0, c: 0, d: 1, e: right, f: -bottom } };
+      return { ...uprightViewport, matrix: { a: -1, b: 0, c: 0, d: 1, e: right, f: -bottom } };
     case 3:
-      return { ...sidewaysSize, matrix: { a: 0, b: -1, c: -1, d: 0, e: top, f: right } };
+      return { ...sidewaysViewport, matrix: { a: 0, b: -1, c: -1, d: 0, e: top, f: right } };
     default:
-      return { ...uprightSize, matrix: { a: 1, b: 0, c: 0, d: -1, e: -left, f: top } };
+      return { ...uprightViewport, matrix: { a: 1, b: 0, c: 0, d: -1, e: -left, f: top } };
   }
 }

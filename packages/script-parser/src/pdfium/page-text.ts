@@ -1,11 +1,15 @@
 import type { Point, TextSpan } from '../positioned-text';
 import { findWeightedMode } from '../statistics';
-import { getViewport, readMatrix, transformPoint } from './matrix';
+import { readMatrix, transformPoint, type Viewport } from './matrix';
 import { readDouble, readPoint } from './output-parameters';
 import type { Pdfium } from './pdfium-instance';
 import { createStyleReader, getColor, getQuarterTurnCount, isDiagonal } from './text-style';
-import { readTokens, type Token } from './tokens';
-import { readSpacedSpans } from './word-spacing';
+import type { Token } from './tokens';
+
+export interface SpanReader {
+  readSpan: (token: Token) => TextSpan;
+  readOrigin: (charIndex: number) => Point;
+}
 
 const ORIENTATION_SAMPLE_COUNT = 24;
 
@@ -24,10 +28,10 @@ export function detectQuarterTurnCount(pdfium: Pdfium, textPage: number): number
   return findWeightedMode(matrices, getQuarterTurnCount, () => 1);
 }
 
-/** Returns one span per word, or per part of a word that is drawn separately. Omits text outside the page. */
-export function readSpans(pdfium: Pdfium, page: number, textPage: number, quarterTurnCount: number): TextSpan[] {
+/** Returns the functions that read positions and styles from `textPage`, in the coordinates of `viewport`. */
+export function createSpanReader(pdfium: Pdfium, textPage: number, viewport: Viewport): SpanReader {
   const { api, outputPointer } = pdfium;
-  const { matrix, height } = getViewport(pdfium, page, quarterTurnCount);
+  const { matrix, quarterTurnCount } = viewport;
   const readStyle = createStyleReader(pdfium, textPage, quarterTurnCount);
 
   const readOrigin = (charIndex: number): Point => {
@@ -43,8 +47,5 @@ export function readSpans(pdfium: Pdfium, page: number, textPage: number, quarte
     );
     return { text, left: origin.x, right, baseline: origin.y, style: readStyle(firstIndex), isStruck: false };
   };
-
-  const readOriginX = (charIndex: number): number => readOrigin(charIndex).x;
-  const spans = readSpacedSpans(readTokens(pdfium, textPage), { readSpan, readOriginX });
-  return spans.filter(({ baseline }) => baseline >= 0 && baseline <= height);
+  return { readSpan, readOrigin };
 }

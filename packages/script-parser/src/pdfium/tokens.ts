@@ -5,6 +5,7 @@ export interface Token {
   text: string;
   firstIndex: number;
   lastIndex: number;
+  textObject: number;
 }
 
 const TAB = 0x09;
@@ -33,7 +34,6 @@ export function readTokens({ api }: Pdfium, textPage: number): Token[] {
   const charCount = api.FPDFText_CountChars(textPage);
   const tokens: Token[] = [];
   let token: Token | undefined;
-  let previousTextObject = 0;
   for (let charIndex = 0; charIndex < charCount; charIndex++) {
     const codePoint = FPDFText_GetUnicode(textPage, charIndex);
     if (isWhitespace(codePoint)) {
@@ -43,21 +43,21 @@ export function readTokens({ api }: Pdfium, textPage: number): Token[] {
       continue;
     }
     const textObject = FPDFText_GetTextObject(textPage, charIndex);
-    if (!token || textObject !== previousTextObject) {
-      token = { text: '', firstIndex: charIndex, lastIndex: charIndex };
+    if (token?.textObject !== textObject) {
+      token = { text: '', firstIndex: charIndex, lastIndex: charIndex, textObject };
       tokens.push(token);
     }
     token.text += decodeCodePoint(codePoint);
     token.lastIndex = charIndex;
-    previousTextObject = textObject;
   }
   return tokens;
 }
 
-export function splitIntoCharacters({ text, firstIndex }: Token): Token[] {
+export function splitIntoCharacters({ text, firstIndex, textObject }: Token): Token[] {
   return Array.from(text.matchAll(/\S ?/g), ({ 0: character, index }) => ({
     text: character,
     firstIndex: firstIndex + index,
     lastIndex: firstIndex + index,
+    textObject,
   }));
 }

@@ -1,12 +1,8 @@
 // Ghostscript encodes a row's gaps in whatever way is shortest, so its space characters are not always its word spaces.
 import type { TextSpan } from '../positioned-text';
 import { getSeparator } from '../spans/phrases';
+import type { SpanReader } from './page-text';
 import { splitIntoCharacters, type Token } from './tokens';
-
-interface SpanReader {
-  readSpan: (token: Token) => TextSpan;
-  readOriginX: (charIndex: number) => number;
-}
 
 // The narrowest word space of justified text is about twice as wide.
 const MAX_KERNING_EM = 0.06;
@@ -26,29 +22,28 @@ function containsWordSpace(characters: readonly TextSpan[]): boolean {
   return characters.slice(1).some((character, index) => getSeparator(characters[index] ?? character, character) !== '');
 }
 
-/** Returns the spans of `tokens`, without the spaces that have no width, and split at the gaps that have no space. */
-export function readSpacedSpans(tokens: readonly Token[], { readSpan, readOriginX }: SpanReader): TextSpan[] {
-  const tokenSpans = tokens.map(readSpan);
-  const spans: TextSpan[] = [];
-  tokens.forEach((token, index) => {
-    const span = tokenSpans[index];
-    const nextSpan = tokenSpans[index + 1];
-    if (!span) return;
-    const touchesNextSpan = nextSpan !== undefined && areTouching(span, nextSpan);
-    const hasEmptySpace =
-      touchesNextSpan &&
-      span.text.endsWith(' ') &&
-      isKerningGap(nextSpan.left - readOriginX(token.lastIndex + 1), span);
-    if (hasEmptySpace) span.text = span.text.trimEnd();
+/** Returns one span per character of `token` if its characters are not contiguous, and otherwise only `span`. */
+function splitAtGaps(token: Token, span: TextSpan, isWordFragment: boolean, { readSpan }: SpanReader): TextSpan[] {
+  // A token can end left of its start, for example with a scene number in the margin.
+  const movesBackwards = span.right <= span.left && !span.style.isRotated;
+  const canBeLetterSpaced = isWordFragment && span.text.length <= MAX_LETTER_SPACED_LENGTH;
+  if (token.firstIndex === token.lastIndex || !(movesBackwards || canBeLetterSpaced)) return [span];
+  const characters = splitIntoCharacters({ ...token, text: span.text }).map(readSpan);
+  return movesBackwards || containsWordSpace(characters) ? characters : [span];
+}
 
-    // A token can end left of its start, for example with a scene number in the margin.
-    const movesBackwards = span.right <= span.left && !span.style.isRotated;
-    const isWordFragment =
-      span.text.length <= MAX_LETTER_SPACED_LENGTH && (touchesNextSpan || areTouching(spans.at(-1), span));
-    const canHideGap = token.lastIndex > token.firstIndex && (movesBackwards || isWordFragment);
-    const characters = canHideGap ? splitIntoCharacters({ ...token, text: span.text }).map(readSpan) : undefined;
-    if (characters && (movesBackwards || containsWordSpace(characters))) spans.push(...characters);
-    else spans.push(span);
-  });
+/** Returns the spans of `tokens`, without the spaces that have no width, and split at the gaps that have no space. */
+export function readSpacedSpans(tokens: readonly Token[], reader: SpanReader): TextSpan[] {
+  const words = tokens.map((token) => ({ token, span: reader.readSpan(token) }));
+  const spans: TextSpan[] = [];
+  for (const [index, { token, span }] of words.entries()) {
+    const nextSpan = words[index + 1]?.span;
+    const touchesNextSpan = nextSpan !== undefined && areTouching(span, nextSpan);
+    if (touchesNextSpan && span.text.endsWith(' ')) {
+      const spaceWidth = nextSpan.left - reader.readOrigin(token.lastIndex + 1).x;
+      if (isKerningGap(spaceWidth, span)) span.text = span.text.trimEnd();
+    }
+    spans.push(...splitAtGaps(token, span, touchesNextSpan || areTouching(spans.at(-1), span), reader));
+  }
   return spans;
 }
