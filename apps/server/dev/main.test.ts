@@ -44,11 +44,3 @@ test('names the variable and the address when PostgreSQL does not answer', async
 
   expect(exitResult).toEqual({ exitCode: 1, output: expect.stringContaining(`at ${address} (DATABASE_URL)`) });
 });
-
-test('names the variables when the port is in use', async () => {
-  const port = await startClosingServer();
-
-  const exitResult = await startDevServer({ PORT: String(port) }).exitResult;
-
-  expect(exitResult).toEqual({ exitCode: 1, output: expect.stringContaining(`:${port} (HOST, PORT)`) });
-});

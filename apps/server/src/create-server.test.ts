@@ -19,3 +19,9 @@ test('forbids caching a response', async () => {
 
   expect(response.headers['cache-control']).toBe('no-store');
 });
+
+test.each(['GET /dev/email-code', 'PUT /dev/subscription'])('has no route %s', async (route) => {
+  const client = await signInByEmail(await createTestServer());
+
+  expect(getOutcome(await sendRequest(client, route))).toBe('404 not_found');
+});

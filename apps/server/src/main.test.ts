@@ -22,13 +22,6 @@ test('refuses to start and names each missing variable', async () => {
   expect(output.match(/\w+(?= is missing)/g)).toEqual(['DATABASE_URL', 'SERVER_SECRET', 'SMTP_URL', 'MAIL_FROM']);
 });
 
-test('has no dev route', async () => {
-  const { serverUrl } = await startProductionServer();
-
-  expect((await fetch(`${serverUrl}/dev/email-code`)).status).toBe(404);
-  expect((await fetch(`${serverUrl}/dev/subscription`, { method: 'PUT' })).status).toBe(404);
-});
-
 test('prints no address, code, token, password, file name or script text', async () => {
   const onMessage = vi.fn();
   const { serverUrl, stopProcess, exitResult } = await startProductionServer(onMessage);
