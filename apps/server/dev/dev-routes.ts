@@ -32,7 +32,7 @@ export function registerDevRoutes(server: ApiServer, dependencies: ServerDepende
           .set({ entitlement_expires_at: expiresAt === null ? null : new Date(expiresAt) })
           .where('id', '=', getAuthentication(request).user.id)
           .execute();
-        return reply.status(204).send(null);
+        return reply.status(204).send();
       },
     );
   });

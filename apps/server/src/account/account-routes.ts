@@ -26,7 +26,7 @@ export function registerAccountRoutes(server: ApiServer, dependencies: ServerDep
           request.log.warn(error, 'Revoking the Apple grant failed');
         });
       }
-      return reply.status(204).send(null);
+      return reply.status(204).send();
     },
   );
 }

@@ -94,6 +94,14 @@ describe('ETag', () => {
     expect(getOutcome(response)).toBe('304');
   });
 
+  test('announces no body with status 304, for which a client would wait', async () => {
+    const { client } = await storeAudition();
+
+    const response = await pullIfChanged(client, await fetchEntityTag(client));
+
+    expect(response.headers).not.toHaveProperty('content-length');
+  });
+
   test.each([
     ['an insertion', (client) => putAudition(client, createAudition({ updatedAt: EARLIER_INSTANT }))],
     ['an edit', (client, audition) => putAudition(client, { ...audition, updatedAt: LATER_INSTANT })],

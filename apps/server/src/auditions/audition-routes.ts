@@ -30,7 +30,7 @@ export function registerAuditionRoutes(server: ApiServer, { database }: ServerDe
       const entityTag = `"${user.audition_list_version}"`;
       reply.header('etag', entityTag);
       // The header can list several tags, and a compressing proxy prefixes `W/`.
-      if (request.headers['if-none-match']?.includes(entityTag)) return reply.status(304).send(null);
+      if (request.headers['if-none-match']?.includes(entityTag)) return reply.status(304).send();
       return sendJsonText(reply, await readAuditionListJson(database, user.id));
     },
   );
@@ -47,7 +47,7 @@ export function registerAuditionRoutes(server: ApiServer, { database }: ServerDe
     },
     async (request, reply) => {
       await saveAudition(database, getAuthentication(request).user.id, { ...request.body, ...request.params });
-      return reply.status(204).send(null);
+      return reply.status(204).send();
     },
   );
 
@@ -63,7 +63,7 @@ export function registerAuditionRoutes(server: ApiServer, { database }: ServerDe
     },
     async (request, reply) => {
       await deleteAudition(database, getAuthentication(request).user.id, { ...request.query, ...request.params });
-      return reply.status(204).send(null);
+      return reply.status(204).send();
     },
   );
 }

@@ -25,7 +25,7 @@ export function registerSignInRoutes(server: ApiServer, dependencies: ServerDepe
     async (request, reply) => {
       await consumeRateLimit(dependencies, 'emailCodesPerIp', getClientNetwork(request.ip));
       await sendEmailCode(dependencies, request.body.email);
-      return reply.status(204).send(null);
+      return reply.status(204).send();
     },
   );
 
@@ -60,7 +60,7 @@ export function registerSignOutRoute(server: ApiServer, { database }: ServerDepe
     { schema: { summary: 'Revoke the token', response: NO_CONTENT_RESPONSES } },
     async (request, reply) => {
       await revokeToken(database, getAuthentication(request).tokenHash);
-      return reply.status(204).send(null);
+      return reply.status(204).send();
     },
   );
 }
