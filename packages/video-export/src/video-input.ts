@@ -14,12 +14,12 @@ import type { VideoFormat } from './video-format';
 // In a normal recording, the two tracks end up to a few tenths of a second apart.
 const MAX_AUDIO_SHORTFALL_SEC = 2;
 
-export interface AudioStream {
+interface AudioStream {
   track: InputAudioTrack;
   decoderConfig: AudioDecoderConfig;
 }
 
-export interface VideoStream {
+interface VideoStream {
   track: InputVideoTrack;
   codec: VideoCodec;
   decoderConfig: VideoDecoderConfig;
