@@ -36,3 +36,12 @@ test('reports a native interruption', () => {
 
   expect(onInterrupted).toHaveBeenCalledTimes(1);
 });
+
+test.each([
+  ['android', true],
+  ['ios', false],
+])('on %s during a call, isMicrophoneSilenced returns %s', (platformName, expectedResult) => {
+  const audioSession = createAudioSession({}, { isCallActive: () => true }, platformName);
+
+  expect(audioSession.isMicrophoneSilenced()).toBe(expectedResult);
+});

@@ -16,7 +16,7 @@ export const IOS_AUDIO_CATEGORIES: Record<AudioMode, Required<SetCategoryOptions
 
 export function createAudioSession(
   recognitionModule: Pick<typeof ExpoSpeechRecognitionModule, 'setCategoryIOS'>,
-  deviceSupport: Pick<DeviceSupportModule, 'addListener'>,
+  deviceSupport: Pick<DeviceSupportModule, 'addListener' | 'isCallActive'>,
   platformName: PlatformOSType,
 ): AudioSession {
   return {
@@ -29,6 +29,8 @@ export function createAudioSession(
         console.warn(`setCategoryIOS failed for audioMode ${audioMode}`, error);
       }
     },
+
+    isMicrophoneSilenced: () => platformName === 'android' && deviceSupport.isCallActive(),
 
     subscribeToInterruptions(onInterrupted) {
       const subscription = deviceSupport.addListener('audioInterrupted', () => onInterrupted());

@@ -9,6 +9,8 @@ export type AudioMode = 'playback' | 'rehearsal' | 'recording';
 
 export interface AudioSession {
   setMode: (audioMode: AudioMode) => void;
+  /** True during a call on Android, which then records silence with no error. iOS reports a camera error instead. */
+  isMicrophoneSilenced: () => boolean;
   /** Calls `onInterrupted` when a call, an alarm or another app takes the audio. */
   subscribeToInterruptions: (onInterrupted: () => void) => Unsubscribe;
 }

@@ -327,3 +327,13 @@ describe('after the app closes mid-take', () => {
     expect(listStoredTakes(phone)).toEqual([]);
   });
 });
+
+test('starts no take while a call silences the microphone', async () => {
+  const phone = await launchSelfTape();
+  phone.audioSession.setMicrophoneSilenced(true);
+
+  await startTake(phone);
+
+  expect(phone.dialogs.getVisibleDialog().title).toBe('End your call first');
+  expect(listStoredTakes(phone)).toEqual([]);
+});

@@ -8,6 +8,10 @@ const FAILURE_MESSAGE = {
   title: "Couldn't record",
   message: 'No video was saved. End any call, check your free storage and try again.',
 };
+const ACTIVE_CALL_MESSAGE = {
+  title: 'End your call first',
+  message: 'A call is using the microphone, so your video would have no sound.',
+};
 
 type StopReason = 'stopped' | 'interrupted';
 
@@ -67,6 +71,10 @@ export class RecordingController {
   /** Resolves when the file is closed. Resolves to null if there is no video, and then reports any failure itself. */
   async recordVideo(job: RecordingJob): Promise<RecordingResult | null> {
     if (this.isBusy()) return null;
+    if (this.services.audioSession.isMicrophoneSilenced()) {
+      this.services.dialogs.showMessage(ACTIVE_CALL_MESSAGE);
+      return null;
+    }
     this.store.setState({ phase: 'preparing', stopReason: null });
     try {
       if (!(await confirmFreeStorage(this.services, job.resolution))) return null;
