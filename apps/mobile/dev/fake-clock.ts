@@ -10,7 +10,7 @@ interface FakeClock extends Clock {
   advanceTime: (durationMs: number) => void;
 }
 
-export function createFakeClock(startTimeMs: number = Date.now()): FakeClock {
+export function createFakeClock(startTimeMs = Date.now()): FakeClock {
   let timeMs = startTimeMs;
   const timers = new Set<Timer>();
 

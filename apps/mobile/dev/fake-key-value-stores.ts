@@ -17,7 +17,7 @@ export function createMemoryStore(): KeyValueStore {
 }
 
 /** Keeps every store in `backingStore`, under the key prefix `storeId:`. */
-export function createFakeKeyValueStores(backingStore: KeyValueStore = createMemoryStore()): FakeKeyValueStores {
+export function createFakeKeyValueStores(backingStore = createMemoryStore()): FakeKeyValueStores {
   const deletedStoreIds = new Set<string>();
   let isFull = false;
 

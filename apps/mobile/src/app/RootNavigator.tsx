@@ -13,7 +13,6 @@ import { DeleteAccountScreen } from '../features/settings/DeleteAccountScreen';
 import { PrivacyScreen } from '../features/settings/PrivacyScreen';
 import { PaywallScreen } from '../features/subscription/PaywallScreen';
 import { TakeReviewScreen } from '../features/takes/TakeReviewScreen';
-import { useExportCleanup } from '../features/tape-export/output/use-export-cleanup';
 import { SlateCameraScreen } from '../features/tape-export/slate/SlateCameraScreen';
 import { SlateScreen } from '../features/tape-export/slate/SlateScreen';
 import { TapeExportScreen } from '../features/tape-export/TapeExportScreen';
@@ -29,7 +28,6 @@ const CAMERA_OPTIONS = { headerShown: false, orientation: 'all', gestureEnabled:
 
 export function RootNavigator(): ReactElement {
   const initialRouteName = isOnboardingComplete(useUserScope().storage) ? 'Tabs' : 'Onboarding';
-  useExportCleanup();
 
   return (
     <Stack.Navigator initialRouteName={initialRouteName} screenOptions={DEFAULT_STACK_OPTIONS}>

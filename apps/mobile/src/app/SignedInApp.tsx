@@ -4,6 +4,7 @@ import { useAuditionSync } from '../features/auditions/use-audition-sync';
 import { useAuthStore } from '../features/auth/auth-context';
 import { useEntitlementSync } from '../features/subscription/use-entitlement-sync';
 import { useTakeRecovery } from '../features/takes/use-take-recovery';
+import { useExportCleanup } from '../features/tape-export/output/use-export-cleanup';
 import { openUserStorage } from '../storage/user-data';
 import { RootNavigator } from './RootNavigator';
 import { useServices } from './services-context';
@@ -14,6 +15,7 @@ function BackgroundTasks(): null {
   useEntitlementSync();
   useAuditionSync();
   useTakeRecovery();
+  useExportCleanup();
   return null;
 }
 

@@ -125,5 +125,5 @@ const styles = StyleSheet.create({
   },
   text: { flex: 1, gap: 2 },
   labelAndValue: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.md },
-  wrappingText: { flexShrink: 1 },
+  wrappingText: { flexShrink: 1, maxWidth: '100%' },
 });

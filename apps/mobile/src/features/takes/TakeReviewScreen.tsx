@@ -12,7 +12,7 @@ import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { IconButton } from '../../ui/IconButton';
 import { SPACING } from '../../ui/theme';
-import { TransportButton } from '../rehearsal/controls/TransportButton';
+import { ToolbarButton } from '../../ui/ToolbarButton';
 import { FavoriteButton } from './FavoriteButton';
 import { MissingSoundBanner } from './MissingSoundBanner';
 import { PlaybackLayout } from './PlaybackLayout';
@@ -46,9 +46,9 @@ function TakeReview({ take }: { take: Take }): ReactElement {
       <MissingSoundBanner filePath={take.filePath} />
       {hasFile && (
         <View style={styles.toolbar}>
-          {isPlayableTake(take) && <TransportButton label="Export" icon={Scissors} onPress={actions.openExport} />}
-          <TransportButton label="Share" icon={Share} onPress={() => void actions.shareTake()} />
-          <TransportButton label="Save to Files" icon={Download} onPress={() => void actions.saveToFiles()} />
+          {isPlayableTake(take) && <ToolbarButton label="Export" icon={Scissors} onPress={actions.openExport} />}
+          <ToolbarButton label="Share" icon={Share} onPress={() => void actions.shareTake()} />
+          <ToolbarButton label="Save to Files" icon={Download} onPress={() => void actions.saveToFiles()} />
         </View>
       )}
       <ButtonRow>

@@ -12,7 +12,7 @@ import { SPACING } from '../../../ui/theme';
 import type { RehearsalController } from '../rehearsal-controller';
 import { useRehearsalView } from '../use-rehearsal-view';
 import { RehearsalStatus } from './RehearsalStatus';
-import { TransportButton } from './TransportButton';
+import { ToolbarButton } from '../../../ui/ToolbarButton';
 
 export function RehearsalControls({ controller }: { controller: RehearsalController }): ReactElement {
   const phase = useRehearsalView(controller, (view) => view.phase);
@@ -38,14 +38,14 @@ export function RehearsalControls({ controller }: { controller: RehearsalControl
         </View>
       </View>
       <View style={styles.transportRow}>
-        <TransportButton label="Restart" icon={RotateCcw} onPress={() => controller.restartRun()} />
-        <TransportButton label="Back a line" icon={SkipBack} onPress={() => controller.moveBack()} />
+        <ToolbarButton label="Restart" icon={RotateCcw} onPress={() => controller.restartRun()} />
+        <ToolbarButton label="Back a line" icon={SkipBack} onPress={() => controller.moveBack()} />
         {isPaused ? (
-          <TransportButton label="Resume" icon={Play} onPress={() => controller.resumeRun()} isPrimary />
+          <ToolbarButton label="Resume" icon={Play} onPress={() => controller.resumeRun()} isPrimary />
         ) : (
-          <TransportButton label="Pause" icon={Pause} onPress={() => controller.pauseRun()} />
+          <ToolbarButton label="Pause" icon={Pause} onPress={() => controller.pauseRun()} />
         )}
-        <TransportButton {...otherAction} />
+        <ToolbarButton {...otherAction} />
       </View>
     </>
   );

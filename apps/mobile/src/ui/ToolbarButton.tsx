@@ -1,14 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../../ui/AppText';
-import { RADIUS, SPACING, useTheme } from '../../../ui/theme';
-import { Touchable } from '../../../ui/Touchable';
+import { AppText } from './AppText';
+import { RADIUS, SPACING, useTheme } from './theme';
+import { Touchable } from './Touchable';
 
 // Four labels share one row, so larger text would break inside a word.
 const MAX_FONT_SCALE = 1.3;
 
-interface TransportButtonProps {
+interface ToolbarButtonProps {
   label: string;
   icon: LucideIcon;
   onPress: () => void;
@@ -17,13 +17,13 @@ interface TransportButtonProps {
 }
 
 /** An icon above its label. */
-export function TransportButton({
+export function ToolbarButton({
   label,
   icon: Icon,
   onPress,
   isPrimary = false,
   isDisabled = false,
-}: TransportButtonProps): ReactElement {
+}: ToolbarButtonProps): ReactElement {
   const { colors } = useTheme();
   const color = isPrimary ? 'onAccent' : 'text';
 
