@@ -11,6 +11,8 @@ const MAX_PENDING_JOBS_PER_WORKER = 8;
 // On Linux, requests then take priority over parsing when every core is busy.
 const WORKER_NICE_INCREMENT = 5;
 const PARSER_WORKER_URL = new URL('./parser-worker.ts', import.meta.url);
+// V8 optimizes a function only after many calls, which would make the first imports several times slower.
+const WARM_UP_JOBS_PER_WORKER = 30;
 const WARM_UP_JOB: ParseJob = { content: WARM_UP_PDF, password: undefined, useOcr: false, allowSingleCharacter: false };
 
 type Workers = Piscina<ParseJob, ParseResult>;
@@ -67,8 +69,7 @@ async function startWorkers({ workerCount, workerUrl = PARSER_WORKER_URL }: Pars
   // Piscina replaces a worker that fails between jobs. Without a listener, its `error` event ends the process.
   workers.on('error', (error) => process.emitWarning(removeErrorMessage(error)));
   try {
-    // V8 compiles each PDFium function at its first call, which would make the first import several times slower.
-    await Promise.all(Array.from({ length: workerCount }, () => workers.run(WARM_UP_JOB)));
+    await Promise.all(Array.from({ length: workerCount * WARM_UP_JOBS_PER_WORKER }, () => workers.run(WARM_UP_JOB)));
     return workers;
   } catch (error) {
     await workers.destroy();

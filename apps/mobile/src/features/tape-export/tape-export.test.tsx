@@ -24,7 +24,6 @@ import {
 } from '../../../test/take-driver';
 import { createTestScript } from '../../../test/test-scripts';
 import { setSubscriptionExpiry } from '../../../test/test-server';
-import { getFileName } from '../../adapters/file-uri';
 
 const SCENES = [
   { title: 'Dock', startOrder: 1, endOrder: 2 },
@@ -97,7 +96,7 @@ async function shareFile(phone, buttonName = 'Share') {
   await pressButton(buttonName);
   const { uri, bytes } = phone.shareSheet.deliveries.at(-1);
   const durationSec = await readVideoDurationSec(createMemoryFileAccess(new Map([[uri, bytes]])), uri);
-  return { fileName: getFileName(uri), durationSec: Number(durationSec.toFixed(2)) };
+  return { fileName: decodeURIComponent(uri.split('/').at(-1)), durationSec: Number(durationSec.toFixed(2)) };
 }
 
 describe('two scenes and a slate', () => {
