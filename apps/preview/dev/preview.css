@@ -101,3 +101,7 @@ h1[role='heading'][style*='system-ui'],
   font-family: -apple-system, Roboto, Helvetica, Arial, sans-serif !important;
   font-weight: 600 !important;
 }
+
+[role='tab'] [style*='system-ui'] {
+  overflow: visible;
+}
