@@ -16,6 +16,7 @@ const parserPool = await startTestParserPool(WORKER_COUNT, workerUrl);
 
 const createImportClient = async () => signInByEmail(await createTestServer({ parserPool }));
 
+/** Call it before starting the job: a channel receives only the messages that are posted after it opens. */
 async function waitForHang() {
   const channel = new BroadcastChannel('parser-hang');
   await once(channel, 'message');
@@ -79,8 +80,9 @@ test('logs the type of a parser error without the script, file name or password'
 test('times out a hung parse and does not count it', async () => {
   const client = await createImportClient();
   installFakeTimeouts();
+  const hangPromise = waitForHang();
   const responsePromise = importText(client, 'HANG');
-  await waitForHang();
+  await hangPromise;
 
   vi.advanceTimersByTime(PARSE_TIMEOUT_MS);
 
@@ -109,8 +111,9 @@ test('aborts the parse of a client that disconnects and does not count it', asyn
 
 test('parses on the other worker while one hangs', async () => {
   const client = await createImportClient();
+  const hangPromise = waitForHang();
   onTestFinished(startHangingJobs(1));
-  await waitForHang();
+  await hangPromise;
 
   expect(getOutcome(await importText(client))).toBe('200');
 });
@@ -126,8 +129,9 @@ test('answers server_busy when the queue is full', async () => {
 });
 
 test('recovers after every worker has hung with a full queue', async () => {
+  const hangPromise = waitForHang();
   const abortJobs = startHangingJobs(MAX_PENDING_JOB_COUNT);
-  await waitForHang();
+  await hangPromise;
 
   await abortJobs();
 
