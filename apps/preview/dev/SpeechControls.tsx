@@ -6,7 +6,7 @@ import { usePolling } from './use-polling';
 /** How much the simulated actor says with no further click. A turn can have several lines. */
 type SpeechExtent = 'nothing' | 'turn' | 'script';
 
-/** The app gives this id to the text of the line that the actor is due to say. */
+/** The app gives this id to the element whose text or label is the line that the actor is due to say. */
 function findActorLine(): HTMLElement | null {
   return document.getElementById('current-actor-line');
 }
@@ -39,7 +39,7 @@ export function SpeechControls({ services }: { services: FakeServices }): ReactE
       if (speechExtent === 'turn') setSpeechExtent('nothing');
       return;
     }
-    const text = element.textContent;
+    const text = element.ariaLabel ?? element.textContent;
     const isSpoken = spokenLineRef.current?.element === element && spokenLineRef.current.text === text;
     if (speechExtent === 'nothing' || isSpoken) return;
     spokenLineRef.current = { element, text };

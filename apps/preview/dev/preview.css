@@ -105,3 +105,8 @@ h1[role='heading'][style*='system-ui'],
 [role='tab'] [style*='system-ui'] {
   overflow: visible;
 }
+
+/* The web header reserves room for one button beside a long title, and Rehearse has two. */
+div:has(> h1[role='heading'][style*='system-ui']) {
+  max-width: calc(100vw - 160px) !important;
+}

@@ -21,13 +21,34 @@ interface TakeOverlayProps {
   lastTurnLineIndex: number;
 }
 
+/** Says whose turn it is. During the actor's turn, its accessibility label is the line that is due. */
+function TurnChip({ reader, plan }: Pick<TakeOverlayProps, 'reader' | 'plan'>): ReactElement | null {
+  const turnText = useRehearsalView(reader, (view) => describeTurn(view, hasReachedKnownEnd(reader)));
+  const dueLine = useRehearsalView(reader, ({ phase, currentLineIndex }) =>
+    phase === 'actorTurn' ? plan.lines[currentLineIndex] : undefined,
+  );
+
+  if (turnText === null) return null;
+  return (
+    <View
+      accessible
+      role="status"
+      id={dueLine && 'current-actor-line'}
+      aria-label={dueLine?.text}
+      style={overlayStyles.chip}
+    >
+      <AppText variant="title" color={dueLine ? 'accentText' : 'text'} style={overlayStyles.chipText}>
+        {turnText}
+      </AppText>
+    </View>
+  );
+}
+
 /** What the actor sees from the countdown until the take is saved. A tap on the picture advances the reader. */
 export function TakeOverlay({ controller, reader, plan, lastTurnLineIndex }: TakeOverlayProps): ReactElement {
   const [{ isPrompterVisible }] = useSelfTapeSettings();
   const isRecording = useStore(controller.store, ({ phase }) => phase === 'recording');
   const cueModeText = useRehearsalView(reader, describeCueMode);
-  const turnText = useRehearsalView(reader, (view) => describeTurn(view, hasReachedKnownEnd(reader)));
-  const isActorTurn = useRehearsalView(reader, ({ phase }) => phase === 'actorTurn');
   // A tap on the last turn would finish the run, and the automatic stop would then cut that turn short.
   const canAdvance = useRehearsalView(
     reader,
@@ -45,13 +66,7 @@ export function TakeOverlay({ controller, reader, plan, lastTurnLineIndex }: Tak
       </View>
       <View style={overlayStyles.row}>
         <RecordingTimer />
-        {turnText !== null && (
-          <View style={overlayStyles.chip}>
-            <AppText variant="title" color={isActorTurn ? 'accentText' : 'text'} style={overlayStyles.chipText}>
-              {turnText}
-            </AppText>
-          </View>
-        )}
+        <TurnChip reader={reader} plan={plan} />
         <View style={overlayStyles.chip}>
           <AppText variant="caption" style={overlayStyles.chipText}>
             {cueModeText}
