@@ -1,11 +1,7 @@
-import { readVideoDurationSec } from '@rehearsal-reader/video-export';
-import { createMemoryFileAccess } from '@rehearsal-reader/video-export/dev/memory-file-access';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   advanceTime,
-  answerDialog,
   findDialog,
-  launchApp,
   navigateBack,
   pressButton,
   pressControl,
@@ -13,91 +9,19 @@ import {
   typeText,
   waitForRequests,
 } from '../../../test/app-driver';
-import { getPendingText, speakTurn } from '../../../test/rehearsal-driver';
-import {
-  createSelfTapePhone,
-  finishReaderLine,
-  launchTake,
-  openSelfTape,
-  recordTake,
-  startTake,
-} from '../../../test/take-driver';
+import { openSelfTape, recordTake } from '../../../test/take-driver';
 import { createTestScript } from '../../../test/test-scripts';
 import { setSubscriptionExpiry } from '../../../test/test-server';
-
-const SCENES = [
-  { title: 'Dock', startOrder: 1, endOrder: 2 },
-  { title: 'Roof', startOrder: 3, endOrder: 5 },
-];
-
-async function openScript(script) {
-  const phone = await createSelfTapePhone({ script });
-  await launchApp(phone);
-  await pressButton('The Boathouse');
-  return phone;
-}
-
-async function openExport() {
-  await pressButton('Export tape');
-  await typeText('Your name', 'First Last');
-}
-
-async function reopenExport(phone) {
-  await restartApp(phone);
-  await pressButton('The Boathouse');
-  await pressButton('Export tape');
-}
-
-/** The take lasts 5 s. */
-async function openExportWithOneTake() {
-  const phone = await openScript(createTestScript());
-  await recordTake(phone);
-  await openExport();
-  return phone;
-}
-
-/** The take of Dock lasts 3 s, and that of Roof 4 s. */
-async function openExportWithTwoScenes() {
-  const phone = await openScript(createTestScript({ scenes: SCENES }));
-  for (const [sceneTitle, durationMs] of Object.entries({ Dock: 3000, Roof: 4000 })) {
-    await pressButton(/^Scene, /);
-    await pressControl('radio', sceneTitle);
-    await recordTake(phone, durationMs);
-  }
-  await openExport();
-  return phone;
-}
-
-/** Starts on the slate's camera, and ends on its review. */
-async function filmSlate(phone, durationMs) {
-  await startTake(phone);
-  await advanceTime(phone, durationMs);
-  await pressButton('Stop');
-}
-
-/** The slate lasts 2 s. */
-async function addSlate(phone) {
-  await pressButton('Record a slate');
-  await filmSlate(phone, 2000);
-  await pressButton('Use this slate');
-}
-
-async function moveSlider(label, value) {
-  await act(async () => fireEvent(screen.getByLabelText(label), 'slidingComplete', value));
-}
-
-async function runExport(phone) {
-  await pressButton('Export');
-  await advanceTime(phone, 0);
-}
-
-/** Resolves to the name and the real duration of the file that the recipient gets. */
-async function shareFile(phone, buttonName = 'Share') {
-  await pressButton(buttonName);
-  const { uri, bytes } = phone.shareSheet.deliveries.at(-1);
-  const durationSec = await readVideoDurationSec(createMemoryFileAccess(new Map([[uri, bytes]])), uri);
-  return { fileName: decodeURIComponent(uri.split('/').at(-1)), durationSec: Number(durationSec.toFixed(2)) };
-}
+import {
+  addSlate,
+  openExport,
+  openExportWithOneTake,
+  openExportWithTwoScenes,
+  openScript,
+  reopenExport,
+  runExport,
+  shareFile,
+} from '../../../test/export-driver';
 
 describe('two scenes and a slate', () => {
   let phone;
@@ -175,126 +99,6 @@ test('takes in different formats export separately, with the reason', async () =
 
   expect(screen.getByRole('alert')).toHaveTextContent(/“My slate” and “Take 1” can't be joined: .* resolutions/);
   expect(screen.getByText('2 MP4 files · 0:07 · about 6 MB')).toBeOnTheScreen();
-});
-
-describe('the trim', () => {
-  test('is preset from the first and last line', async () => {
-    const actorText = 'Somebody had to check the roof.';
-    const lines = [
-      ['MARA', actorText],
-      ['DEV', 'And did it hold?'],
-    ];
-    const phone = await launchTake({ script: createTestScript({ lines }) });
-    await advanceTime(phone, 5200);
-    await speakTurn(phone, actorText);
-    await finishReaderLine(phone);
-    await advanceTime(phone, 4000);
-
-    await pressButton('Export');
-
-    expect(screen.getByText('0:08, trimmed from 0:13')).toBeOnTheScreen();
-  });
-
-  test('applies to an export after a restart', async () => {
-    const phone = await openExportWithOneTake();
-    await pressButton('Trim Take 1');
-    await moveSlider('Start', 1);
-    await moveSlider('End', 3.5);
-    await reopenExport(phone);
-    await typeText('Your name', 'First Last');
-
-    await runExport(phone);
-
-    expect((await shareFile(phone)).durationSec).toBe(2.5);
-  });
-
-  test('shows the frame at a moved cut', async () => {
-    await openExportWithOneTake();
-    await pressButton('Trim Take 1');
-
-    await moveSlider('End', 4.5);
-
-    expect(screen.getByText('Paused at 4.5 s')).toBeOnTheScreen();
-  });
-
-  test('plays the seconds before its end', async () => {
-    await openExportWithOneTake();
-    await pressButton('Trim Take 1');
-    await moveSlider('End', 4.5);
-
-    await pressButton('Play end');
-
-    expect(screen.getByText('Playing 0.5 to 4.5 s')).toBeOnTheScreen();
-  });
-});
-
-describe('the slate', () => {
-  let phone;
-
-  beforeEach(async () => {
-    phone = await openExportWithOneTake();
-    await addSlate(phone);
-    await pressButton('My slate');
-  });
-
-  function listSlateByteCounts() {
-    const slatePaths = phone.fileSystem.listPaths().filter((path) => path.includes('slate'));
-    return slatePaths.map(phone.fileSystem.getByteCount);
-  }
-
-  test('is reused with its trim after a restart', async () => {
-    await moveSlider('Start', 1);
-
-    await reopenExport(phone);
-
-    expect(screen.getByText('1 MP4 file · 0:06 · about 6 MB')).toBeOnTheScreen();
-  });
-
-  test('has an audible countdown', async () => {
-    await pressButton('Record again');
-
-    await pressButton('Record');
-
-    expect(getPendingText(phone)).toBe('3');
-  });
-
-  test('is replaced by a new recording', async () => {
-    await pressButton('Record again');
-    await filmSlate(phone, 3000);
-
-    await pressButton('Use this slate');
-
-    expect(listSlateByteCounts()).toEqual([3_000_000]);
-  });
-
-  test('survives a discarded recording', async () => {
-    await pressButton('Record again');
-    await filmSlate(phone, 3000);
-
-    await pressButton('Cancel');
-    await answerDialog(phone, 'Discard');
-
-    expect(listSlateByteCounts()).toEqual([2_000_000]);
-  });
-
-  test('and its new recording both survive a failed save', async () => {
-    await pressButton('Record again');
-    await filmSlate(phone, 3000);
-    phone.keyValueStores.setDiskFull(true);
-
-    await pressButton('Use this slate');
-
-    expect(screen.getByRole('alert')).toHaveTextContent(/Couldn't save the slate/);
-    expect(listSlateByteCounts()).toEqual([2_000_000, 3_000_000]);
-  });
-
-  test('can be deleted', async () => {
-    await pressButton('Delete slate');
-    await answerDialog(phone, 'Delete');
-
-    expect(screen.getByRole('button', { name: 'Record a slate' })).toBeOnTheScreen();
-    expect(listSlateByteCounts()).toEqual([]);
-  });
 });
 
 describe('with one take', () => {
