@@ -8,6 +8,7 @@ import which from 'which';
 const NAVIGATION_TIMEOUT_MS = 600_000;
 const ACTION_TIMEOUT_MS = 60_000;
 
+// The actor has the last line, so a take on timed cues runs until Stop is pressed.
 const SIDES = [
   { character: null, text: 'INT. BOATHOUSE - NIGHT' },
   { character: 'DEV', text: 'You came back for something.' },
@@ -15,6 +16,7 @@ const SIDES = [
   { character: 'DEV', text: 'Somebody had to check the roof.' },
   { character: 'MARA', text: 'And did it hold?' },
   { character: 'DEV', text: 'Better than we did.' },
+  { character: 'MARA', text: 'Give me the key.' },
 ];
 
 export interface Preview {
