@@ -1,4 +1,5 @@
 import { MAX_CHARACTER_NAME_LENGTH, MAX_LINE_TEXT_LENGTH, MAX_TITLE_LENGTH } from '@rehearsal-reader/contracts';
+import { isDialogueLine } from '@rehearsal-reader/rehearsal-engine';
 import { z } from 'zod';
 
 function createRequiredTextSchema(maxLength: number, emptyMessage: string): z.ZodString {
@@ -68,9 +69,9 @@ export function listSceneLines({ lines, scenes }: Script, sceneId: string | null
 /** Counts the lines that are performed, which omits stage directions and excluded lines. */
 export function countLinesByCharacterId(lines: readonly ScriptLine[]): Map<string, number> {
   const lineCountByCharacterId = new Map<string, number>();
-  for (const { characterId, isExcluded } of lines) {
-    if (characterId === null || isExcluded) continue;
-    lineCountByCharacterId.set(characterId, (lineCountByCharacterId.get(characterId) ?? 0) + 1);
+  for (const line of lines) {
+    if (!isDialogueLine(line)) continue;
+    lineCountByCharacterId.set(line.characterId, (lineCountByCharacterId.get(line.characterId) ?? 0) + 1);
   }
   return lineCountByCharacterId;
 }

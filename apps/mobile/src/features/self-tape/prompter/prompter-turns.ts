@@ -1,4 +1,4 @@
-import { splitDisplayWords, type RehearsalView } from '@rehearsal-reader/rehearsal-engine';
+import { isDialogueLine, splitDisplayWords, type RehearsalView } from '@rehearsal-reader/rehearsal-engine';
 import type { ScriptLine } from '../../scripts/script';
 
 /** Consecutive dialogue lines of the actor. The line indexes are inclusive. */
@@ -14,8 +14,8 @@ export function listPrompterTurns(lines: readonly ScriptLine[], myCharacterIds: 
   const turns: PrompterTurn[] = [];
   let currentTurn: PrompterTurn | null = null;
   for (const [lineIndex, line] of lines.entries()) {
-    const { characterId, isExcluded, text } = line;
-    if (characterId === null || isExcluded) continue;
+    if (!isDialogueLine(line)) continue;
+    const { characterId, text } = line;
     if (!myCharacterIds.includes(characterId)) {
       currentTurn = null;
       continue;
