@@ -1,5 +1,5 @@
 import type { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
-import type { Clock } from '../services/clock';
+import { waitWithTimeout, type Clock } from '../services/clock';
 
 // The Android promise settles only in a callback of the recognition service, which may never answer.
 const QUERY_TIMEOUT_MS = 5000;
@@ -26,10 +26,7 @@ export function createLocaleCache(
 
   return async (isCacheHit) => {
     if (isCacheHit(cachedLocales)) return cachedLocales;
-    await new Promise<void>((resolve) => {
-      const cancelTimer = clock.startTimer(QUERY_TIMEOUT_MS, resolve);
-      void updateCache().finally(cancelTimer).then(resolve);
-    });
+    await waitWithTimeout(clock, QUERY_TIMEOUT_MS, updateCache());
     return cachedLocales;
   };
 }

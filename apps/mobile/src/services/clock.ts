@@ -10,3 +10,11 @@ export interface Clock {
 export function getTimestamp(clock: Clock): string {
   return new Date(clock.getTimeMs()).toISOString();
 }
+
+/** Waits for `operation`, but no longer than `timeoutMs`. A timeout resolves the result, and `operation` continues. */
+export function waitWithTimeout(clock: Clock, timeoutMs: number, operation: Promise<unknown>): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const cancelTimer = clock.startTimer(timeoutMs, resolve);
+    operation.finally(cancelTimer).then(() => resolve(), reject);
+  });
+}

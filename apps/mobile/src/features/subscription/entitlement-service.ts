@@ -1,4 +1,5 @@
 import type { PaywallPlacement } from '../../app/routes';
+import { waitWithTimeout } from '../../services/clock';
 import { readCachedStatus, refreshAccount, type AccountScope } from './account-cache';
 import type { EntitlementStatus } from './entitlement-status';
 import { restorePurchases, type BillingOutcome } from './purchases';
@@ -14,13 +15,6 @@ export interface EntitlementService {
   restorePurchases: () => Promise<BillingOutcome>;
 }
 
-function refreshAccountWithTimeout(scope: AccountScope): Promise<void> {
-  return new Promise((resolve) => {
-    const cancelTimeout = scope.services.clock.startTimer(GATE_TIMEOUT_MS, resolve);
-    void refreshAccount(scope).then(cancelTimeout).then(resolve);
-  });
-}
-
 /** `openPaywall` resolves when the Paywall closes. */
 export function createEntitlementService(
   scope: AccountScope,
@@ -28,8 +22,10 @@ export function createEntitlementService(
 ): EntitlementService {
   return {
     async getStatus() {
-      if (readCachedStatus(scope).isRenewalUnknown) await refreshAccountWithTimeout(scope);
-      else void refreshAccount(scope);
+      const refresh = refreshAccount(scope);
+      if (readCachedStatus(scope).isRenewalUnknown) {
+        await waitWithTimeout(scope.services.clock, GATE_TIMEOUT_MS, refresh);
+      }
       return readCachedStatus(scope);
     },
     async showPaywall(placement) {
